@@ -1,0 +1,150 @@
+/**
+ * The contract between the pack builder and the renderer. A pack is a PMTiles
+ * v3 archive of gzipped Mapbox Vector Tiles in Web Mercator.
+ */
+
+export const TILE_EXTENT = 4096;
+/** Geometry continues this many tile units past each tile edge. */
+export const TILE_BUFFER = 32;
+/** At view zoom `z` the world is `TILE_SIZE_PT * 2 ** z` points wide. */
+export const TILE_SIZE_PT = 512;
+export const MAX_TILE_ZOOM = 8;
+/** Every pack holds the whole world up to this zoom. */
+export const MAX_WORLDWIDE_ZOOM = 4;
+
+/**
+ * An image covers its tile plus this many tile units on every side, so that
+ * scaled images interpolate across tile edges without a seam.
+ */
+export const IMAGE_BUFFER = 64;
+/** The property of an image layer's only feature that holds its data URI. */
+export const IMAGE_PROPERTY = 'image';
+
+export const SHALLOW_WATER_COLOR = '#2B76A3';
+
+/**
+ * How to draw one tile layer. Each layer has a single feature, so a rule is one
+ * `Image` or one `Path`. Fills use the nonzero rule; lines have round joins.
+ */
+export type PaintRule = {layer: string} & (
+  | {type: 'image'}
+  | {type: 'fill'; color: string; opacity: number}
+  | {
+      type: 'line';
+      color: string;
+      opacity: number;
+      widthPt: number;
+      dashPt?: readonly number[];
+    }
+);
+
+/** In draw order. A tile omits the layers that would be empty. */
+// prettier-ignore
+export const PAINT_RULES: readonly PaintRule[] = [
+  {layer: 'relief', type: 'image'},
+  {layer: 'glaciers', type: 'fill', color: '#F2F8FC', opacity: 0.45},
+  {layer: 'urbanAreas', type: 'fill', color: '#E8DCC4', opacity: 0.2},
+  {layer: 'bandShadows', type: 'fill', color: '#101A18', opacity: 0.2},
+  {layer: 'bandHighlights', type: 'fill', color: '#FFFBE8', opacity: 0.22},
+  {layer: 'minorRoads', type: 'line', color: '#F3E3B8', opacity: 0.22, widthPt: 0.8},
+  {layer: 'majorRoads', type: 'line', color: '#F3E3B8', opacity: 0.36, widthPt: 1.2},
+  {layer: 'streams', type: 'line', color: '#3A86B4', opacity: 0.8, widthPt: 0.9},
+  {layer: 'rivers', type: 'line', color: '#3381B0', opacity: 1, widthPt: 1.8},
+  {layer: 'ocean', type: 'fill', color: SHALLOW_WATER_COLOR, opacity: 1},
+  {layer: 'seabed', type: 'image'},
+  {layer: 'depthShadows', type: 'fill', color: '#020A1C', opacity: 0.2},
+  {layer: 'depthHighlights', type: 'fill', color: '#9CD2FF', opacity: 0.12},
+  {layer: 'lakes', type: 'fill', color: SHALLOW_WATER_COLOR, opacity: 1},
+  {layer: 'shores', type: 'line', color: '#CFE9F0', opacity: 0.4, widthPt: 0.8},
+  {layer: 'stateBorders', type: 'line', color: '#FFFFFF', opacity: 0.3, widthPt: 0.8},
+  {layer: 'countryBorders', type: 'line', color: '#FFFFFF', opacity: 0.62, widthPt: 1.1},
+  {layer: 'runways', type: 'line', color: '#1B2430', opacity: 0.7, widthPt: 4},
+  {layer: 'runways', type: 'line', color: '#F4F6FA', opacity: 0.95, widthPt: 2},
+];
+
+/** One point feature per label, in the one tile per zoom that contains it. */
+export const LABEL_LAYER = 'labels';
+/** Multipoint features with `LightProperties`, for the night side. */
+export const LIGHT_LAYER = 'lights';
+
+export const LANDMARK_KINDS = [
+  'monument',
+  'castle',
+  'religious',
+  'ruins',
+  'bridge',
+  'tower',
+  'park',
+  'waterfall',
+  'nature',
+  'beach',
+  'stadium',
+  'attraction',
+  'dam',
+] as const;
+export type LandmarkKind = (typeof LANDMARK_KINDS)[number];
+
+export type LabelDetails =
+  | {kind: 'country' | 'state' | 'ocean' | 'sea'}
+  | {kind: 'range' | 'desert' | 'island'}
+  | {kind: 'city'; isCapital: boolean; population: number}
+  | {kind: 'lake'; radiusNm: number}
+  /** `angleDeg` turns the text clockwise on a north-up map, from -90 to 90. */
+  | {kind: 'river'; angleDeg: number}
+  /** `fame` is 1 for world-famous, 2 national, 3 regional and 4 local. */
+  | {kind: 'peak'; elevationM: number; fame: number}
+  | {kind: 'landmark'; landmarkKind: LandmarkKind; fame: number}
+  | {kind: 'airport'; ident: string};
+
+export type LabelProperties = LabelDetails & {
+  /**
+   * The same at every zoom and in every pack of one build. A river, lake or sea
+   * has several anchors that share `kind` and `name` but not `id`.
+   */
+  id: number;
+  /** English where a source has it, and always in Latin script. */
+  name: string;
+  /** Placement priority across all kinds; the lowest is placed first. */
+  rank: number;
+  /** The view zoom, possibly fractional, from which to show the label. */
+  minZoom: number;
+};
+
+export interface LightProperties {
+  /** From 1 for a town to 4 for a metropolis. */
+  brightness: number;
+}
+
+/**
+ * Extra layers of tile 0/0/0. They reach both poles, so they are not in Web
+ * Mercator: longitude = x / GLOBE_UNITS_PER_DEGREE - 180 and
+ * latitude = 90 - y / GLOBE_UNITS_PER_DEGREE. Exterior rings are clockwise and
+ * precede their holes, as both `classifyRings` and d3-geo expect.
+ */
+export const GLOBE_LAYERS = {
+  /** Polygons with `GlobeTintProperties`, in draw order. */
+  tints: 'globeTints',
+  /** Country borders as lines. */
+  borders: 'globeBorders',
+  /** Points with `LabelProperties`. */
+  labels: 'globeLabels',
+  /** Multipoints with `LightProperties`. */
+  lights: 'globeLights',
+  /** Coarse polygons with `SeaProperties`, smallest first. */
+  seas: 'globeSeas',
+} as const;
+export const GLOBE_UNITS_PER_DEGREE = 50;
+/** No tint, border or light feature of the globe has more vertices. */
+export const MAX_GLOBE_FEATURE_VERTEX_COUNT = 1500;
+/** The fill of the sphere, under the tints. */
+export const GLOBE_BASE_COLOR = '#41704A';
+
+/** Consecutive features with equal properties belong in one `Path`. */
+export interface GlobeTintProperties {
+  color: string;
+  opacity: number;
+}
+
+export interface SeaProperties {
+  name: string;
+}
