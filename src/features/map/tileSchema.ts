@@ -25,6 +25,7 @@ export const SHALLOW_WATER_COLOR = '#2B76A3';
 /**
  * How to draw one tile layer. Each layer has a single feature, so a rule is one
  * `Image` or one `Path`. Fills use the nonzero rule; lines have round joins.
+ * A line rule on a polygon layer strokes its rings.
  */
 export type PaintRule = {layer: string} & (
   | {type: 'image'}
@@ -55,7 +56,7 @@ export const PAINT_RULES: readonly PaintRule[] = [
   {layer: 'depthShadows', type: 'fill', color: '#020A1C', opacity: 0.2},
   {layer: 'depthHighlights', type: 'fill', color: '#9CD2FF', opacity: 0.12},
   {layer: 'lakes', type: 'fill', color: SHALLOW_WATER_COLOR, opacity: 1},
-  {layer: 'shores', type: 'line', color: '#CFE9F0', opacity: 0.4, widthPt: 0.8},
+  {layer: 'ocean', type: 'line', color: '#CFE9F0', opacity: 0.4, widthPt: 0.8},
   {layer: 'stateBorders', type: 'line', color: '#FFFFFF', opacity: 0.3, widthPt: 0.8},
   {layer: 'countryBorders', type: 'line', color: '#FFFFFF', opacity: 0.62, widthPt: 1.1},
   {layer: 'runways', type: 'line', color: '#1B2430', opacity: 0.7, widthPt: 4},
