@@ -1,0 +1,27 @@
+export const colors = {
+  white: '#FFFFFF',
+  black: '#000000',
+  primary: {DEFAULT: '#0E64D3', dark: '#073C8B', tint: '#EBF5FF'},
+  gray: {
+    50: '#F7F8FA',
+    100: '#F2F2F5',
+    200: '#E3E4E8',
+    300: '#C3C5CC',
+    400: '#A0A2AE',
+    500: '#6B6D78',
+    600: '#585A64',
+    900: '#16181C',
+  },
+  error: {DEFAULT: '#DB0B24', tint: '#FFF4F5'},
+  warning: {DEFAULT: '#F67600', tint: '#FFF5E9'},
+  success: {DEFAULT: '#0B8257', tint: '#F0FAF5'},
+  display: {
+    background: '#0A1424',
+    glow: '#0F2348',
+    card: '#13213A',
+    line: '#33425C',
+    caption: '#9FB0C8',
+    icon: '#6FB2FF',
+    highlight: '#FFC65C',
+  },
+} as const;
