@@ -1,0 +1,28 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+
+import {colors} from '@/constants/colors';
+
+import {RowLabel, type RowLabelProps} from './RowLabel';
+import {Text} from './Text';
+import {Touchable} from './Touchable';
+
+interface Props extends RowLabelProps {
+  value?: string;
+  onPress: () => void;
+}
+
+export function ListRow({value, onPress, ...labelProps}: Props) {
+  return (
+    <Touchable
+      onPress={() => onPress()}
+      className="flex-row items-center gap-3">
+      <RowLabel {...labelProps} />
+      {value ? (
+        <Text numberOfLines={1} className="max-w-[45%] text-sm text-gray-600">
+          {value}
+        </Text>
+      ) : null}
+      <ChevronRight size={18} color={colors.gray[400]} />
+    </Touchable>
+  );
+}

@@ -1,0 +1,1 @@
+export {AirportDetailScreen} from './AirportDetailScreen';

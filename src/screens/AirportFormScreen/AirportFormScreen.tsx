@@ -1,0 +1,5 @@
+import {Screen} from '@/components/Screen';
+
+export function AirportFormScreen() {
+  return <Screen title="AirportForm">{null}</Screen>;
+}

@@ -1,0 +1,1 @@
+export {FlightSetupScreen} from './FlightSetupScreen';

@@ -1,0 +1,1 @@
+export {RegionsScreen} from './RegionsScreen';
