@@ -1,0 +1,5 @@
+import type {Services} from '@/services/Services';
+
+export async function loadSampleData(services: Services): Promise<void> {
+  void services;
+}

@@ -1,0 +1,3 @@
+export function FakeCameraView() {
+  return null;
+}

@@ -1,0 +1,34 @@
+import type {Speaker, Voice} from '@/services/Speaker';
+
+import {logActivity} from '../activityLog';
+
+const SPEECH_MS_PER_CHARACTER = 70;
+
+const VOICES: Voice[] = [
+  {id: 'preview-en-gb', name: 'Preview voice 1', language: 'en-GB'},
+  {id: 'preview-en-us', name: 'Preview voice 2', language: 'en-US'},
+  {id: 'preview-fr-fr', name: 'Preview voice 3', language: 'fr-FR'},
+];
+
+/** Audible where the browser has a voice. The duration is simulated, so it works without one. */
+export function createFakeSpeaker(): Speaker {
+  let finishSpeech = () => {};
+  return {
+    speak(text, voiceId) {
+      logActivity(`Spoke: ${text}`);
+      const utterance = new SpeechSynthesisUtterance(text);
+      utterance.lang = VOICES.find(({id}) => id === voiceId)?.language ?? 'en';
+      speechSynthesis.speak(utterance);
+      return new Promise(resolve => {
+        finishSpeech = resolve;
+        setTimeout(resolve, text.length * SPEECH_MS_PER_CHARACTER);
+      });
+    },
+    async stop() {
+      speechSynthesis.cancel();
+      finishSpeech();
+    },
+    listVoices: async () => VOICES,
+    openVoiceSettings: async () => logActivity('Opened the voice settings'),
+  };
+}

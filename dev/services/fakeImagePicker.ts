@@ -1,0 +1,31 @@
+import type {ImagePicker} from '@/services/ImagePicker';
+
+function chooseFile(): Promise<File | undefined> {
+  return new Promise(resolve => {
+    const input = document.createElement('input');
+    input.type = 'file';
+    input.accept = 'image/png,image/jpeg,image/webp';
+    input.onchange = () => resolve(input.files?.[0]);
+    input.oncancel = () => resolve(undefined);
+    input.click();
+  });
+}
+
+export const fakeImagePicker: ImagePicker = {
+  async pickImage(maxSizePx) {
+    const file = await chooseFile();
+    if (!file) {
+      return null;
+    }
+    const image = await createImageBitmap(file);
+    const scale = Math.min(1, maxSizePx / Math.max(image.width, image.height));
+    const canvas = new OffscreenCanvas(
+      image.width * scale,
+      image.height * scale,
+    );
+    canvas
+      .getContext('2d')
+      ?.drawImage(image, 0, 0, canvas.width, canvas.height);
+    return URL.createObjectURL(await canvas.convertToBlob({type: file.type}));
+  },
+};
