@@ -5,6 +5,7 @@ import {positionSchema} from './Position';
 export const airportSchema = positionSchema.extend({
   id: z.string().min(1),
   ident: z.string().nullable(),
+  /** The short name for display, such as `Rome Ciampino`. */
   name: z.string().min(1),
   city: z.string(),
   /** Null when the source data has no elevation. */

@@ -3,7 +3,7 @@ import type {Airport} from '@/models/Airport';
 export const FARNBOROUGH: Airport = {
   id: 'airport-eglf',
   ident: 'EGLF',
-  name: 'Farnborough Airport',
+  name: 'Farnborough',
   city: 'Farnborough',
   lat: 51.2758,
   lon: -0.7763,
@@ -16,7 +16,7 @@ export const FARNBOROUGH: Airport = {
 export const ROME_CIAMPINO: Airport = {
   id: 'airport-lira',
   ident: 'LIRA',
-  name: 'Ciampino Airport',
+  name: 'Rome Ciampino',
   city: 'Rome',
   lat: 41.7994,
   lon: 12.5949,
@@ -24,4 +24,17 @@ export const ROME_CIAMPINO: Airport = {
   isCustom: false,
   cityPictureId: 'rome',
   timeZone: 'Europe/Rome',
+};
+
+export const CUSTOM_AIRFIELD: Airport = {
+  id: 'custom-meadow',
+  ident: 'LS99',
+  name: 'Meadow Strip',
+  city: 'Neuenkirch',
+  lat: 47.1,
+  lon: 8.2,
+  elevationFt: 1800,
+  isCustom: true,
+  cityPictureId: null,
+  timeZone: 'Europe/Zurich',
 };
