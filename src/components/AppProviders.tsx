@@ -4,13 +4,14 @@ import {useState, type PropsWithChildren} from 'react';
 import {I18nextProvider} from 'react-i18next';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {KeyboardProvider} from 'react-native-keyboard-controller';
-import {RootSiblingParent} from 'react-native-root-siblings';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 
 import {createAppStore} from '@/atoms/services';
 import {i18n} from '@/i18n';
 import type {Services} from '@/services/Services';
 import {ServicesContext} from '@/services/ServicesContext';
+
+import {ToastHost} from './ToastHost';
 
 function createQueryClient() {
   // Most queries read the device, so none waits for a network connection.
@@ -37,7 +38,8 @@ export function AppProviders({
             <GestureHandlerRootView>
               <SafeAreaProvider>
                 <KeyboardProvider>
-                  <RootSiblingParent>{children}</RootSiblingParent>
+                  {children}
+                  <ToastHost />
                 </KeyboardProvider>
               </SafeAreaProvider>
             </GestureHandlerRootView>

@@ -3,7 +3,6 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Modal, Pressable, ScrollView, StyleSheet, View} from 'react-native';
 import {KeyboardAvoidingView} from 'react-native-keyboard-controller';
-import {RootSiblingParent} from 'react-native-root-siblings';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {twJoin} from 'tailwind-merge';
 
@@ -11,6 +10,7 @@ import {useWindowLayout} from '@/hooks/useWindowLayout';
 
 import {IconButton} from './IconButton';
 import {Text} from './Text';
+import {ToastHost} from './ToastHost';
 
 interface Props {
   isVisible: boolean;
@@ -46,55 +46,53 @@ export function BottomSheet({
       supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
       aria-label={title}
       onRequestClose={onClose}>
-      {/* A modal is a window of its own, which covers the toasts of the app's root. */}
-      <RootSiblingParent>
-        <Pressable
-          aria-hidden
-          tabIndex={-1}
-          onPress={onClose}
-          className="absolute inset-0 bg-black/50"
-        />
-        <KeyboardAvoidingView
-          behavior="padding"
+      <Pressable
+        aria-hidden
+        tabIndex={-1}
+        onPress={onClose}
+        className="absolute inset-0 bg-black/50"
+      />
+      <KeyboardAvoidingView
+        behavior="padding"
+        pointerEvents="box-none"
+        style={styles.fill}>
+        <View
           pointerEvents="box-none"
-          style={styles.fill}>
+          className={twJoin(
+            'flex-1 items-center',
+            isLarge ? 'justify-center pb-3' : 'justify-end',
+          )}
+          style={{paddingTop: insets.top + 12}}>
           <View
-            pointerEvents="box-none"
             className={twJoin(
-              'flex-1 items-center',
-              isLarge ? 'justify-center pb-3' : 'justify-end',
+              'w-full max-w-[520px] shrink overflow-hidden bg-white',
+              isLarge ? 'rounded-[20px]' : 'rounded-t-[20px]',
+              !isScrollable && 'h-[760px]',
             )}
-            style={{paddingTop: insets.top + 12}}>
-            <View
-              className={twJoin(
-                'w-full max-w-[520px] shrink overflow-hidden bg-white',
-                isLarge ? 'rounded-[20px]' : 'rounded-t-[20px]',
-                !isScrollable && 'h-[760px]',
-              )}
-              style={{paddingBottom: isLarge ? 0 : insets.bottom}}>
-              <View className="flex-row items-start gap-2 pb-1 pl-5 pr-2.5 pt-3.5">
-                <Text role="heading" className="flex-1 pt-2 font-bold text-xl">
-                  {title}
-                </Text>
-                <IconButton
-                  icon={X}
-                  label={t('common.close')}
-                  onPress={onClose}
-                />
-              </View>
-              {isScrollable ? (
-                <ScrollView
-                  keyboardShouldPersistTaps="handled"
-                  contentContainerClassName="gap-5 px-5 pb-5 pt-1">
-                  {children}
-                </ScrollView>
-              ) : (
-                children
-              )}
+            style={{paddingBottom: isLarge ? 0 : insets.bottom}}>
+            <View className="flex-row items-start gap-2 pb-1 pl-5 pr-2.5 pt-3.5">
+              <Text role="heading" className="flex-1 pt-2 font-bold text-xl">
+                {title}
+              </Text>
+              <IconButton
+                icon={X}
+                label={t('common.close')}
+                onPress={onClose}
+              />
             </View>
+            {isScrollable ? (
+              <ScrollView
+                keyboardShouldPersistTaps="handled"
+                contentContainerClassName="gap-5 px-5 pb-5 pt-1">
+                {children}
+              </ScrollView>
+            ) : (
+              children
+            )}
           </View>
-        </KeyboardAvoidingView>
-      </RootSiblingParent>
+        </View>
+      </KeyboardAvoidingView>
+      <ToastHost />
     </Modal>
   );
 }

@@ -1,0 +1,44 @@
+import {useAtom} from 'jotai';
+import {useEffect} from 'react';
+import {View} from 'react-native';
+import {KeyboardStickyView} from 'react-native-keyboard-controller';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+
+import {toastAtom, toastStore} from '@/atoms/toast';
+import {useServices} from '@/services/ServicesContext';
+
+import {Text} from './Text';
+
+const TOAST_DURATION_MS = 2500;
+const FOOTER_CLEARANCE = 92;
+
+/** A modal covers the root's host, so each modal renders the same toast in a host of its own. */
+export function ToastHost() {
+  const {clock} = useServices();
+  const insets = useSafeAreaInsets();
+  const [toast, setToast] = useAtom(toastAtom, {store: toastStore});
+
+  useEffect(() => {
+    if (toast) {
+      return clock.startTimeout(() => setToast(null), TOAST_DURATION_MS);
+    }
+  }, [clock, setToast, toast]);
+
+  if (!toast) {
+    return null;
+  }
+  return (
+    <View
+      pointerEvents="none"
+      className="absolute inset-x-5 items-center"
+      style={{bottom: insets.bottom + FOOTER_CLEARANCE}}>
+      <KeyboardStickyView offset={{opened: FOOTER_CLEARANCE}}>
+        <View className="max-w-[480px] rounded-lg bg-black/85 px-5 py-3">
+          <Text className="text-center font-medium text-md text-white">
+            {toast.message}
+          </Text>
+        </View>
+      </KeyboardStickyView>
+    </View>
+  );
+}
