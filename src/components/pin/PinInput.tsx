@@ -1,0 +1,70 @@
+import {useRef} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import OtpTextInput from 'react-native-otp-textinput';
+import {twJoin} from 'tailwind-merge';
+
+import {colors} from '@/constants/colors';
+import {PIN_LENGTH} from '@/features/pin/pinHash';
+
+import {Text} from '../Text';
+
+interface Props {
+  prompt: string;
+  /** Replaces the prompt. */
+  error?: string;
+  /** Called when all digits are entered. The input then clears itself. */
+  onSubmit: (pin: string) => void;
+}
+
+export function PinInput({prompt, error, onSubmit}: Props) {
+  const {t} = useTranslation();
+  const inputRef = useRef<OtpTextInput>(null);
+
+  function handleTextChange(text: string) {
+    // The library accepts letters, and the iPad's number pad offers them.
+    if (/\D/.test(text)) {
+      inputRef.current?.clear();
+    } else if (text.length === PIN_LENGTH) {
+      inputRef.current?.clear();
+      onSubmit(text);
+    }
+  }
+
+  return (
+    <View className="gap-3 pb-2">
+      <Text
+        role={error ? 'alert' : undefined}
+        className={twJoin('text-md', error ? 'text-error' : 'text-gray-600')}>
+        {error ?? prompt}
+      </Text>
+      <OtpTextInput
+        ref={inputRef}
+        aria-label={t('pin.digit')}
+        autoFocus
+        secureTextEntry
+        disableFullscreenUI
+        autoComplete="off"
+        keyboardType="number-pad"
+        inputCount={PIN_LENGTH}
+        handleTextChange={handleTextChange}
+        tintColor={colors.primary.DEFAULT}
+        offTintColor={colors.gray[200]}
+        containerStyle={styles.cells}
+        textInputStyle={styles.cell}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  cells: {justifyContent: 'center'},
+  cell: {
+    width: 58,
+    height: 64,
+    borderWidth: 2,
+    borderBottomWidth: 2,
+    borderRadius: 12,
+    backgroundColor: colors.gray[50],
+  },
+});

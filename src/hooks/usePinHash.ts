@@ -1,0 +1,13 @@
+import {useQuery} from '@tanstack/react-query';
+
+import {PIN_HASH_KEY} from '@/atoms/pin';
+import {useServices} from '@/services/ServicesContext';
+
+/** `data` is null when no PIN is set, and undefined until the keychain has been read. */
+export function usePinHash() {
+  const {secretStore} = useServices();
+  return useQuery({
+    queryKey: [PIN_HASH_KEY],
+    queryFn: () => secretStore.getSecret(PIN_HASH_KEY),
+  });
+}
