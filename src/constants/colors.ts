@@ -21,6 +21,7 @@ export const colors = {
     card: '#13213A',
     line: '#33425C',
     caption: '#9FB0C8',
+    stale: '#7C8CA6',
     icon: '#6FB2FF',
     highlight: '#FFC65C',
   },
