@@ -7,3 +7,6 @@ export const REGION_COVERAGE: Record<RegionId, BoundingBox> = {
   europe: [-32, 26, 45, 72],
   asia: [25, -12, 180, 65],
 };
+
+/** The `FileStore` directory of installed packs, partial packs and temporary downloads. */
+export const PACK_DIRECTORY = 'packs';
