@@ -4,6 +4,7 @@ import {
   mapRegionSchema,
   type InstalledPack,
   type MapRegion,
+  type PackDownload,
 } from '@/models/MapRegion';
 import {regionIdSchema, type RegionId} from '@/models/RegionId';
 
@@ -72,3 +73,32 @@ export const activePackAtom = atom((get): InstalledPack | null => {
     null
   );
 });
+
+/** One record write installs the complete download, so a kill leaves the old or the new pack. */
+export const installPackAtom = atom(
+  null,
+  async (get, set, {pack, filePath}: PackDownload) => {
+    const {clock, fileStore} = get(servicesAtom);
+    const {regionId, version, sizeBytes, coverage} = pack;
+    const previousPack = get(regionsAtom)[regionId].installedPack;
+    if (!previousPack) {
+      // An additional region does not replace the active one.
+      set(selectedRegionIdAtom, get(activePackAtom)?.regionId ?? regionId);
+    }
+    const installedAt = clock.getTimeMs();
+    set(updateRegionAtom, regionId, {
+      installedPack: {
+        regionId,
+        version,
+        sizeBytes,
+        coverage,
+        filePath,
+        installedAt,
+      },
+      download: null,
+    });
+    if (previousPack) {
+      await fileStore.removeFile(previousPack.filePath);
+    }
+  },
+);

@@ -20,7 +20,7 @@ const packDownloadSchema = z.object({
   filePath: z.string().min(1),
   /** The length of the verified prefix of the file. */
   downloadedBytes: z.int().nonnegative(),
-  /** True after the user cancels. Any other interrupted download resumes by itself. */
+  /** A paused download waits for the user. Any other resumes when the app becomes visible. */
   isPaused: z.boolean(),
 });
 export type PackDownload = z.infer<typeof packDownloadSchema>;
@@ -32,3 +32,5 @@ export const mapRegionSchema = z.object({
   download: packDownloadSchema.nullable(),
 });
 export type MapRegion = z.infer<typeof mapRegionSchema>;
+
+export type PackField = 'installedPack' | 'download';

@@ -5,6 +5,7 @@ import {
 } from '@react-navigation/native-stack';
 
 import {colors} from '@/constants/colors';
+import {useRegionRecovery} from '@/hooks/useRegionRecovery';
 import {AboutScreen} from '@/screens/AboutScreen';
 import {AirportDetailScreen} from '@/screens/AirportDetailScreen';
 import {AirportFormScreen} from '@/screens/AirportFormScreen';
@@ -40,6 +41,7 @@ const DISPLAY_OPTIONS: NativeStackNavigationOptions = {
 };
 
 export function RootNavigator() {
+  useRegionRecovery();
   return (
     <NavigationContainer theme={THEME}>
       <Stack.Navigator

@@ -1,5 +1,41 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+
+import {Notice} from '@/components/Notice';
 import {Screen} from '@/components/Screen';
+import {Text} from '@/components/Text';
+import {RESERVED_FREE_BYTES} from '@/features/regions/assertFreeSpace';
+import {formatFailure, formatSize} from '@/features/regions/formatDownload';
+
+import {FreeSpaceLabel} from './components/FreeSpaceLabel';
+import {NextStepButton} from './components/NextStepButton';
+import {RegionGrid} from './components/RegionGrid';
+import {useManifestRefresh} from './useManifestRefresh';
 
 export function RegionsScreen() {
-  return <Screen title="Regions">{null}</Screen>;
+  const {t} = useTranslation();
+  const manifestFailure = useManifestRefresh();
+
+  return (
+    <Screen
+      title={t('regions.title')}
+      headerAction={<FreeSpaceLabel />}
+      footer={<NextStepButton />}>
+      <View className="grow gap-4">
+        {manifestFailure && (
+          <Notice
+            tone="warning"
+            icon={CloudOff}
+            title={t('regions.refreshFailed')}
+            message={formatFailure(manifestFailure)}
+          />
+        )}
+        <RegionGrid />
+        <Text className="text-xs text-gray-600">
+          {t('regions.footnote', {reserve: formatSize(RESERVED_FREE_BYTES)})}
+        </Text>
+      </View>
+    </Screen>
+  );
 }

@@ -1,0 +1,29 @@
+import {useAtomValue} from 'jotai';
+import PlaneTakeoff from 'lucide-react-native/icons/plane-takeoff';
+import {useTranslation} from 'react-i18next';
+
+import {activePackAtom} from '@/atoms/regions';
+import {Button} from '@/components/Button';
+import {useAppNavigation} from '@/navigation/useAppNavigation';
+
+export function NextStepButton() {
+  const {t} = useTranslation();
+  const navigation = useAppNavigation();
+  const activePack = useAtomValue(activePackAtom);
+  const openFlightSetup = () => navigation.navigate('FlightSetup');
+
+  return activePack ? (
+    <Button
+      label={t('home.startFlight')}
+      icon={PlaneTakeoff}
+      onPress={openFlightSetup}
+    />
+  ) : (
+    <Button
+      label={t('regions.continueWithoutMap')}
+      variant="plain"
+      size="small"
+      onPress={openFlightSetup}
+    />
+  );
+}

@@ -1,0 +1,63 @@
+import {useAtomValue} from 'jotai';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+
+import {activePackAtom} from '@/atoms/regions';
+import {Notice} from '@/components/Notice';
+import {DownloadProgress} from '@/components/regions/DownloadProgress';
+import {formatFailure} from '@/features/regions/formatDownload';
+import type {RegionSummary} from '@/features/regions/summarizeRegion';
+
+import {DeletePackButton} from './DeletePackButton';
+import {DownloadButton} from './DownloadButton';
+import {PackDetails} from './PackDetails';
+import {RegionCardHeader} from './RegionCardHeader';
+import {SelectRegionButton} from './SelectRegionButton';
+
+export function RegionCard({region}: {region: RegionSummary}) {
+  const {t} = useTranslation();
+  const isActive = useAtomValue(activePackAtom)?.regionId === region.id;
+  const {download, failure, installedPack, isDamaged, state} = region;
+  const isSelectable = installedPack !== null && !isDamaged && !isActive;
+  const isDeletable =
+    (download ?? installedPack) !== null && state !== 'downloading';
+
+  return (
+    <View
+      testID={`region-${region.id}`}
+      className="grow overflow-hidden rounded-xl border border-gray-200 bg-white">
+      <RegionCardHeader region={region} isActive={isActive} />
+      <View className="flex-row flex-wrap items-center justify-end gap-x-4 gap-y-2 py-2.5 pl-4 pr-2.5">
+        <View className="min-h-11 grow basis-24 justify-center">
+          {download ? (
+            <DownloadProgress
+              region={region}
+              download={download}
+              background="light"
+            />
+          ) : (
+            <PackDetails region={region} />
+          )}
+        </View>
+        <View className="flex-row items-center gap-1.5">
+          {isSelectable && <SelectRegionButton regionId={region.id} />}
+          <DownloadButton region={region} />
+          {isDeletable && (
+            <DeletePackButton
+              regionId={region.id}
+              field={download ? 'download' : 'installedPack'}
+            />
+          )}
+        </View>
+      </View>
+      {(failure || state === 'damaged') && (
+        <View className="px-2.5 pb-2.5">
+          <Notice
+            tone="error"
+            message={failure ? formatFailure(failure) : t('regions.damaged')}
+          />
+        </View>
+      )}
+    </View>
+  );
+}
