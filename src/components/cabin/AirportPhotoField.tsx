@@ -1,0 +1,85 @@
+import {useAtomValue, useSetAtom} from 'jotai';
+import ImagePlus from 'lucide-react-native/icons/image-plus';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+
+import {
+  photoPathsByAirportIdAtom,
+  removeAirportPhotoAtom,
+  saveAirportPhotoAtom,
+} from '@/atoms/airportPhotos';
+import {useGuardedAction} from '@/hooks/useGuardedAction';
+import {useImagePicker} from '@/hooks/useImagePicker';
+import type {Airport} from '@/models/Airport';
+import {useServices} from '@/services/ServicesContext';
+
+import {Button} from '../Button';
+import {ConfirmSheet} from '../ConfirmSheet';
+import {Section} from '../Section';
+import {AirportPicture} from './AirportPicture';
+
+const MAX_PHOTO_SIZE_PX = 2400;
+
+export function AirportPhotoField({airport}: {airport: Airport}) {
+  const {t} = useTranslation();
+  const {device} = useServices();
+  const runAction = useGuardedAction();
+  const photoPath = useAtomValue(photoPathsByAirportIdAtom).get(airport.id);
+  const savePhoto = useSetAtom(saveAirportPhotoAtom);
+  const removePhoto = useSetAtom(removeAirportPhotoAtom);
+  const {pickImage, isPicking} = useImagePicker(MAX_PHOTO_SIZE_PX, sourceUri =>
+    savePhoto(airport.id, sourceUri),
+  );
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  if (!device.isTablet) {
+    return null;
+  }
+
+  const hasPhoto = photoPath !== undefined;
+  const builtInSource = airport.cityPictureId === null ? 'none' : 'builtIn';
+  const source = hasPhoto ? 'photo' : builtInSource;
+  return (
+    <Section
+      title={t('cabin.airportPhoto.title')}
+      caption={t(`cabin.airportPhoto.caption.${source}`)}>
+      {source !== 'none' && (
+        <View className="aspect-[10/7] overflow-hidden rounded-xl bg-display-background">
+          <AirportPicture airport={airport} photoPath={photoPath} />
+        </View>
+      )}
+      <View className="flex-row flex-wrap gap-3">
+        <Button
+          label={t(`cabin.airportPhoto.${hasPhoto ? 'replace' : 'choose'}`)}
+          icon={ImagePlus}
+          variant="tinted"
+          size="small"
+          isBusy={isPicking}
+          onPress={pickImage}
+        />
+        {hasPhoto && (
+          <Button
+            label={t('cabin.airportPhoto.remove')}
+            variant="destructiveTinted"
+            size="small"
+            isDisabled={isPicking}
+            onPress={() => setIsConfirming(true)}
+          />
+        )}
+      </View>
+      <ConfirmSheet
+        isVisible={isConfirming}
+        isDestructive
+        title={t('cabin.airportPhoto.removeTitle')}
+        message={t('cabin.airportPhoto.removeMessage')}
+        confirmLabel={t('cabin.airportPhoto.removeConfirm')}
+        onCancel={() => setIsConfirming(false)}
+        onConfirm={() => {
+          setIsConfirming(false);
+          runAction('airportPhoto.remove', () => removePhoto(airport.id));
+        }}
+      />
+    </Section>
+  );
+}

@@ -1,0 +1,79 @@
+import {useAtomValue} from 'jotai';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {twJoin} from 'tailwind-merge';
+
+import {photoPathsByAirportIdAtom} from '@/atoms/airportPhotos';
+import {colors} from '@/constants/colors';
+import {getDisplayCity} from '@/features/airports/getDisplayCity';
+import {useWindowLayout} from '@/hooks/useWindowLayout';
+import type {Airport} from '@/models/Airport';
+
+import {DisplayText} from '../display/DisplayText';
+import {GradientFill} from '../GradientFill';
+import {AirportPicture} from './AirportPicture';
+import {Headline} from './Headline';
+import {usePagePadding} from './usePagePadding';
+
+/** Keeps the values on the dark band at the bottom of a built-in picture. */
+const BOTTOM_MARGIN = 24;
+/** Built-in pictures keep this part of a landscape window clear for the caption. */
+const LANDSCAPE_CAPTION_WIDTH_RATIO = 0.55;
+/** Keeps the text readable over a white photo. */
+const SCRIM_STOPS = [
+  {offset: 0, opacity: 0.8},
+  {offset: 0.22, opacity: 0.56},
+  {offset: 0.46, opacity: 0},
+  {offset: 0.64, opacity: 0},
+  {offset: 0.86, opacity: 0.84},
+  {offset: 1, opacity: 0.94},
+].map(stop => ({...stop, color: colors.display.background}));
+
+interface Props {
+  destination: Airport;
+  /** The readouts along the bottom edge. */
+  children: ReactNode;
+}
+
+export function ArrivalPicturePage({destination, children}: Props) {
+  const {t} = useTranslation();
+  const {width, isLandscape, isLarge} = useWindowLayout();
+  const insets = useSafeAreaInsets();
+  const padding = usePagePadding();
+  const photoPath = useAtomValue(photoPathsByAirportIdAtom).get(destination.id);
+  const contentWidth = width - padding.paddingLeft - padding.paddingRight;
+
+  return (
+    <View
+      className="flex-1 justify-between overflow-hidden bg-display-background"
+      style={{
+        ...padding,
+        paddingBottom: Math.max(insets.bottom, BOTTOM_MARGIN),
+      }}>
+      <AirportPicture airport={destination} photoPath={photoPath} />
+      {photoPath !== undefined && <GradientFill stops={SCRIM_STOPS} />}
+      <View>
+        <DisplayText className={isLarge ? 'text-2xl' : 'text-lg'}>
+          {t('cabin.arrival.arrivingIn')}
+        </DisplayText>
+        <Headline
+          text={getDisplayCity(destination)}
+          maxFontSize={isLarge ? 116 : 64}
+          maxWidth={
+            contentWidth * (isLandscape ? LANDSCAPE_CAPTION_WIDTH_RATIO : 1)
+          }
+          maxLineCount={1}
+        />
+      </View>
+      <View
+        className={twJoin(
+          'flex-row flex-wrap',
+          isLarge ? 'gap-x-16' : 'justify-between gap-x-2',
+        )}>
+        {children}
+      </View>
+    </View>
+  );
+}

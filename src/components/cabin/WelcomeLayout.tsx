@@ -1,0 +1,69 @@
+import {useState} from 'react';
+import {View, type LayoutRectangle} from 'react-native';
+import {twJoin} from 'tailwind-merge';
+
+import {useWindowLayout} from '@/hooks/useWindowLayout';
+import type {Branding} from '@/models/Branding';
+
+import {DestinationPanel} from './DestinationPanel';
+import {OperatorLogo} from './OperatorLogo';
+import {usePagePadding} from './usePagePadding';
+import {WelcomeMap} from './WelcomeMap';
+import {WelcomeMessage} from './WelcomeMessage';
+import type {WelcomePlan} from './WelcomePlan';
+
+const LANDSCAPE_TEXT_WIDTH_RATIO = 0.48;
+
+interface Props {
+  plan: WelcomePlan;
+  branding: Branding;
+}
+
+/** The text is left of the route in landscape, and above it in portrait. */
+export function WelcomeLayout({plan, branding}: Props) {
+  const {width, height, isLandscape, isLarge} = useWindowLayout();
+  const padding = usePagePadding();
+  const [freeArea, setFreeArea] = useState<LayoutRectangle | null>(null);
+  const contentWidth = width - padding.paddingLeft - padding.paddingRight;
+
+  return (
+    <View
+      className="flex-1 overflow-hidden bg-display-background"
+      style={padding}>
+      {freeArea && (
+        <WelcomeMap
+          plan={plan}
+          freeInsets={{
+            top: padding.paddingTop + freeArea.y,
+            right: padding.paddingRight,
+            bottom: height - padding.paddingTop - freeArea.y - freeArea.height,
+            left: padding.paddingLeft + freeArea.x,
+          }}
+        />
+      )}
+      <View className={twJoin('flex-1', isLandscape && 'flex-row')}>
+        <View className="items-start">
+          <OperatorLogo logo={branding.logo} />
+          <View
+            className={twJoin(
+              'grow justify-center',
+              isLarge && !isLandscape ? 'pt-12' : 'py-4',
+            )}>
+            <WelcomeMessage
+              welcomeText={branding.welcomeText}
+              plan={plan}
+              width={
+                contentWidth * (isLandscape ? LANDSCAPE_TEXT_WIDTH_RATIO : 1)
+              }
+            />
+          </View>
+        </View>
+        <View
+          className="flex-1"
+          onLayout={event => setFreeArea(event.nativeEvent.layout)}
+        />
+      </View>
+      <DestinationPanel plan={plan} />
+    </View>
+  );
+}

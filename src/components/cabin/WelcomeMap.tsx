@@ -1,0 +1,70 @@
+import {View} from 'react-native';
+
+import {colors} from '@/constants/colors';
+import {getDisplayCity} from '@/features/airports/getDisplayCity';
+import type {Insets} from '@/features/map/geometry';
+import {useWindowLayout} from '@/hooks/useWindowLayout';
+import type {Position} from '@/models/Position';
+
+import {GradientFill} from '../GradientFill';
+import {RouteMap} from '../map/RouteMap';
+import type {WelcomePlan} from './WelcomePlan';
+
+const EMPTY_TRAIL: Position[] = [];
+const ROUTE_MARGIN = 48;
+/** Opacity of the page background, by distance in points past the edge of the text. */
+const FADE_STOPS = [
+  {distance: -260, opacity: 0.97},
+  {distance: -100, opacity: 0.9},
+  {distance: -20, opacity: 0.74},
+  {distance: 50, opacity: 0.32},
+  {distance: 110, opacity: 0.08},
+  {distance: 170, opacity: 0},
+];
+
+interface Props {
+  plan: WelcomePlan;
+  /** The distances from the window's edges to the area that the text and the panel leave free. */
+  freeInsets: Insets;
+}
+
+/** The route map behind the welcome page. It fades out under the text. */
+export function WelcomeMap({plan, freeInsets}: Props) {
+  const {origin, destination, units} = plan;
+  const {width, height, isLandscape} = useWindowLayout();
+  const textSide = isLandscape ? 'left' : 'top';
+  const textEdge = freeInsets[textSide];
+  const routeEdge = textEdge + ROUTE_MARGIN;
+  const textArea = isLandscape
+    ? {x: 0, y: 0, width: routeEdge, height}
+    : {x: 0, y: 0, width, height: routeEdge};
+  const panelArea = {
+    x: 0,
+    y: height - freeInsets.bottom,
+    width,
+    height: freeInsets.bottom,
+  };
+
+  return (
+    <View aria-hidden className="absolute inset-0">
+      <RouteMap
+        origin={{...origin, name: getDisplayCity(origin)}}
+        destination={{...destination, name: getDisplayCity(destination)}}
+        trail={EMPTY_TRAIL}
+        aircraft={null}
+        units={units}
+        insets={{...freeInsets, [textSide]: routeEdge}}
+        obstacles={[textArea, panelArea]}
+        isActive
+      />
+      <GradientFill
+        direction={isLandscape ? 'right' : 'down'}
+        stops={FADE_STOPS.map(({distance, opacity}) => ({
+          offset: (textEdge + distance) / (isLandscape ? width : height),
+          color: colors.display.background,
+          opacity,
+        })).filter(({offset}) => offset >= 0 && offset <= 1)}
+      />
+    </View>
+  );
+}

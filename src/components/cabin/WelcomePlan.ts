@@ -1,0 +1,3 @@
+import type {FlightPlan} from '@/models/Flight';
+
+export type WelcomePlan = Pick<FlightPlan, 'origin' | 'destination' | 'units'>;

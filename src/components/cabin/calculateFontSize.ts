@@ -1,0 +1,65 @@
+const MIN_FONT_SIZE = 24;
+const FONT_SIZE_STEP = 4;
+/** Mean advance widths of Inter Light in em, rounded up. Wide characters are CJK and emoji. */
+const CHARACTER_WIDTHS_EM = {
+  space: 0.27,
+  lowercase: 0.55,
+  uppercase: 0.7,
+  wide: 1.05,
+};
+const FIRST_WIDE_CHARACTER = '\u2e80';
+
+export interface TextLimits {
+  maxFontSize: number;
+  maxWidth: number;
+  maxLineCount: number;
+}
+
+/** Estimates the largest font size at which `text` keeps to the limits without a broken word. */
+export function calculateFontSize(
+  text: string,
+  {maxFontSize, maxWidth, maxLineCount}: TextLimits,
+): number {
+  const wordWidthsEm = text.split(/\s+/).map(estimateWidthEm);
+  let fontSize = maxFontSize;
+  while (
+    fontSize > MIN_FONT_SIZE &&
+    countLines(wordWidthsEm, maxWidth / fontSize) > maxLineCount
+  ) {
+    fontSize -= FONT_SIZE_STEP;
+  }
+  return fontSize;
+}
+
+function estimateWidthEm(word: string): number {
+  return Array.from(word, getCharacterWidthEm).reduce(
+    (sum, widthEm) => sum + widthEm,
+    0,
+  );
+}
+
+function getCharacterWidthEm(character: string): number {
+  if (character >= FIRST_WIDE_CHARACTER) {
+    return CHARACTER_WIDTHS_EM.wide;
+  }
+  return character === character.toLowerCase()
+    ? CHARACTER_WIDTHS_EM.lowercase
+    : CHARACTER_WIDTHS_EM.uppercase;
+}
+
+/** Returns Infinity when a word is wider than a line. */
+function countLines(wordWidthsEm: number[], lineWidthEm: number): number {
+  let lineCount = 0;
+  let freeWidthEm = -1;
+  for (const widthEm of wordWidthsEm) {
+    if (widthEm > lineWidthEm) {
+      return Infinity;
+    }
+    if (widthEm > freeWidthEm) {
+      lineCount++;
+      freeWidthEm = lineWidthEm;
+    }
+    freeWidthEm -= widthEm + CHARACTER_WIDTHS_EM.space;
+  }
+  return lineCount;
+}

@@ -1,0 +1,7 @@
+import {useAtomValue} from 'jotai';
+
+import {hasCrewPageAtom} from '@/atoms/crew';
+
+export function useHasCrewPage(): boolean {
+  return useAtomValue(hasCrewPageAtom);
+}
