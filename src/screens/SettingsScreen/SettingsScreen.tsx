@@ -1,5 +1,40 @@
+import {useTranslation} from 'react-i18next';
+
+import {Columns} from '@/components/Columns';
+import {DimLevelPicker} from '@/components/DimLevelPicker';
+import {PinSettingsRows} from '@/components/pin/PinSettingsRows';
 import {Screen} from '@/components/Screen';
+import {Section} from '@/components/Section';
+import {useServices} from '@/services/ServicesContext';
+
+import {DefaultUnitsSection} from './components/DefaultUnitsSection';
+import {DiagnosticsSection} from './components/DiagnosticsSection';
+import {SupportSection} from './components/SupportSection';
+import {TabletPagesSection} from './components/TabletPagesSection';
 
 export function SettingsScreen() {
-  return <Screen title="Settings">{null}</Screen>;
+  const {t} = useTranslation();
+  const {device} = useServices();
+  return (
+    <Screen title={t('settings.title')}>
+      <Columns
+        start={
+          <>
+            <DefaultUnitsSection />
+            <DimLevelPicker />
+            {device.isTablet && <TabletPagesSection />}
+          </>
+        }
+        end={
+          <>
+            <Section title={t('settings.pin')}>
+              <PinSettingsRows />
+            </Section>
+            <DiagnosticsSection />
+            <SupportSection />
+          </>
+        }
+      />
+    </Screen>
+  );
 }

@@ -1,0 +1,73 @@
+import {zodResolver} from '@hookform/resolvers/zod';
+import Send from 'lucide-react-native/icons/send';
+import {useForm} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {z} from 'zod';
+
+import {Button} from '@/components/Button';
+import {FormTextField} from '@/components/FormTextField';
+import {Section} from '@/components/Section';
+import {useGuardedAction} from '@/hooks/useGuardedAction';
+import {useWindowLayout} from '@/hooks/useWindowLayout';
+import {i18n} from '@/i18n';
+import {useServices} from '@/services/ServicesContext';
+
+import {sendCityRequest} from '../sendCityRequest';
+
+const MAX_CITY_LENGTH = 80;
+
+const cityRequestSchema = z.object({
+  city: z
+    .string()
+    .trim()
+    .min(1, i18n.t('help.cityRequest.required'))
+    .max(
+      MAX_CITY_LENGTH,
+      i18n.t('help.cityRequest.tooLong', {limit: MAX_CITY_LENGTH}),
+    ),
+});
+
+export function CityRequestForm() {
+  const {t} = useTranslation();
+  const services = useServices();
+  const runAction = useGuardedAction();
+  const {isWide} = useWindowLayout();
+  const {control, handleSubmit} = useForm({
+    resolver: zodResolver(cityRequestSchema),
+    defaultValues: {city: ''},
+  });
+  const submitRequest = handleSubmit(({city}) =>
+    runAction(
+      'help.cityRequest',
+      () => sendCityRequest(services, city),
+      t('common.openFailed'),
+    ),
+  );
+
+  return (
+    <Section
+      title={t('help.cityRequest.title')}
+      caption={t('help.cityRequest.caption')}>
+      <View className={isWide ? 'flex-row items-center gap-10' : 'gap-4'}>
+        <FormTextField
+          control={control}
+          name="city"
+          label={t('help.cityRequest.label')}
+          placeholder={t('help.cityRequest.placeholder')}
+          autoCapitalize="words"
+          returnKeyType="send"
+          onSubmitEditing={() => submitRequest()}
+          className="grow"
+        />
+        <Button
+          label={t('help.cityRequest.send')}
+          icon={Send}
+          variant="tinted"
+          size="small"
+          onPress={submitRequest}
+        />
+      </View>
+    </Section>
+  );
+}
