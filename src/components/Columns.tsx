@@ -7,14 +7,17 @@ import {useWindowLayout} from '@/hooks/useWindowLayout';
 interface Props {
   start: ReactNode;
   end: ReactNode;
+  /** Stacks the columns in a wide window too. */
+  isStacked?: boolean;
 }
 
 /** Two columns in a wide window, stacked in a narrow one. */
-export function Columns({start, end}: Props) {
+export function Columns({start, end, isStacked}: Props) {
   const {isWide} = useWindowLayout();
-  const columnClasses = twJoin('gap-6', isWide && 'flex-1');
+  const isRow = isWide && !isStacked;
+  const columnClasses = twJoin('gap-6', isRow && 'flex-1');
   return (
-    <View className={isWide ? 'flex-row gap-10' : 'gap-6'}>
+    <View className={isRow ? 'flex-row gap-10' : 'gap-6'}>
       <View className={columnClasses}>{start}</View>
       <View className={columnClasses}>{end}</View>
     </View>
