@@ -27,8 +27,21 @@ export const flightSchema = flightPlanSchema.extend({
   id: z.string().min(1),
   state: z.enum(['setup', 'welcome', 'ground', 'airborne', 'arrived', 'ended']),
   startedAt: z.number(),
+  /** Stays null when no fix was received around the take-off. */
   takeoffAt: z.number().nullable(),
-  peakAltFt: z.int().nullable(),
+  arrivedAt: z.number().nullable(),
+  /** From the origin, or from the position where the destination was changed in flight. */
   routeDistanceNm: z.number(),
 });
 export type Flight = z.infer<typeof flightSchema>;
+
+/** Kept apart from `Flight` while the flight is active, because it changes with every fix. */
+export const flightSummarySchema = z.object({
+  durationMs: z.number().nullable(),
+  flownDistanceNm: z.number(),
+  peakAltFt: z.int().nullable(),
+});
+export type FlightSummary = z.infer<typeof flightSummarySchema>;
+
+export const pastFlightSchema = flightSchema.extend(flightSummarySchema.shape);
+export type PastFlight = z.infer<typeof pastFlightSchema>;

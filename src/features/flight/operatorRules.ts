@@ -1,0 +1,46 @@
+import type {Airport} from '@/models/Airport';
+import type {PageLock} from '@/models/Flight';
+import {calculateDistanceNm} from '@/utils/geo';
+
+import {resolveSlots} from './briefingRules';
+import {
+  hasTakenOff,
+  updateFlight,
+  type FlightState,
+  type Transition,
+} from './flightState';
+import {enterState, withoutEffects} from './transitions';
+
+/** Locking a page also ends Welcome, since the operator has asked to see that page. */
+export function changePageLock(
+  state: FlightState,
+  pageLock: PageLock,
+): Transition {
+  const next = {...updateFlight(state, {pageLock}), pictureShownAt: null};
+  return state.flight.state === 'welcome' && pageLock !== 'auto'
+    ? enterState(next, {state: 'ground'})
+    : withoutEffects(next);
+}
+
+export function changeDestination(
+  state: FlightState,
+  destination: Airport,
+): Transition {
+  const {flight, fix, pendingSlots, summary} = state;
+  if (destination.id === flight.destination.id) {
+    return withoutEffects(state);
+  }
+  const isDiversion = hasTakenOff(flight) && fix !== null;
+  const routeStart = isDiversion ? fix : flight.origin;
+  const routeDistanceNm = calculateDistanceNm(routeStart, destination);
+  const next = {
+    ...updateFlight(state, {destination, routeDistanceNm}),
+    routeOffsetNm: summary.flownDistanceNm,
+    pictureShownAt: null,
+  };
+  // The middle of a diversion is not the middle of the flight.
+  const missedSlots = isDiversion
+    ? pendingSlots.filter(slot => slot !== 'arrival')
+    : [];
+  return resolveSlots(next, missedSlots);
+}

@@ -1,0 +1,76 @@
+import type {FlightSummary} from '@/models/Flight';
+import type {NormalizedFix} from '@/models/FlightCheckpoint';
+import type {TrailPoint} from '@/models/TrailPoint';
+import {calculateDistanceNm} from '@/utils/geo';
+
+import {isSpeedAbove} from './fixConditions';
+import {hasTakenOff, type FlightState, type Transition} from './flightState';
+import {FLYING_SPEED_KT} from './thresholds';
+import {isSignificantPoint, limitTrail} from './trail';
+import {applyRules, withoutEffects} from './transitions';
+
+function addTrailPoint(state: FlightState, point: TrailPoint): Transition {
+  return {
+    state: {
+      ...state,
+      trail: limitTrail([...state.trail, point]),
+      trailPointCount: state.trailPointCount + 1,
+    },
+    effects: [{type: 'trail_point_added', point, index: state.trailPointCount}],
+  };
+}
+
+function startTrail(state: FlightState): Transition {
+  if (state.trail.length > 0) {
+    return withoutEffects(state);
+  }
+  const {lat, lon} = state.groundPoint ?? state.flight.origin;
+  const altitudeFt = state.groundPoint?.altitudeFt ?? null;
+  return addTrailPoint(state, {lat, lon, altitudeFt, flownDistanceNm: 0});
+}
+
+function calculateSummary(
+  {flight, summary, trail}: FlightState,
+  fix: NormalizedFix,
+): FlightSummary {
+  const lastPoint = trail[trail.length - 1];
+  return {
+    durationMs:
+      flight.takeoffAt === null ? null : Math.max(0, fix.t - flight.takeoffAt),
+    flownDistanceNm:
+      lastPoint.flownDistanceNm + calculateDistanceNm(lastPoint, fix),
+    peakAltFt:
+      fix.altitudeFt === null
+        ? summary.peakAltFt
+        : Math.max(Math.round(fix.altitudeFt), summary.peakAltFt ?? -Infinity),
+  };
+}
+
+function extendTrail(state: FlightState, fix: NormalizedFix): Transition {
+  const summary = calculateSummary(state, fix);
+  const point: TrailPoint = {
+    lat: fix.lat,
+    lon: fix.lon,
+    altitudeFt: fix.altitudeFt,
+    flownDistanceNm: summary.flownDistanceNm,
+  };
+  return isArrivalFix(state, fix) || isSignificantPoint(state.trail, point)
+    ? addTrailPoint({...state, summary}, point)
+    : withoutEffects({...state, summary});
+}
+
+function isArrivalFix({flight}: FlightState, fix: NormalizedFix): boolean {
+  return flight.arrivedAt === fix.t;
+}
+
+/** Updates the trail and the summary. Taxiing and parking add to neither. */
+export function recordProgress(
+  state: FlightState,
+  fix: NormalizedFix,
+): Transition {
+  const isInFlight =
+    hasTakenOff(state.flight) && isSpeedAbove(fix, FLYING_SPEED_KT);
+  return isInFlight || isArrivalFix(state, fix)
+    ? applyRules(state, [startTrail, next => extendTrail(next, fix)])
+    : withoutEffects(state);
+}
