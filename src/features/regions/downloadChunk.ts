@@ -9,7 +9,7 @@ import {DownloadError, getDownloadFailure} from './DownloadError';
 import {requestRange, type DownloadServices} from './requestRange';
 
 /** iOS reports no progress for a range, so a stall is a chunk slower than 280 kbit/s. */
-export const CHUNK_TIMEOUT_MS = 2 * MINUTE_MS;
+const CHUNK_TIMEOUT_MS = 2 * MINUTE_MS;
 export const RETRY_DELAYS_MS = [SECOND_MS, 3 * SECOND_MS];
 
 const isTransientFailure = isMatching(

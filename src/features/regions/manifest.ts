@@ -15,7 +15,7 @@ import {requestRange, type DownloadServices} from './requestRange';
 
 /** Four packs of the maximum size need about 160 KiB. */
 export const MAX_MANIFEST_SIZE_BYTES = 256 * 1024;
-export const MANIFEST_TIMEOUT_MS = 15 * SECOND_MS;
+const MANIFEST_TIMEOUT_MS = 15 * SECOND_MS;
 
 /** Throws a `DownloadError` for anything other than a valid manifest. */
 export function parseManifest(bytes: Uint8Array): PackManifest {

@@ -1,7 +1,9 @@
+import {useAtomValue} from 'jotai';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
+import {activeFlightAtom} from '@/atoms/flight';
 import {Notice} from '@/components/Notice';
 import {Screen} from '@/components/Screen';
 import {Text} from '@/components/Text';
@@ -16,12 +18,13 @@ import {useManifestRefresh} from './useManifestRefresh';
 export function RegionsScreen() {
   const {t} = useTranslation();
   const manifestFailure = useManifestRefresh();
+  const activeFlight = useAtomValue(activeFlightAtom);
 
   return (
     <Screen
       title={t('regions.title')}
       headerAction={<FreeSpaceLabel />}
-      footer={<NextStepButton />}>
+      footer={!activeFlight && <NextStepButton />}>
       <View className="grow gap-4">
         {manifestFailure && (
           <Notice
