@@ -1,0 +1,140 @@
+import {CsvError, parse} from 'csv-parse/sync';
+import {z} from 'zod';
+
+import type {PositionFix} from '@/models/PositionFix';
+
+import {InputError} from './InputError';
+
+const DECIMAL_NUMBER = /^[+-]?(\d+\.?\d*|\.\d+)(e[+-]?\d+)?$/i;
+const UNKNOWN_VALUE = /^(|nan|null|n\/?a)$/i;
+
+function createNumberSchema(decimalSeparator: string) {
+  return z
+    .string()
+    .overwrite(text => text.replace('−', '-').replace(decimalSeparator, '.'))
+    .regex(DECIMAL_NUMBER, 'expected a number such as 1257.5')
+    .transform(Number);
+}
+
+function createRangeSchema(limitDeg: number) {
+  const message = `expected degrees from -${limitDeg} to ${limitDeg}`;
+  return z.number().min(-limitDeg, message).max(limitDeg, message);
+}
+
+const timestampSchema = z
+  .string()
+  .overwrite(text => text.toUpperCase().replace(' ', 'T'))
+  .pipe(
+    z.iso.datetime({
+      offset: true,
+      error:
+        'expected an ISO 8601 time with a time zone, such as 2027-06-01T10:00:00Z',
+    }),
+  )
+  .transform(Date.parse);
+
+function createRowSchema(decimalSeparator: string) {
+  const numberSchema = createNumberSchema(decimalSeparator);
+  const optionalNumberSchema = z
+    .string()
+    .transform(text => (UNKNOWN_VALUE.test(text) ? null : text))
+    .pipe(numberSchema.nullable());
+  return z.object({
+    t: timestampSchema,
+    lat: numberSchema.pipe(createRangeSchema(90)),
+    lon: numberSchema.pipe(createRangeSchema(180)),
+    altM: optionalNumberSchema,
+    speedMs: optionalNumberSchema,
+    courseDeg: optionalNumberSchema,
+    hAccM: optionalNumberSchema,
+  });
+}
+
+interface Row {
+  cells: string[];
+  /** The line in the file, counted from 1. */
+  rowNumber: number;
+}
+
+function readRows(text: string, delimiter: string): Row[] {
+  const rows: Row[] = [];
+  try {
+    parse(text, {
+      bom: true,
+      delimiter,
+      record_delimiter: ['\r\n', '\n', '\r'],
+      relax_column_count: true,
+      skip_records_with_empty_values: true,
+      on_record(cells, {lines}) {
+        rows.push({cells: cells.map(cell => cell.trim()), rowNumber: lines});
+        return null;
+      },
+    });
+  } catch (error) {
+    if (error instanceof CsvError) {
+      throw new InputError(
+        `row ${error.lines}, column ${Number(error.index) + 1}: ${error.message}`,
+      );
+    }
+    throw error;
+  }
+  return rows;
+}
+
+function findColumnIndex(header: Row, column: string): number {
+  const names = header.cells.map(name => name.toLowerCase());
+  const index = names.indexOf(column.toLowerCase());
+  if (index === -1 || index !== names.lastIndexOf(column.toLowerCase())) {
+    throw new InputError(
+      `row ${header.rowNumber}, column ${column}: expected once in the header, found "${header.cells.join(',')}"`,
+    );
+  }
+  return index;
+}
+
+function checkCellCount(header: Row, {cells, rowNumber}: Row): void {
+  const expectedCount = header.cells.length;
+  if (
+    cells.length < expectedCount ||
+    cells.slice(expectedCount).some(cell => cell !== '')
+  ) {
+    const column = header.cells[cells.length] ?? expectedCount + 1;
+    throw new InputError(
+      `row ${rowNumber}, column ${column}: expected ${expectedCount} cells, found ${cells.length}`,
+    );
+  }
+}
+
+/** Throws an `InputError` that names the row and column of the first fault. */
+export function parseTrack(text: string): PositionFix[] {
+  const delimiter = /[,;\t]/.exec(text)?.[0] ?? ',';
+  const [header, ...rows] = readRows(text, delimiter);
+  if (header === undefined) {
+    throw new InputError('the file is empty');
+  }
+  // Spreadsheets that write decimal commas separate cells with semicolons.
+  const rowSchema = createRowSchema(delimiter === ';' ? ',' : '.');
+  const columns = Object.keys(rowSchema.shape).map(name => ({
+    name,
+    index: findColumnIndex(header, name),
+  }));
+  if (rows.length === 0) {
+    throw new InputError('the file has a header but no fixes');
+  }
+
+  return rows.map(row => {
+    checkCellCount(header, row);
+    const record = Object.fromEntries(
+      columns.map(({name, index}) => [name, row.cells[index]]),
+    );
+    const result = rowSchema.safeParse(record);
+    if (!result.success) {
+      const [{path, message}] = result.error.issues;
+      const column = String(path[0]);
+      throw new InputError(
+        `row ${row.rowNumber}, column ${column}: ${message}, found "${record[column]}"`,
+      );
+    }
+    return result.data;
+  });
+}
