@@ -1,3 +1,31 @@
-export function FakeCameraView() {
-  return null;
+import {useEffect, useImperativeHandle} from 'react';
+import {Image, StyleSheet} from 'react-native';
+
+import type {CameraViewProps} from '@/services/CameraView';
+
+import {getPreviewSettings} from '../previewSettings';
+import {
+  renderSampleImage,
+  SAMPLE_IMAGE_URLS,
+} from '../sampleData/renderSampleImage';
+
+const SCENE_URLS = {
+  front: SAMPLE_IMAGE_URLS.firstOfficer,
+  back: SAMPLE_IMAGE_URLS.captain,
+};
+
+export function FakeCameraView({ref, facing, onUnavailable}: CameraViewProps) {
+  useImperativeHandle(ref, () => ({
+    capturePhoto: () => renderSampleImage(SCENE_URLS[facing]),
+  }));
+
+  useEffect(() => {
+    if (getPreviewSettings().camera === 'no_hardware') {
+      onUnavailable();
+    }
+  }, [onUnavailable]);
+
+  return (
+    <Image source={{uri: SCENE_URLS[facing]}} style={StyleSheet.absoluteFill} />
+  );
 }

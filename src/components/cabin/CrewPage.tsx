@@ -10,6 +10,7 @@ import {useWindowLayout} from '@/hooks/useWindowLayout';
 import {GradientFill} from '../GradientFill';
 import {CrewCard} from './CrewCard';
 import {Headline} from './Headline';
+import {useGroupIndex} from './useGroupIndex';
 import {usePagePadding} from './usePagePadding';
 
 const BACKGROUND_STOPS = [
@@ -29,7 +30,8 @@ export function CrewPage() {
     width: width - padding.paddingLeft - padding.paddingRight,
     height: height - padding.paddingTop - padding.paddingBottom - title.height,
   };
-  const grid = calculateCrewGrid(members.length, area);
+  const {grid, groupCount, groupSize} = calculateCrewGrid(members.length, area);
+  const startIndex = useGroupIndex(groupCount) * groupSize;
   const gridWidth = grid.columnCount * (grid.cardWidth + CARD_GAP) - CARD_GAP;
 
   return (
@@ -47,7 +49,7 @@ export function CrewPage() {
         <View
           className="flex-row flex-wrap justify-center"
           style={{width: gridWidth, gap: CARD_GAP}}>
-          {members.map(member => (
+          {members.slice(startIndex, startIndex + groupSize).map(member => (
             <CrewCard key={member.id} member={member} grid={grid} />
           ))}
         </View>

@@ -1,10 +1,12 @@
+import type {Size} from '../map/geometry';
+
 /** Sizes are in points. */
 export const CARD_GAP = 16;
 export const LINE_HEIGHT_RATIO = 1.25;
 export const MAX_TEXT_LINE_COUNT = 2;
 const MAX_CARD_WIDTH = 420;
 const MIN_CARD_WIDTH = 124;
-const MIN_PHOTO_SIZE = 40;
+const MIN_PHOTO_SIZE = 80;
 const MIN_FONT_SIZE = 16;
 const RATIOS_TO_CARD_WIDTH = {
   padding: 0.07,
@@ -22,16 +24,21 @@ export interface CrewGrid {
   positionFontSize: number;
 }
 
-interface Area {
-  width: number;
-  height: number;
+/** Divides a crew into the fewest groups that each fit `area`, to be shown in turn. */
+export function calculateCrewGrid(memberCount: number, area: Size) {
+  for (let groupCount = 1; ; groupCount++) {
+    const groupSize = Math.max(1, Math.ceil(memberCount / groupCount));
+    const grid = findLargestGrid(groupSize, area);
+    if (grid.photoSize >= MIN_PHOTO_SIZE || groupSize === 1) {
+      return {grid, groupCount, groupSize};
+    }
+  }
 }
 
-/** Chooses the grid with the largest photos. It overflows `area` only at the minimum photo size. */
-export function calculateCrewGrid(memberCount: number, area: Area): CrewGrid {
-  let bestGrid = createGrid(1, memberCount, area);
-  for (let rowCount = memberCount - 1; rowCount >= 1; rowCount--) {
-    const grid = createGrid(Math.ceil(memberCount / rowCount), rowCount, area);
+function findLargestGrid(cardCount: number, area: Size): CrewGrid {
+  let bestGrid = createGrid(1, cardCount, area);
+  for (let rowCount = cardCount - 1; rowCount >= 1; rowCount--) {
+    const grid = createGrid(Math.ceil(cardCount / rowCount), rowCount, area);
     if (
       grid.cardWidth >= MIN_CARD_WIDTH &&
       grid.photoSize >= bestGrid.photoSize
@@ -39,19 +46,20 @@ export function calculateCrewGrid(memberCount: number, area: Area): CrewGrid {
       bestGrid = grid;
     }
   }
-  return {...bestGrid, photoSize: Math.max(MIN_PHOTO_SIZE, bestGrid.photoSize)};
+  return bestGrid;
 }
 
 function createGrid(
   columnCount: number,
   rowCount: number,
-  area: Area,
+  area: Size,
 ): CrewGrid {
   const ratios = RATIOS_TO_CARD_WIDTH;
   const cardHeight = divideLength(area.height, rowCount);
   const cardWidth = Math.min(
     divideLength(area.width, columnCount),
     MAX_CARD_WIDTH,
+    cardHeight,
   );
   const padding = Math.round(cardWidth * ratios.padding);
   const nameFontSize = Math.max(MIN_FONT_SIZE, cardWidth * ratios.name);

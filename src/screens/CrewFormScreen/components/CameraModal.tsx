@@ -1,0 +1,105 @@
+import X from 'lucide-react-native/icons/x';
+import {useRef, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Image, Modal, StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+
+import {IconButton} from '@/components/IconButton';
+import {Text} from '@/components/Text';
+import {ToastHost} from '@/components/ToastHost';
+import {colors} from '@/constants/colors';
+import {useGuardedAction} from '@/hooks/useGuardedAction';
+import type {CameraHandle, CameraViewProps} from '@/services/CameraView';
+import {useServices} from '@/services/ServicesContext';
+
+import {CaptureControls} from './CaptureControls';
+import {ReviewControls} from './ReviewControls';
+import {Viewfinder} from './Viewfinder';
+
+interface Props {
+  /** Receives a temporary file. */
+  onAccept: (sourceUri: string) => void;
+  onUnavailable: () => void;
+  onClose: () => void;
+}
+
+export function CameraModal({onAccept, onUnavailable, onClose}: Props) {
+  const {t} = useTranslation();
+  const {CameraView} = useServices();
+  const insets = useSafeAreaInsets();
+  const runAction = useGuardedAction();
+  const cameraRef = useRef<CameraHandle>(null);
+  const [facing, setFacing] = useState<CameraViewProps['facing']>('front');
+  const [isCapturing, setIsCapturing] = useState(false);
+  const [photoUri, setPhotoUri] = useState<string>();
+
+  async function capturePhoto() {
+    setIsCapturing(true);
+    await runAction(
+      'camera.capture',
+      async () => setPhotoUri(await cameraRef.current?.capturePhoto()),
+      t('crew.camera.captureFailed'),
+    );
+    setIsCapturing(false);
+  }
+
+  return (
+    <Modal
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
+      aria-label={t('crew.camera.title')}
+      onRequestClose={onClose}>
+      <View
+        className="flex-1 bg-gray-900"
+        style={{paddingTop: insets.top, paddingBottom: insets.bottom}}>
+        <View className="h-16 flex-row items-center gap-1 px-2.5">
+          <IconButton
+            icon={X}
+            label={t('crew.camera.close')}
+            color={colors.white}
+            onPress={onClose}
+          />
+          <Text role="heading" className="font-medium text-xl text-white">
+            {t('crew.camera.title')}
+          </Text>
+        </View>
+        <View className="flex-1 items-center justify-center">
+          <Viewfinder>
+            <CameraView
+              ref={cameraRef}
+              facing={facing}
+              onUnavailable={onUnavailable}
+            />
+            {photoUri !== undefined && (
+              <Image
+                accessible
+                accessibilityLabel={t('crew.camera.captured')}
+                source={{uri: photoUri}}
+                style={StyleSheet.absoluteFill}
+              />
+            )}
+          </Viewfinder>
+          <View className="h-44 w-full max-w-[420px] justify-center px-5">
+            {photoUri === undefined ? (
+              <CaptureControls
+                isCapturing={isCapturing}
+                onCapture={capturePhoto}
+                onSwitchCamera={() =>
+                  setFacing(facing === 'front' ? 'back' : 'front')
+                }
+              />
+            ) : (
+              <ReviewControls
+                onRetake={() => setPhotoUri(undefined)}
+                onAccept={() => onAccept(photoUri)}
+              />
+            )}
+          </View>
+        </View>
+      </View>
+      <ToastHost />
+    </Modal>
+  );
+}
