@@ -3,7 +3,9 @@ import {
   createNativeStackNavigator,
   type NativeStackNavigationOptions,
 } from '@react-navigation/native-stack';
+import {useAtomValue} from 'jotai';
 
+import {activeFlightAtom} from '@/atoms/flight';
 import {colors} from '@/constants/colors';
 import {useRegionRecovery} from '@/hooks/useRegionRecovery';
 import {AboutScreen} from '@/screens/AboutScreen';
@@ -23,6 +25,7 @@ import {HomeScreen} from '@/screens/HomeScreen';
 import {RegionsScreen} from '@/screens/RegionsScreen';
 import {SettingsScreen} from '@/screens/SettingsScreen';
 
+import {DISPLAY_NAVIGATION_STATE} from './displayState';
 import type {RouteParams} from './routeParams';
 
 const Stack = createNativeStackNavigator<RouteParams>();
@@ -42,8 +45,11 @@ const DISPLAY_OPTIONS: NativeStackNavigationOptions = {
 
 export function RootNavigator() {
   useRegionRecovery();
+  const hasActiveFlight = useAtomValue(activeFlightAtom) !== null;
   return (
-    <NavigationContainer theme={THEME}>
+    <NavigationContainer
+      initialState={hasActiveFlight ? DISPLAY_NAVIGATION_STATE : undefined}
+      theme={THEME}>
       <Stack.Navigator
         initialRouteName="Home"
         screenOptions={{headerShown: false, statusBarStyle: 'dark'}}>

@@ -1,5 +1,45 @@
-import {Screen} from '@/components/Screen';
+import {usePreventRemove} from '@react-navigation/native';
+import {useAtomValue} from 'jotai';
+import {useCallback, useEffect, useState} from 'react';
+import {View} from 'react-native';
 
-export function DisplayScreen() {
-  return <Screen title="Display">{null}</Screen>;
+import {activeFlightAtom} from '@/atoms/flight';
+import type {RouteProps} from '@/navigation/routeParams';
+
+import {OperatorGestureArea} from './components/OperatorGestureArea';
+import {OperatorSheet} from './components/OperatorSheet';
+import {PassengerDisplay} from './components/PassengerDisplay';
+
+export function DisplayScreen({navigation}: RouteProps<'Display'>) {
+  const flight = useAtomValue(activeFlightAtom);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const [isLeaving, setIsLeaving] = useState(false);
+  const openSheet = useCallback(() => setIsSheetOpen(true), []);
+  const closeSheet = useCallback(() => setIsSheetOpen(false), []);
+  const isRunning = flight !== null && !isLeaving;
+
+  usePreventRemove(isRunning, openSheet);
+
+  useEffect(() => {
+    if (!isRunning) {
+      navigation.goBack();
+    }
+  }, [isRunning, navigation]);
+
+  return (
+    <View className="flex-1 bg-display-background">
+      {isRunning && (
+        <OperatorGestureArea onActivate={openSheet}>
+          <PassengerDisplay flight={flight} />
+        </OperatorGestureArea>
+      )}
+      {isRunning && isSheetOpen && (
+        <OperatorSheet
+          flight={flight}
+          onClose={closeSheet}
+          onLeave={() => setIsLeaving(true)}
+        />
+      )}
+    </View>
+  );
 }

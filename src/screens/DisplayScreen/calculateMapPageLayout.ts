@@ -1,0 +1,89 @@
+import type {EdgeInsets, Rect} from 'react-native-safe-area-context';
+
+import type {ReadoutSize} from '@/components/display/Readout';
+import {TWO_COLUMN_MIN_WIDTH} from '@/constants/layout';
+
+// All sizes are in points. Display text ignores the font scale, so the panels have fixed heights.
+const FIVE_VALUE_MIN_WIDTH = 1000;
+const SIDE_PANEL_WIDTH = 256;
+const SHORT_PHONE_MAX_HEIGHT = 700;
+const LARGE_SPACING = {margin: 24, topRowHeight: 56, indicatorWidth: 108};
+const SMALL_SPACING = {margin: 12, topRowHeight: 40, indicatorWidth: 0};
+const NEARBY_FEATURE_MAX_WIDTH = 560;
+
+export interface PanelFormat {
+  columnCount: 2 | 4 | 5;
+  readoutSize: ReadoutSize;
+  height: number;
+}
+
+interface WindowLayout {
+  width: number;
+  height: number;
+  isLarge: boolean;
+  isLandscape: boolean;
+}
+
+function selectPanelFormat({
+  width,
+  height,
+  isLarge,
+}: WindowLayout): PanelFormat {
+  if (!isLarge) {
+    return height <= SHORT_PHONE_MAX_HEIGHT
+      ? {columnCount: 2, readoutSize: 'compact', height: 176}
+      : {columnCount: 2, readoutSize: 'small', height: 212};
+  }
+  if (width >= FIVE_VALUE_MIN_WIDTH) {
+    return {columnCount: 5, readoutSize: 'large', height: 148};
+  }
+  return width >= TWO_COLUMN_MIN_WIDTH
+    ? {columnCount: 4, readoutSize: 'large', height: 196}
+    : {columnCount: 2, readoutSize: 'large', height: 272};
+}
+
+/** Positions the panels on a map page, and returns the insets of the area that they leave free. */
+export function calculateMapPageLayout(
+  windowLayout: WindowLayout,
+  pageHeight: number,
+  safeArea: EdgeInsets,
+) {
+  const {width: pageWidth, isLarge, isLandscape} = windowLayout;
+  const {margin, topRowHeight, indicatorWidth} = isLarge
+    ? LARGE_SPACING
+    : SMALL_SPACING;
+  const panelFormat = selectPanelFormat(windowLayout);
+  const hasSidePanel = isLandscape && !isLarge;
+
+  const left = safeArea.left + margin;
+  const top = safeArea.top + margin;
+  const width = pageWidth - left - safeArea.right - margin;
+  const bottom = pageHeight - Math.max(safeArea.bottom, margin);
+
+  const panel: Rect = {
+    x: left,
+    y: bottom - panelFormat.height,
+    width: hasSidePanel ? SIDE_PANEL_WIDTH : width,
+    height: panelFormat.height,
+  };
+  const nearbyFeature: Rect = {
+    x: left,
+    y: top,
+    width: Math.min(NEARBY_FEATURE_MAX_WIDTH, width - indicatorWidth),
+    height: topRowHeight,
+  };
+  const pageIndicator: Rect = {
+    x: left + width - indicatorWidth,
+    y: top,
+    width: indicatorWidth,
+    height: topRowHeight,
+  };
+  const insets: EdgeInsets = {
+    top: top + topRowHeight,
+    right: safeArea.right,
+    bottom: hasSidePanel ? safeArea.bottom : pageHeight - panel.y,
+    left: hasSidePanel ? panel.x + panel.width : safeArea.left,
+  };
+
+  return {panel, panelFormat, nearbyFeature, pageIndicator, insets};
+}

@@ -1,0 +1,74 @@
+import {useState} from 'react';
+import {View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+
+import {aircraftAtom, isFixStaleAtom, trailAtom} from '@/atoms/flightDisplay';
+import {CloseMap} from '@/components/map/CloseMap';
+import {RouteMap} from '@/components/map/RouteMap';
+import {getDisplayCity} from '@/features/airports/getDisplayCity';
+import {useWindowLayout} from '@/hooks/useWindowLayout';
+import type {Flight} from '@/models/Flight';
+
+import {calculateMapPageLayout} from '../calculateMapPageLayout';
+import {useAtomValueWhile} from '../useAtomValueWhile';
+import {FlightProgressPanel} from './FlightProgressPanel';
+import {PageIndicator} from './PageIndicator';
+import {PositionedView} from './PositionedView';
+
+interface Props {
+  zoom: 'far' | 'close';
+  flight: Flight;
+  /** An inactive page does no work per fix. */
+  isActive: boolean;
+}
+
+export function MapPage({zoom, flight, isActive}: Props) {
+  const aircraft = useAtomValueWhile(aircraftAtom, isActive);
+  const trail = useAtomValueWhile(trailAtom, isActive);
+  const isStale = useAtomValueWhile(isFixStaleAtom, isActive);
+  const windowLayout = useWindowLayout();
+  const [pageHeight, setPageHeight] = useState(windowLayout.height);
+  const layout = calculateMapPageLayout(
+    windowLayout,
+    pageHeight,
+    useSafeAreaInsets(),
+  );
+  const FlightMap = zoom === 'far' ? RouteMap : CloseMap;
+
+  return (
+    <View
+      className="flex-1 overflow-hidden bg-display-background"
+      onLayout={event => setPageHeight(event.nativeEvent.layout.height)}>
+      <FlightMap
+        origin={{...flight.origin, name: getDisplayCity(flight.origin)}}
+        destination={{
+          ...flight.destination,
+          name: getDisplayCity(flight.destination),
+        }}
+        trail={trail}
+        aircraft={
+          aircraft && {
+            position: aircraft,
+            trackDeg: aircraft.trackDeg,
+            type: flight.icon,
+            isStale,
+          }
+        }
+        units={flight.units}
+        insets={layout.insets}
+        obstacles={[layout.panel, layout.nearbyFeature, layout.pageIndicator]}
+        isActive={isActive}
+      />
+      {isActive && windowLayout.isLarge && (
+        <PositionedView rect={layout.pageIndicator}>
+          <PageIndicator currentPage={zoom} />
+        </PositionedView>
+      )}
+      {isActive && (
+        <PositionedView rect={layout.panel}>
+          <FlightProgressPanel flight={flight} format={layout.panelFormat} />
+        </PositionedView>
+      )}
+    </View>
+  );
+}

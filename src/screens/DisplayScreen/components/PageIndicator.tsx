@@ -1,0 +1,27 @@
+import {useAtomValue} from 'jotai';
+import {View} from 'react-native';
+import {twJoin} from 'tailwind-merge';
+
+import {rotationPagesAtom} from '@/atoms/flightDisplay';
+import {DisplayPanel} from '@/components/display/DisplayPanel';
+import type {DisplayPage} from '@/features/flight/selectPage';
+
+export function PageIndicator({currentPage}: {currentPage: DisplayPage}) {
+  const pages = useAtomValue(rotationPagesAtom);
+  if (pages.length < 2) {
+    return null;
+  }
+  return (
+    <DisplayPanel className="flex-row items-center gap-2 self-end rounded-full px-4 py-3">
+      {pages.map(page => (
+        <View
+          key={page}
+          className={twJoin(
+            'h-1.5 rounded-full',
+            page === currentPage ? 'w-6 bg-white' : 'w-1.5 bg-white/40',
+          )}
+        />
+      ))}
+    </DisplayPanel>
+  );
+}
