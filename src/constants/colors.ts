@@ -25,4 +25,18 @@ export const colors = {
     icon: '#6FB2FF',
     highlight: '#FFC65C',
   },
+  map: {
+    background: '#0D1F3A',
+    grid: '#2B4468',
+    halo: '#0B1622',
+    region: '#EEF2E6',
+    capital: '#D9482F',
+    terrain: '#FFE9BD',
+    water: '#CDEBFF',
+    waterHalo: '#0A2C4D',
+    landmark: '#FFD9C2',
+    airport: '#D3E6FF',
+    wing: '#DCE4EF',
+    windscreen: '#1C3557',
+  },
 } as const;

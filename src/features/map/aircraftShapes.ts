@@ -1,7 +1,7 @@
 import type {AircraftType} from '@/models/Flight';
 
-/** Shapes are top views, nose up, in a square of this size centred on the origin. */
-export const AIRCRAFT_SHAPE_SIZE = 100;
+/** Shapes are top views, nose up, centred on the origin. */
+export const AIRCRAFT_VIEW_BOX = '-50 -50 100 100';
 
 interface AircraftShape {
   /** Path data of the parts under the fuselage: wings, engines and skids. */

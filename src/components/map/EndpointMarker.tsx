@@ -1,0 +1,73 @@
+import {dequal} from 'dequal';
+import {memo} from 'react';
+import {View} from 'react-native';
+import Svg, {Circle, Line} from 'react-native-svg';
+
+import {Text} from '@/components/Text';
+import {colors} from '@/constants/colors';
+import {FadingView} from '@/features/map/components/FadingView';
+import {getRectStyle} from '@/features/map/components/getRectStyle';
+import {createCenteredRect, measureDistance} from '@/features/map/geometry';
+import type {EndpointTag} from '@/features/map/labels/placeEndpointTags';
+import {ENDPOINT_MARKER_SIZE_PT} from '@/features/map/markerSizes';
+
+const RING_WIDTH_PT = 3;
+const LINE_HEIGHT_EM = 1.3;
+const ACCENT_COLORS = {
+  origin: colors.display.highlight,
+  destination: colors.white,
+};
+
+interface Props {
+  tag: EndpointTag;
+  isTagVisible: boolean;
+}
+
+export const EndpointMarker = memo(function EndpointMarker({
+  tag: {role, name, fontSize, point, leaderEnd, box},
+  isTagVisible,
+}: Props) {
+  const accentColor = ACCENT_COLORS[role];
+  const size = 2 * Math.ceil(measureDistance(point, leaderEnd));
+  const radius = ENDPOINT_MARKER_SIZE_PT / 2;
+
+  return (
+    <>
+      <View style={getRectStyle(createCenteredRect(point, size))}>
+        <Svg
+          width={size}
+          height={size}
+          viewBox={`${-size / 2} ${-size / 2} ${size} ${size}`}>
+          {isTagVisible && (
+            <Line
+              x2={leaderEnd.x - point.x}
+              y2={leaderEnd.y - point.y}
+              stroke={accentColor}
+              strokeWidth={1.5}
+            />
+          )}
+          <Circle r={radius + 1} fill={colors.display.background} />
+          <Circle
+            r={radius - RING_WIDTH_PT / 2}
+            fill="none"
+            stroke={accentColor}
+            strokeWidth={RING_WIDTH_PT}
+          />
+        </Svg>
+      </View>
+      <FadingView bounds={box} isVisible={isTagVisible}>
+        <View
+          className="flex-1 justify-center rounded-[10px] border bg-display-background px-2"
+          style={{borderColor: accentColor}}>
+          <Text
+            allowFontScaling={false}
+            numberOfLines={1}
+            className="text-center font-semibold text-white"
+            style={{fontSize, lineHeight: fontSize * LINE_HEIGHT_EM}}>
+            {name}
+          </Text>
+        </View>
+      </FadingView>
+    </>
+  );
+}, dequal);

@@ -1,0 +1,40 @@
+import {TileLayer} from '@/features/map/components/TileLayer';
+import type {FlightMapProps} from '@/features/map/flightMapProps';
+import type {MapLayout} from '@/features/map/viewport/MapLayout';
+import {
+  updateRouteFit,
+  type RouteFit,
+} from '@/features/map/viewport/routeViewport';
+
+import {RouteOverlay} from './RouteOverlay';
+import {useIncrementalValue} from './useIncrementalValue';
+import {useScene} from './useScene';
+
+interface Props {
+  flight: FlightMapProps;
+  layout: MapLayout;
+}
+
+export function FlatRouteView({flight, layout}: Props) {
+  const {origin, destination, trail, aircraft, isActive} = flight;
+  const position = aircraft?.position ?? null;
+  const fit = useIncrementalValue<RouteFit>(previous =>
+    updateRouteFit(previous, {layout, origin, destination, trail, position}),
+  );
+  const scene = useScene(fit.viewport, isActive);
+  if (!scene) {
+    return null;
+  }
+
+  return (
+    <>
+      <TileLayer tiles={scene.tiles} />
+      <RouteOverlay
+        flight={flight}
+        projection={scene.viewport.projection}
+        screen={scene.viewport.area}
+        labels={scene.labels}
+      />
+    </>
+  );
+}

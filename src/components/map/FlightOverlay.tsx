@@ -1,0 +1,51 @@
+import type {ReactNode} from 'react';
+
+import {CourseDot} from '@/features/map/components/CourseDot';
+import {LabelLayer} from '@/features/map/components/LabelLayer';
+import {TileLayer} from '@/features/map/components/TileLayer';
+import {containsPoint} from '@/features/map/geometry';
+import {
+  getVisibleArea,
+  isFullyVisible,
+} from '@/features/map/labels/placementArea';
+import {
+  updateOverlay,
+  type Overlay,
+  type OverlayInput,
+} from '@/features/map/overlay';
+
+import {EndpointMarker} from './EndpointMarker';
+import {useIncrementalValue} from './useIncrementalValue';
+
+interface Props extends OverlayInput {
+  /** Drawn above the route and under the labels. */
+  children?: ReactNode;
+}
+
+/** The trail, the course, the labels and the endpoints, on any projection's plane. */
+export function FlightOverlay({children, ...input}: Props) {
+  const {trailTiles, courseDots, annotations} = useIncrementalValue<Overlay>(
+    previous => updateOverlay(previous, input),
+  );
+  const visibleArea = getVisibleArea(input.view, input.obstacles);
+
+  return (
+    <>
+      {courseDots.map(({index, x, y}) => (
+        <CourseDot key={index} x={x} y={y} />
+      ))}
+      <TileLayer tiles={trailTiles} />
+      {children}
+      <LabelLayer labels={annotations.labels} visibleArea={visibleArea} />
+      {annotations.tags
+        .filter(tag => containsPoint(input.area, tag.point))
+        .map(tag => (
+          <EndpointMarker
+            key={tag.role}
+            tag={tag}
+            isTagVisible={isFullyVisible(tag.box, visibleArea)}
+          />
+        ))}
+    </>
+  );
+}

@@ -1,0 +1,46 @@
+import {useAtomValue, useSetAtom} from 'jotai';
+import {useEffect, useRef, useState} from 'react';
+
+import {logErrorAtom} from '@/atoms/diagnostics';
+import {mapSourceAtom} from '@/atoms/map';
+import {
+  loadScene,
+  type Scene,
+  type Viewport,
+} from '@/features/map/basemap/loadScene';
+
+/**
+ * The last scene that finished loading. A load is never cancelled, so a
+ * viewport that changes faster than tiles load still gets pictures.
+ */
+export function useScene<V extends Viewport>(
+  viewport: V,
+  isActive: boolean,
+): Scene<V> | null {
+  const source = useAtomValue(mapSourceAtom);
+  const logError = useSetAtom(logErrorAtom);
+  const [scene, setScene] = useState<Scene<V> | null>(null);
+  const isLoading = useRef(false);
+
+  useEffect(() => {
+    isLoading.current = false;
+  }, [scene]);
+
+  useEffect(() => {
+    const isLoaded = scene?.source === source && scene.viewport === viewport;
+    if (!isActive || isLoaded || isLoading.current) {
+      return;
+    }
+    isLoading.current = true;
+    loadScene(source, viewport, scene, error => logError('map.readTile', error))
+      .then(setScene)
+      // Thrown from a state update, the error reaches the nearest error boundary.
+      .catch(error =>
+        setScene(() => {
+          throw error;
+        }),
+      );
+  }, [isActive, logError, scene, source, viewport]);
+
+  return scene;
+}

@@ -1,0 +1,136 @@
+import {dequal} from 'dequal';
+
+import type {Units} from '@/models/Units';
+
+import type {MapEndpoint} from '../flightMapProps';
+import {
+  createCenteredRect,
+  expandRect,
+  intersectsRect,
+  measureDistance,
+  uniteRects,
+  type Point,
+  type Rect,
+  type Segment,
+} from '../geometry';
+import {filterSegments} from '../lineTiles';
+import {ENDPOINT_MARKER_SIZE_PT} from '../markerSizes';
+import type {Projection} from '../viewport/projection';
+import type {PlacedLabel} from './listPlacements';
+import type {MapLabel} from './MapLabel';
+import {placeEndpointTags, type EndpointTag} from './placeEndpointTags';
+import {placeLabels} from './placeLabels';
+import {getVisibleArea, indexRoute} from './placementArea';
+
+/** The layout is revised each time the aircraft has moved this far. */
+const REVISION_DISTANCE_PT = 60;
+/** A panning map places labels this far outside the screen, before they scroll in. */
+const LOOKAHEAD_PT = 220;
+/** A label this near to a tag of the same name would repeat it. */
+const SAME_PLACE_DISTANCE_PT = 160;
+
+/** Changing any of these discards the previous layout. */
+export interface AnnotationSettings {
+  projection: Projection;
+  origin: MapEndpoint;
+  destination: MapEndpoint;
+  altUnit: Units['altUnit'];
+  aircraftSizePt: number;
+  scale: number;
+  /** Whether the plane moves under the screen. */
+  isPanning: boolean;
+}
+
+interface AnnotationInput {
+  settings: AnnotationSettings;
+  labels: readonly MapLabel[];
+  /** The screen on the plane. */
+  view: Rect;
+  /** In screen coordinates. */
+  obstacles: readonly Rect[];
+  aircraftPoint: Point | null;
+  trailSegments: readonly Segment[];
+  courseDots: readonly Point[];
+}
+
+export interface Annotations {
+  input: AnnotationInput;
+  tags: readonly EndpointTag[];
+  labels: readonly PlacedLabel[];
+}
+
+function isCurrent(previous: AnnotationInput, input: AnnotationInput): boolean {
+  const hasAircraftMoved =
+    previous.aircraftPoint && input.aircraftPoint
+      ? measureDistance(previous.aircraftPoint, input.aircraftPoint) >=
+        REVISION_DISTANCE_PT
+      : previous.aircraftPoint !== input.aircraftPoint;
+  return (
+    !hasAircraftMoved &&
+    previous.labels === input.labels &&
+    dequal(previous.obstacles, input.obstacles)
+  );
+}
+
+function listTagRects({bounds, point, leaderEnd}: EndpointTag): Rect[] {
+  const marker = createCenteredRect(point, ENDPOINT_MARKER_SIZE_PT);
+  return [bounds, uniteRects(marker, createCenteredRect(leaderEnd, 0))];
+}
+
+function repeatsTag(label: MapLabel, tag: EndpointTag, {project}: Projection) {
+  const point = label.name === tag.name ? project(label.position) : null;
+  return (
+    point !== null && measureDistance(point, tag.point) < SAME_PLACE_DISTANCE_PT
+  );
+}
+
+/** Lays out the endpoint tags and the labels. What is on screen keeps its place. */
+export function updateAnnotations(
+  previous: Annotations | null,
+  input: AnnotationInput,
+): Annotations {
+  const {settings, view, aircraftPoint} = input;
+  const reusable = dequal(previous?.input.settings, settings) ? previous : null;
+  if (reusable && isCurrent(reusable.input, input)) {
+    return reusable;
+  }
+
+  const visibleArea = getVisibleArea(view, input.obstacles);
+  const bounds = settings.isPanning
+    ? expandRect(view, LOOKAHEAD_PT)
+    : visibleArea.view;
+  const area = {
+    ...visibleArea,
+    routeIndex: indexRoute(
+      filterSegments(input.trailSegments, bounds),
+      input.courseDots,
+    ),
+  };
+  const tags = placeEndpointTags(settings, area, reusable?.tags ?? []);
+  // Labels of a panning map pass under the panels, and are hidden while they do.
+  const obstacles = [
+    ...tags.flatMap(listTagRects),
+    ...(settings.isPanning ? [] : area.panels),
+  ];
+  const names = new Set(input.labels.map(label => label.name));
+  const pinnedLabels = (reusable?.labels ?? []).filter(
+    placed =>
+      names.has(placed.label.name) &&
+      intersectsRect(view, placed.bounds) &&
+      !obstacles.some(obstacle => intersectsRect(obstacle, placed.bounds)),
+  );
+  const aircraftRects = aircraftPoint
+    ? [createCenteredRect(aircraftPoint, settings.aircraftSizePt)]
+    : [];
+  const candidates = input.labels.filter(
+    label => !tags.some(tag => repeatsTag(label, tag, settings.projection)),
+  );
+  const labels = placeLabels(candidates, {
+    ...settings,
+    area,
+    bounds,
+    obstacles: [...obstacles, ...aircraftRects],
+    pinnedLabels,
+  });
+  return {input, tags, labels};
+}

@@ -1,0 +1,147 @@
+import type {Units} from '@/models/Units';
+import {formatAltitude, joinQuantity} from '@/utils/formatQuantity';
+import {RADIANS_PER_DEGREE} from '@/utils/geo';
+import {METERS_PER_FOOT} from '@/utils/units';
+
+import {
+  createCenteredRect,
+  getCenter,
+  uniteRects,
+  type Point,
+  type Rect,
+  type Size,
+} from '../geometry';
+import type {LabelStyle} from './labelStyles';
+import type {MapLabel} from './MapLabel';
+import {measureTextWidth} from './measureText';
+
+export const LINE_HEIGHT_EM = 1.2;
+const MAX_LINE_WIDTH_EM = 10.5;
+const SYMBOL_GAP_PT = 4;
+
+interface TextSlot {
+  /** Before rotation. */
+  textBox: Rect;
+  textAnchor: 'start' | 'middle' | 'end';
+}
+
+/** Lengths are on the projection's plane. */
+export interface PlacedLabel extends TextSlot {
+  label: MapLabel;
+  style: LabelStyle;
+  lines: readonly string[];
+  point: Point;
+  /** Clockwise about the centre of `textBox`. */
+  angleDeg: number;
+  /** Encloses the symbol and the rotated text. */
+  bounds: Rect;
+}
+
+/** Breaks a long name at the space nearest to its middle. */
+function wrapName(name: string, style: LabelStyle): string[] {
+  const text = style.isUppercase ? name.toUpperCase() : name;
+  const width = measureTextWidth(text, style.fontSize, style.letterSpacing);
+  if (width <= MAX_LINE_WIDTH_EM * style.fontSize || !text.includes(' ')) {
+    return [text];
+  }
+  const middle = text.length / 2;
+  const [breakIndex] = [
+    text.lastIndexOf(' ', middle),
+    text.indexOf(' ', middle),
+  ]
+    .filter(index => index >= 0)
+    .sort(
+      (first, second) => Math.abs(first - middle) - Math.abs(second - middle),
+    );
+  return [text.slice(0, breakIndex), text.slice(breakIndex + 1)];
+}
+
+function getLines(
+  label: MapLabel,
+  style: LabelStyle,
+  altUnit: Units['altUnit'],
+): string[] {
+  if (label.kind === 'peak') {
+    const height = formatAltitude(label.elevationM / METERS_PER_FOOT, altUnit);
+    return [label.name, joinQuantity(height)];
+  }
+  const isSingleLine = label.kind === 'river' || label.kind === 'coordinate';
+  return isSingleLine ? [label.name] : wrapName(label.name, style);
+}
+
+function getRotatedBounds(rect: Rect, angleDeg: number): Rect {
+  const cos = Math.abs(Math.cos(angleDeg * RADIANS_PER_DEGREE));
+  const sin = Math.abs(Math.sin(angleDeg * RADIANS_PER_DEGREE));
+  return createCenteredRect(
+    getCenter(rect),
+    rect.width * cos + rect.height * sin,
+    rect.width * sin + rect.height * cos,
+  );
+}
+
+function listTextSlots(
+  label: MapLabel,
+  point: Point,
+  {symbolSize, fontSize}: LabelStyle,
+  {width, height}: Size,
+): TextSlot[] {
+  const createSlot = (
+    offsetX: number,
+    offsetY: number,
+    textAnchor: TextSlot['textAnchor'] = 'middle',
+  ): TextSlot => {
+    const center = {x: point.x + offsetX, y: point.y + offsetY};
+    return {textBox: createCenteredRect(center, width, height), textAnchor};
+  };
+
+  if (label.kind === 'river') {
+    const angleRad = label.angleDeg * RADIANS_PER_DEGREE;
+    const bankOffset = height / 2 + SYMBOL_GAP_PT;
+    return [bankOffset, -bankOffset].map(offset =>
+      createSlot(offset * Math.sin(angleRad), -offset * Math.cos(angleRad)),
+    );
+  }
+  if (symbolSize === 0) {
+    const lineHeight = fontSize * LINE_HEIGHT_EM;
+    return [0, lineHeight, -lineHeight].map(offset => createSlot(0, offset));
+  }
+  const sideOffset = (symbolSize + width) / 2 + SYMBOL_GAP_PT;
+  const stackOffset = (symbolSize + height + SYMBOL_GAP_PT) / 2;
+  const beside = [
+    createSlot(sideOffset, 0, 'start'),
+    createSlot(-sideOffset, 0, 'end'),
+  ];
+  const stacked = [createSlot(0, stackOffset), createSlot(0, -stackOffset)];
+  return label.kind === 'peak'
+    ? [...stacked, ...beside]
+    : [...beside, ...stacked];
+}
+
+/** The ways to draw `label` at `point`, best first. */
+export function listPlacements(
+  label: MapLabel,
+  point: Point,
+  style: LabelStyle,
+  altUnit: Units['altUnit'],
+): PlacedLabel[] {
+  const lines = getLines(label, style, altUnit);
+  const lineWidths = lines.map(line =>
+    measureTextWidth(line, style.fontSize, style.letterSpacing),
+  );
+  const textSize = {
+    width: Math.max(...lineWidths),
+    height: Math.ceil(lines.length * style.fontSize * LINE_HEIGHT_EM),
+  };
+  const angleDeg = label.kind === 'river' ? label.angleDeg : 0;
+  const symbolBox = createCenteredRect(point, style.symbolSize);
+
+  return listTextSlots(label, point, style, textSize).map(slot => ({
+    ...slot,
+    label,
+    style,
+    lines,
+    point,
+    angleDeg,
+    bounds: uniteRects(symbolBox, getRotatedBounds(slot.textBox, angleDeg)),
+  }));
+}

@@ -1,0 +1,104 @@
+import type {MapEndpoint} from '../flightMapProps';
+import {
+  createCenteredRect,
+  expandRect,
+  intersectsRect,
+  type Point,
+  type Rect,
+} from '../geometry';
+import type {Projection} from '../viewport/projection';
+import {measureTextWidth} from './measureText';
+import {selectLeastCovered, type PlacementArea} from './placementArea';
+
+const FONT_SIZE_PT = 19;
+const HEIGHT_EM = 1.9;
+const PADDING_EM = 0.7;
+const MAX_TEXT_WIDTH_EM = 11;
+/** The least distance between a tag and the route or the other tag. */
+const TAG_MARGIN_PT = 6;
+/** Unit steps from the endpoint to its tag, best first. */
+// prettier-ignore
+const DIRECTIONS = [[0, -1], [0, 1], [1, 0], [-1, 0], [1, -1], [-1, -1], [1, 1], [-1, 1]];
+
+/** Lengths are on the projection's plane. */
+export interface EndpointTag {
+  role: 'origin' | 'destination';
+  name: string;
+  fontSize: number;
+  point: Point;
+  /** Where the line from `point` meets `box`. */
+  leaderEnd: Point;
+  box: Rect;
+  /** `box` with its margin. */
+  bounds: Rect;
+}
+
+interface TagOptions {
+  origin: MapEndpoint;
+  destination: MapEndpoint;
+  projection: Projection;
+  /** Tags stand clear of an aircraft that is parked on the endpoint. */
+  aircraftSizePt: number;
+  scale: number;
+}
+
+function listTagPlacements(
+  role: EndpointTag['role'],
+  point: Point,
+  options: TagOptions,
+): EndpointTag[] {
+  const {name} = options[role];
+  const fontSize = Math.round(FONT_SIZE_PT * options.scale);
+  const textWidth = Math.min(
+    measureTextWidth(name, fontSize),
+    MAX_TEXT_WIDTH_EM * fontSize,
+  );
+  const width = Math.round(textWidth + 2 * PADDING_EM * fontSize);
+  const height = Math.round(HEIGHT_EM * fontSize);
+
+  return DIRECTIONS.map(([stepX, stepY]) => {
+    const stepPt = options.aircraftSizePt / 2 / Math.hypot(stepX, stepY);
+    const leaderEnd = {
+      x: point.x + stepX * stepPt,
+      y: point.y + stepY * stepPt,
+    };
+    // A diagonal leader meets the straight edge, beside the rounded corner.
+    const offsetX = stepY === 0 ? width / 2 : (width - height) / 2;
+    const box = createCenteredRect(
+      {x: leaderEnd.x + stepX * offsetX, y: leaderEnd.y + (stepY * height) / 2},
+      width,
+      height,
+    );
+    const bounds = expandRect(box, TAG_MARGIN_PT);
+    return {role, name, fontSize, point, leaderEnd, box, bounds};
+  });
+}
+
+/**
+ * Puts each tag on the side of its endpoint that is clear of the panels, the
+ * route and the other endpoint. A tag in `previousTags` moves only to a better side.
+ */
+export function placeEndpointTags(
+  options: TagOptions,
+  area: PlacementArea,
+  previousTags: readonly EndpointTag[],
+): EndpointTag[] {
+  const endpoints = (['destination', 'origin'] as const).flatMap(role => {
+    const point = options.projection.project(options[role]);
+    return point ? {role, point} : [];
+  });
+  const markers = endpoints.map(({point}) =>
+    createCenteredRect(point, 2 * TAG_MARGIN_PT),
+  );
+
+  const tags: EndpointTag[] = [];
+  for (const {role, point} of endpoints) {
+    const placements = [
+      ...previousTags.filter(tag => tag.role === role),
+      ...listTagPlacements(role, point, options),
+    ].filter(({box}) => !tags.some(tag => intersectsRect(tag.bounds, box)));
+    const panels = [...area.panels, ...markers];
+    tags.push(selectLeastCovered(placements, {...area, panels}));
+  }
+  return tags;
+}

@@ -1,0 +1,75 @@
+import type {Position} from '@/models/Position';
+
+import type {DisplayTile} from './DisplayTile';
+import type {Rect} from './geometry';
+import {
+  updateAnnotations,
+  type Annotations,
+  type AnnotationSettings,
+} from './labels/annotations';
+import type {MapLabel} from './labels/MapLabel';
+import {appendSegments, buildLineTiles} from './lineTiles';
+import {listCourseDots, type CourseDot} from './route/listCourseDots';
+import {
+  projectContinuation,
+  updateProjectedTrail,
+  type ProjectedTrail,
+} from './route/projectTrail';
+import {TRAIL_RULES} from './route/trailStyle';
+
+export interface OverlayInput extends AnnotationSettings {
+  /** The part of the plane to draw. It contains `view`. */
+  area: Rect;
+  /** The screen on the plane. */
+  view: Rect;
+  /** In screen coordinates. */
+  obstacles: readonly Rect[];
+  labels: readonly MapLabel[];
+  trail: readonly Position[];
+  /** Where the trail ends and the course starts. */
+  position: Position | null;
+}
+
+/** What is drawn over the basemap, apart from the aircraft. */
+export interface Overlay {
+  projectedTrail: ProjectedTrail;
+  trailTiles: readonly DisplayTile[];
+  courseDots: readonly CourseDot[];
+  annotations: Annotations;
+}
+
+export function updateOverlay(
+  previous: Overlay | null,
+  {area, view, obstacles, labels, trail, position, ...settings}: OverlayInput,
+): Overlay {
+  const {projection, origin, destination} = settings;
+  const projectedTrail = updateProjectedTrail(
+    previous?.projectedTrail ?? null,
+    trail,
+    projection,
+    area,
+  );
+  const head = projectContinuation(projectedTrail, position ? [position] : []);
+  const trailTiles = buildLineTiles(
+    appendSegments(projectedTrail.paths, head.segments),
+    area,
+    TRAIL_RULES,
+  );
+
+  // A trail without an aircraft is a past flight, which has no course left.
+  const courseStart = position ?? (trail.length === 0 ? origin : null);
+  const courseDots = courseStart
+    ? listCourseDots(courseStart, destination, projection, area)
+    : [];
+
+  const annotations = updateAnnotations(previous?.annotations ?? null, {
+    settings,
+    labels,
+    view,
+    obstacles,
+    aircraftPoint: position && projection.project(position),
+    trailSegments: projectedTrail.segments,
+    courseDots,
+  });
+  return {projectedTrail, trailTiles, courseDots, annotations};
+}

@@ -1,0 +1,49 @@
+import type {Units} from '@/models/Units';
+import {convertDistance} from '@/utils/units';
+
+import type {Rect} from '../geometry';
+import type {MapLayout} from './MapLayout';
+
+const ROUND_DISTANCES = [50, 20, 10, 5, 2];
+/** Lengths in points on a tablet. */
+const MAX_BAR_LENGTH_PT = 140;
+const FONT_SIZE_PT = 16;
+const HEIGHT_PT = 34;
+/** The box's width without the bar: the text and the padding. */
+const CAPTION_WIDTH_PT = 90;
+const MARGIN_PT = 12;
+
+export interface ScaleBarLayout {
+  /** In the chosen unit. */
+  distance: number;
+  lengthPt: number;
+  fontSize: number;
+  box: Rect;
+}
+
+/** A bar of a round distance, in the bottom left corner of the free area. */
+export function layOutScaleBar(
+  pointsPerNm: number,
+  unit: Units['distanceUnit'],
+  {size, insets}: MapLayout,
+  scale: number,
+): ScaleBarLayout {
+  const pointsPerUnit = pointsPerNm / convertDistance(1, unit);
+  const distance =
+    ROUND_DISTANCES.find(
+      value => value * pointsPerUnit <= MAX_BAR_LENGTH_PT * scale ** 2,
+    ) ?? 1;
+  const lengthPt = Math.round(distance * pointsPerUnit);
+  const height = Math.round(HEIGHT_PT * scale);
+  return {
+    distance,
+    lengthPt,
+    fontSize: Math.round(FONT_SIZE_PT * scale),
+    box: {
+      x: Math.max(insets.left, MARGIN_PT),
+      y: size.height - insets.bottom - MARGIN_PT - height,
+      width: lengthPt + Math.round(CAPTION_WIDTH_PT * scale),
+      height,
+    },
+  };
+}
