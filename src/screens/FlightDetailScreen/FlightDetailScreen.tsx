@@ -1,5 +1,40 @@
-import {Screen} from '@/components/Screen';
+import {useAtomValue} from 'jotai';
+import SearchX from 'lucide-react-native/icons/search-x';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
 
-export function FlightDetailScreen() {
-  return <Screen title="FlightDetail">{null}</Screen>;
+import {pastFlightsAtom} from '@/atoms/flightHistory';
+import {FlightDetails} from '@/components/flights/FlightDetails';
+import {Screen} from '@/components/Screen';
+import {StateMessage} from '@/components/StateMessage';
+import {getRouteCities} from '@/features/flight/describePastFlight';
+import type {RouteProps} from '@/navigation/routeParams';
+
+export function FlightDetailScreen({
+  navigation,
+  route,
+}: RouteProps<'FlightDetail'>) {
+  const {t} = useTranslation();
+  const flights = useAtomValue(pastFlightsAtom);
+  // Held in state, so that a deleted flight stays visible while the screen closes.
+  const [flight] = useState(() =>
+    flights.find(({id}) => id === route.params.flightId),
+  );
+
+  if (flight === undefined) {
+    return (
+      <Screen title={t('flights.title')}>
+        <StateMessage
+          icon={SearchX}
+          title={t('flights.missing.title')}
+          message={t('flights.missing.message')}
+        />
+      </Screen>
+    );
+  }
+  return (
+    <Screen title={t('flights.route', getRouteCities(flight))}>
+      <FlightDetails flight={flight} onDeleted={navigation.goBack} />
+    </Screen>
+  );
 }

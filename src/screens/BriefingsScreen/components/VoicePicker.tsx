@@ -1,0 +1,65 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import {useState} from 'react';
+import {useController, type Control} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+
+import {BottomSheet} from '@/components/BottomSheet';
+import {Text} from '@/components/Text';
+import {Touchable} from '@/components/Touchable';
+import {colors} from '@/constants/colors';
+import type {Briefings, BriefingSlot} from '@/models/Briefing';
+
+import {useVoices} from '../useVoices';
+import {DownloadVoicePanel} from './DownloadVoicePanel';
+import {VoiceList} from './VoiceList';
+
+interface Props {
+  slot: BriefingSlot;
+  control: Control<Briefings>;
+}
+
+export function VoicePicker({slot, control}: Props) {
+  const {t} = useTranslation();
+  const [isOpen, setIsOpen] = useState(false);
+  const {field} = useController({control, name: `${slot}.voiceId`});
+  const {data: voices, isSuccess} = useVoices();
+  const voice = voices?.find(({id}) => id === field.value);
+  const isVoiceMissing = isSuccess && field.value !== null && !voice;
+  const voiceName = voice?.name ?? t('briefings.voice.default');
+  const title = t('briefings.voice.titleForSlot', {
+    slot: t(`briefings.slot.${slot}`),
+  });
+
+  function selectVoice(voiceId: string | null) {
+    field.onChange(voiceId);
+    setIsOpen(false);
+  }
+
+  return (
+    <>
+      <Touchable
+        aria-label={`${title}: ${voiceName}`}
+        onPress={() => setIsOpen(true)}
+        className="grow-[4] basis-[150px] flex-row items-center gap-2 rounded-lg bg-gray-100 px-3 py-1.5">
+        <View className="flex-1">
+          <Text className="text-2xs text-gray-600">
+            {t(`briefings.voice.${isVoiceMissing ? 'missing' : 'title'}`)}
+          </Text>
+          <Text numberOfLines={1} className="font-medium text-sm">
+            {voiceName}
+          </Text>
+        </View>
+        <ChevronDown size={18} color={colors.gray[600]} />
+      </Touchable>
+      <BottomSheet
+        isVisible={isOpen}
+        title={title}
+        isScrollable={false}
+        onClose={() => setIsOpen(false)}>
+        <VoiceList selectedVoiceId={voice?.id ?? null} onSelect={selectVoice} />
+        <DownloadVoicePanel />
+      </BottomSheet>
+    </>
+  );
+}

@@ -1,0 +1,55 @@
+import {useRef} from 'react';
+import {useController, type Control} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+
+import {
+  insertPlaceholder,
+  type TextSelection,
+} from '@/features/briefings/insertPlaceholder';
+import type {Placeholder} from '@/features/briefings/placeholders';
+import {hasUnsupportedPlaceholder} from '@/features/briefings/renderBriefingText';
+import type {Briefings, BriefingSlot} from '@/models/Briefing';
+
+const END_OF_TEXT: TextSelection = {start: Infinity, end: Infinity};
+
+export function useBriefingText(
+  slot: BriefingSlot,
+  control: Control<Briefings>,
+) {
+  const {t} = useTranslation();
+  const {field, fieldState} = useController({control, name: `${slot}.text`});
+  const selectionRef = useRef(END_OF_TEXT);
+  const isEmpty = field.value.trim() === '';
+
+  function getCaption() {
+    if (isEmpty) {
+      return t('briefings.emptyText');
+    }
+    return hasUnsupportedPlaceholder(slot, field.value)
+      ? t('briefings.unsupportedPlaceholder')
+      : undefined;
+  }
+
+  function trackSelection(selection: TextSelection) {
+    selectionRef.current = selection;
+  }
+
+  function insertAtCaret(name: Placeholder) {
+    const {text, caretIndex} = insertPlaceholder(
+      field.value,
+      selectionRef.current,
+      name,
+    );
+    field.onChange(text);
+    trackSelection({start: caretIndex, end: caretIndex});
+  }
+
+  return {
+    field,
+    isEmpty,
+    caption: getCaption(),
+    error: fieldState.error?.message,
+    trackSelection,
+    insertAtCaret,
+  };
+}

@@ -1,0 +1,70 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {twJoin} from 'tailwind-merge';
+
+import {Text} from '@/components/Text';
+import {Touchable} from '@/components/Touchable';
+import {colors} from '@/constants/colors';
+import {
+  formatFlightDate,
+  getFlightOutcome,
+  getRouteCities,
+} from '@/features/flight/describePastFlight';
+import {formatSummary} from '@/features/flight/formatMetrics';
+import {useSettings} from '@/hooks/useSettings';
+import type {PastFlight} from '@/models/Flight';
+import {joinQuantity} from '@/utils/formatQuantity';
+
+interface Props {
+  flight: PastFlight;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+export function FlightRow({flight, isSelected, onPress}: Props) {
+  const {t} = useTranslation();
+  const {units} = useSettings().settings;
+  const cities = getRouteCities(flight);
+  const caption =
+    getFlightOutcome(flight) === 'not_flown'
+      ? t('flights.outcome.not_flown')
+      : Object.values(formatSummary(flight, units))
+          .map(joinQuantity)
+          .join(' · ');
+  const label = [
+    t('flights.spokenRoute', cities),
+    formatFlightDate(flight, 'D MMMM YYYY'),
+    caption,
+  ].join(', ');
+
+  return (
+    <Touchable
+      aria-label={label}
+      onPress={onPress}
+      className={twJoin(
+        'mx-3 flex-row items-center gap-3 rounded-xl p-2',
+        isSelected ? 'bg-primary-tint' : 'bg-white',
+      )}>
+      <View
+        className={twJoin(
+          'min-w-12 items-center rounded-lg px-1.5 py-1',
+          isSelected ? 'bg-white' : 'bg-primary-tint',
+        )}>
+        <Text className="font-medium text-2xs text-primary">
+          {formatFlightDate(flight, 'ddd')}
+        </Text>
+        <Text className="font-bold text-lg text-primary-dark">
+          {formatFlightDate(flight, 'D')}
+        </Text>
+      </View>
+      <View className="flex-1">
+        <Text numberOfLines={2} className="font-semibold">
+          {t('flights.route', cities)}
+        </Text>
+        <Text className="text-xs text-gray-600">{caption}</Text>
+      </View>
+      <ChevronRight size={18} color={colors.gray[400]} />
+    </Touchable>
+  );
+}
