@@ -5,4 +5,6 @@ module.exports = {
     // zod uses `export * as`, which the React Native preset does not transform.
     '@babel/plugin-transform-export-namespace-from',
   ],
+  // Metro implements import() itself; Jest needs it compiled to require().
+  env: {test: {plugins: ['@babel/plugin-transform-dynamic-import']}},
 };

@@ -1,5 +1,35 @@
-import {Screen} from '@/components/Screen';
+import {useTranslation} from 'react-i18next';
 
-export function AirportDetailScreen() {
-  return <Screen title="AirportDetail">{null}</Screen>;
+import {AirportCatalogLoader} from '@/components/airports/AirportCatalogLoader';
+import {AirportDetails} from '@/components/airports/AirportDetails';
+import {Screen} from '@/components/Screen';
+import {findCatalogEntry} from '@/features/airports/airportCatalog';
+import type {RouteProps} from '@/navigation/routeParams';
+
+export function AirportDetailScreen({
+  navigation,
+  route,
+}: RouteProps<'AirportDetail'>) {
+  const {t} = useTranslation();
+  const {airportId} = route.params;
+
+  return (
+    <Screen title={t('airports.detail.title')}>
+      <AirportCatalogLoader>
+        {catalog => {
+          // A deleted airfield has no entry while this screen closes.
+          const entry = findCatalogEntry(catalog, airportId);
+          return (
+            entry && (
+              <AirportDetails
+                entry={entry}
+                onEdit={() => navigation.navigate('AirportForm', {airportId})}
+                onDeleted={navigation.goBack}
+              />
+            )
+          );
+        }}
+      </AirportCatalogLoader>
+    </Screen>
+  );
 }

@@ -1,5 +1,22 @@
-import {Screen} from '@/components/Screen';
+import {useTranslation} from 'react-i18next';
 
-export function AirportFormScreen() {
-  return <Screen title="AirportForm">{null}</Screen>;
+import {AirportCatalogLoader} from '@/components/airports/AirportCatalogLoader';
+import {Screen} from '@/components/Screen';
+import type {RouteProps} from '@/navigation/routeParams';
+
+import {AirportEditor} from './components/AirportEditor';
+
+export function AirportFormScreen({route}: RouteProps<'AirportForm'>) {
+  const {t} = useTranslation();
+  const airportId = route.params?.airportId;
+  const title = airportId ? t('airports.form.editTitle') : t('airports.add');
+
+  return (
+    <AirportCatalogLoader
+      renderFallback={state => <Screen title={title}>{state}</Screen>}>
+      {catalog => (
+        <AirportEditor title={title} catalog={catalog} airportId={airportId} />
+      )}
+    </AirportCatalogLoader>
+  );
 }

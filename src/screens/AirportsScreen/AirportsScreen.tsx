@@ -1,5 +1,46 @@
-import {Screen} from '@/components/Screen';
+import Plus from 'lucide-react-native/icons/plus';
+import {useTranslation} from 'react-i18next';
 
-export function AirportsScreen() {
-  return <Screen title="Airports">{null}</Screen>;
+import {AirportCatalogLoader} from '@/components/airports/AirportCatalogLoader';
+import {AirportSearchList} from '@/components/airports/AirportSearchList';
+import {Button} from '@/components/Button';
+import {Screen} from '@/components/Screen';
+import {useWindowLayout} from '@/hooks/useWindowLayout';
+import type {RouteProps} from '@/navigation/routeParams';
+
+import {AirportSplitView} from './components/AirportSplitView';
+
+export function AirportsScreen({navigation}: RouteProps<'Airports'>) {
+  const {t} = useTranslation();
+  const {isWide} = useWindowLayout();
+  const addAirfield = () => navigation.navigate('AirportForm');
+
+  return (
+    <Screen
+      title={t('airports.title')}
+      isScrollable={false}
+      headerAction={
+        <Button
+          label={t('airports.add')}
+          icon={Plus}
+          variant="plain"
+          size="small"
+          onPress={addAirfield}
+          className="gap-1 px-2.5"
+        />
+      }>
+      {isWide ? (
+        <AirportCatalogLoader>
+          {catalog => <AirportSplitView catalog={catalog} />}
+        </AirportCatalogLoader>
+      ) : (
+        <AirportSearchList
+          onSelect={({id}) =>
+            navigation.navigate('AirportDetail', {airportId: id})
+          }
+          onAddAirfield={addAirfield}
+        />
+      )}
+    </Screen>
+  );
 }

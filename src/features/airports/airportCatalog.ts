@@ -1,0 +1,68 @@
+import type {Airport} from '@/models/Airport';
+
+import {
+  findEntryById,
+  readEntry,
+  type AirportDatabase,
+} from './airportDatabase';
+import {createCustomEntry, type AirportEntry} from './AirportEntry';
+import {buildSearchText} from './searchText';
+
+const MAJOR_AIRPORT_SUGGESTION_COUNT = 40;
+
+/** The built-in airports together with the operator's own. */
+export interface AirportCatalog {
+  database: AirportDatabase;
+  /** Sorted by name. */
+  customEntries: (AirportEntry & {searchText: string})[];
+}
+
+const collator = new Intl.Collator('en');
+
+function compareNames(left: AirportEntry, right: AirportEntry): number {
+  return collator.compare(left.airport.name, right.airport.name);
+}
+
+export function createAirportCatalog(
+  database: AirportDatabase,
+  customAirports: Airport[],
+): AirportCatalog {
+  const customEntries = customAirports.map(airport => ({
+    ...createCustomEntry(airport),
+    searchText: buildSearchText(airport.ident ? [airport.ident] : [], [
+      airport.name,
+      airport.city,
+    ]),
+  }));
+  return {database, customEntries: customEntries.sort(compareNames)};
+}
+
+export function findCatalogEntry(
+  {database, customEntries}: AirportCatalog,
+  airportId: string,
+): AirportEntry | undefined {
+  return (
+    customEntries.find(({airport}) => airport.id === airportId) ??
+    findEntryById(database, airportId)
+  );
+}
+
+/** The non-empty groups that a list shows before there is a query. */
+export function listSuggestions(
+  catalog: AirportCatalog,
+  recentAirportIds: string[],
+) {
+  const recentEntries = recentAirportIds
+    .map(airportId => findCatalogEntry(catalog, airportId))
+    .filter(entry => entry !== undefined);
+  const majorEntries = Array.from(
+    {length: MAJOR_AIRPORT_SUGGESTION_COUNT},
+    (_, rowIndex) => readEntry(catalog.database, rowIndex),
+  );
+  const groups = [
+    {id: 'recent', entries: recentEntries},
+    {id: 'custom', entries: catalog.customEntries},
+    {id: 'major', entries: majorEntries.sort(compareNames)},
+  ] as const;
+  return groups.filter(({entries}) => entries.length > 0);
+}

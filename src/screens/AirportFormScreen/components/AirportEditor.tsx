@@ -1,0 +1,59 @@
+import {useMemo} from 'react';
+import {useWatch} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+
+import {MapPreviewFrame} from '@/components/airports/MapPreviewFrame';
+import {Button} from '@/components/Button';
+import {Columns} from '@/components/Columns';
+import {LocationMap} from '@/components/map/LocationMap';
+import {Screen} from '@/components/Screen';
+import {UnsavedChangesGuard} from '@/components/UnsavedChangesGuard';
+import type {AirportCatalog} from '@/features/airports/airportCatalog';
+import {parsePosition} from '@/features/airports/parseCoordinate';
+
+import {useAirportForm} from '../useAirportForm';
+import {DetailsSection} from './DetailsSection';
+import {PositionSection} from './PositionSection';
+import {TimeZoneField} from './TimeZoneField';
+
+interface Props {
+  title: string;
+  catalog: AirportCatalog;
+  /** Undefined for a new airfield. */
+  airportId?: string;
+}
+
+export function AirportEditor({title, catalog, airportId}: Props) {
+  const {t} = useTranslation();
+  const form = useAirportForm(catalog, airportId);
+  const [lat, lon] = useWatch({control: form.control, name: ['lat', 'lon']});
+  const position = useMemo(() => parsePosition({lat, lon}), [lat, lon]);
+
+  return (
+    <Screen
+      title={title}
+      footer={<Button label={t('common.save')} onPress={form.submitForm} />}>
+      <Columns
+        start={<DetailsSection form={form} />}
+        end={
+          <PositionSection form={form}>
+            <TimeZoneField
+              form={form}
+              database={catalog.database}
+              position={position}
+            />
+          </PositionSection>
+        }
+      />
+      <MapPreviewFrame
+        emptyMessage={t('airports.form.previewEmpty')}
+        className="min-h-48 grow">
+        {position && <LocationMap position={position} />}
+      </MapPreviewFrame>
+      <UnsavedChangesGuard
+        isDirty={form.formState.isDirty}
+        isFinished={form.isSaved}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,62 @@
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+
+import {FormTextField} from '@/components/FormTextField';
+import {Section} from '@/components/Section';
+import {Text} from '@/components/Text';
+
+import type {AirportForm} from '../useAirportForm';
+
+export function DetailsSection({form}: {form: AirportForm}) {
+  const {t} = useTranslation();
+  const commonProps = {
+    control: form.control,
+    autoCorrect: false,
+    enterKeyHint: 'next',
+    submitBehavior: 'submit',
+  } as const;
+
+  return (
+    <Section
+      title={t('airports.form.details')}
+      caption={t('airports.form.detailsCaption')}>
+      <View className="gap-4 pt-1">
+        <FormTextField
+          {...commonProps}
+          name="name"
+          label={t('airports.field.name')}
+          autoCapitalize="words"
+          onSubmitEditing={() => form.setFocus('city')}
+        />
+        <FormTextField
+          {...commonProps}
+          name="city"
+          label={t('airports.form.city')}
+          autoCapitalize="words"
+          onSubmitEditing={() => form.setFocus('ident')}
+        />
+        <View className="flex-row flex-wrap gap-4">
+          <FormTextField
+            {...commonProps}
+            name="ident"
+            label={t('airports.form.ident')}
+            autoCapitalize="characters"
+            onSubmitEditing={() => form.setFocus('elevationFt')}
+            className="min-w-40 flex-1"
+          />
+          <FormTextField
+            {...commonProps}
+            name="elevationFt"
+            label={t('airports.form.elevation')}
+            keyboardType="numbers-and-punctuation"
+            onSubmitEditing={() => form.setFocus('lat')}
+            trailing={
+              <Text className="text-gray-600">{t('units.symbol.ft')}</Text>
+            }
+            className="min-w-40 flex-1"
+          />
+        </View>
+      </View>
+    </Section>
+  );
+}

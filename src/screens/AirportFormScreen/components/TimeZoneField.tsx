@@ -1,0 +1,55 @@
+import Clock from 'lucide-react-native/icons/clock';
+import {useMemo, useState} from 'react';
+import {useController} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+
+import {ListRow} from '@/components/ListRow';
+import {
+  findNearestAirport,
+  type AirportDatabase,
+} from '@/features/airports/airportDatabase';
+import {formatTimeZone} from '@/features/airports/formatAirport';
+import type {Position} from '@/models/Position';
+
+import type {AirportForm} from '../useAirportForm';
+import {TimeZoneSheet} from './TimeZoneSheet';
+
+interface Props {
+  form: AirportForm;
+  database: AirportDatabase;
+  position: Position | null;
+}
+
+export function TimeZoneField({form, database, position}: Props) {
+  const {t} = useTranslation();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const {field} = useController({control: form.control, name: 'timeZone'});
+  const nearestTimeZone = useMemo(
+    () => position && findNearestAirport(database, position).timeZone,
+    [database, position],
+  );
+  const timeZone = field.value ?? nearestTimeZone;
+
+  return (
+    <>
+      <ListRow
+        icon={Clock}
+        title={
+          timeZone ? formatTimeZone(timeZone) : t('airports.timeZone.automatic')
+        }
+        caption={t(
+          `airports.timeZone.${field.value ? 'title' : 'automaticCaption'}`,
+        )}
+        onPress={() => setIsSheetOpen(true)}
+      />
+      {isSheetOpen && (
+        <TimeZoneSheet
+          timeZones={database.timeZones}
+          value={field.value}
+          onChange={field.onChange}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
+    </>
+  );
+}

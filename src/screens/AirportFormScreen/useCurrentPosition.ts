@@ -1,0 +1,65 @@
+import {useEffect, useEffectEvent, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {SECOND_MS} from '@/constants/time';
+import {useGuardedAction} from '@/hooks/useGuardedAction';
+import {useLocationPermission} from '@/hooks/useLocationPermission';
+import type {PositionFix} from '@/models/PositionFix';
+import {useServices} from '@/services/ServicesContext';
+
+const FIX_TIMEOUT_MS = 60 * SECOND_MS;
+/** A receiver's first fix can be a cached one from another location. */
+const MAX_FIX_AGE_MS = 60 * SECOND_MS;
+const MAX_ACCURACY_M = 100;
+
+type Status = 'idle' | 'waiting' | 'timeout' | 'services_off' | 'no_hardware';
+
+/** `requestPosition` watches the receiver until it delivers one fresh, accurate fix. */
+export function useCurrentPosition(onFix: (fix: PositionFix) => void) {
+  const {t} = useTranslation();
+  const {clock, locationSource} = useServices();
+  const runAction = useGuardedAction();
+  const {requestPermission, permissionSheetProps} = useLocationPermission();
+  const [status, setStatus] = useState<Status>('idle');
+
+  const handleFix = useEffectEvent((fix: PositionFix) => {
+    const isFresh = clock.getTimeMs() - fix.t <= MAX_FIX_AGE_MS;
+    if (isFresh && (fix.hAccM ?? 0) <= MAX_ACCURACY_M) {
+      setStatus('idle');
+      onFix(fix);
+    }
+  });
+
+  useEffect(() => {
+    if (status !== 'waiting') {
+      return;
+    }
+    const stopWatch = locationSource.watchFixes(fix => handleFix(fix));
+    const cancelTimeout = clock.startTimeout(
+      () => setStatus('timeout'),
+      FIX_TIMEOUT_MS,
+    );
+    return () => {
+      stopWatch();
+      cancelTimeout();
+    };
+  }, [clock, locationSource, status]);
+
+  async function startWaiting() {
+    if (await requestPermission()) {
+      const availability = await locationSource.getAvailability();
+      setStatus(availability === 'available' ? 'waiting' : availability);
+    }
+  }
+
+  return {
+    status,
+    permissionSheetProps,
+    requestPosition: () =>
+      runAction(
+        'airport.locate',
+        startWaiting,
+        t('airports.currentPosition.failed'),
+      ),
+  };
+}

@@ -1,0 +1,30 @@
+import {AirportSearchList} from '@/components/airports/AirportSearchList';
+import {BottomSheet} from '@/components/BottomSheet';
+import type {Airport} from '@/models/Airport';
+import {useAppNavigation} from '@/navigation/useAppNavigation';
+
+interface Props {
+  title: string;
+  onSelect: (airport: Airport) => void;
+  onClose: () => void;
+}
+
+export function AirportPickerSheet({title, onSelect, onClose}: Props) {
+  const navigation = useAppNavigation();
+
+  return (
+    <BottomSheet isVisible title={title} isScrollable={false} onClose={onClose}>
+      <AirportSearchList
+        autoFocus
+        onSelect={airport => {
+          onSelect(airport);
+          onClose();
+        }}
+        onAddAirfield={() => {
+          onClose();
+          navigation.navigate('AirportForm');
+        }}
+      />
+    </BottomSheet>
+  );
+}

@@ -1,0 +1,81 @@
+import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
+import {useState} from 'react';
+import {useFormState, useWatch} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+
+import {IconButton} from '@/components/IconButton';
+import {Text} from '@/components/Text';
+import {colors} from '@/constants/colors';
+import type {RouteEndpoint} from '@/features/flightSetup/flightSetupForm';
+import type {Airport} from '@/models/Airport';
+
+import type {FlightSetupForm} from '../useFlightSetupForm';
+import {AirportPickerSheet} from './AirportPickerSheet';
+import {EndpointButton} from './EndpointButton';
+import {RouteSummary} from './RouteSummary';
+
+export function RouteSection({form}: {form: FlightSetupForm}) {
+  const {t} = useTranslation();
+  const {control} = form;
+  const {errors, isSubmitted} = useFormState({control});
+  const [origin, destination, units] = useWatch({
+    control,
+    name: ['origin', 'destination', 'units'],
+  });
+  const [openEndpoint, setOpenEndpoint] = useState<RouteEndpoint | null>(null);
+  const error = errors.origin?.message ?? errors.destination?.message;
+
+  function setEndpoint(endpoint: RouteEndpoint, airport: Airport | null) {
+    form.setValue(endpoint, airport);
+    const isComplete = form.getValues(['origin', 'destination']).every(Boolean);
+    if (isComplete || isSubmitted) {
+      form.trigger(['origin', 'destination']);
+    }
+  }
+
+  function swapEndpoints() {
+    form.setValue('origin', destination);
+    setEndpoint('destination', origin);
+  }
+
+  return (
+    <View className="gap-2.5">
+      <View className="justify-center rounded-xl bg-gray-50">
+        <EndpointButton
+          endpoint="origin"
+          airport={origin}
+          onPress={() => setOpenEndpoint('origin')}
+        />
+        <View className="mx-4 h-px bg-gray-200" />
+        <EndpointButton
+          endpoint="destination"
+          airport={destination}
+          onPress={() => setOpenEndpoint('destination')}
+        />
+        <IconButton
+          icon={ArrowUpDown}
+          label={t('flightSetup.route.swap')}
+          color={colors.primary.DEFAULT}
+          onPress={swapEndpoints}
+          className="absolute right-4 border border-gray-200 bg-white"
+        />
+      </View>
+      {error && (
+        <Text role="alert" className="text-xs text-error">
+          {error}
+        </Text>
+      )}
+      {!error && origin && destination && (
+        <RouteSummary origin={origin} destination={destination} units={units} />
+      )}
+      {openEndpoint && (
+        <AirportPickerSheet
+          title={t(`flightSetup.route.${openEndpoint}.choose`)}
+          onSelect={airport => setEndpoint(openEndpoint, airport)}
+          onClose={() => setOpenEndpoint(null)}
+        />
+      )}
+    </View>
+  );
+}
