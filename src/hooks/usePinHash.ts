@@ -9,5 +9,7 @@ export function usePinHash() {
   return useQuery({
     queryKey: [PIN_HASH_KEY],
     queryFn: () => secretStore.getSecret(PIN_HASH_KEY),
+    // The prompt mounts because the read failed. Retrying then would hide it again.
+    retryOnMount: false,
   });
 }
