@@ -6,16 +6,14 @@ import {MINUTE_MS} from '@/constants/time';
 import {isReportCurrent} from '@/features/weather/reportAge';
 import type {Airport} from '@/models/Airport';
 import type {WeatherReport} from '@/models/WeatherReport';
-import {useServices} from '@/services/ServicesContext';
 
-const RETRY_INTERVAL_MS = MINUTE_MS;
+import {useCurrentTimeMs} from './useCurrentTimeMs';
 
-/** Returns the cached report that is current at `nowMs`, and asks the source while there is none. */
-export function useWeatherReport(
-  airport: Airport,
-  nowMs: number,
-): WeatherReport | undefined {
-  const {clock} = useServices();
+const CHECK_INTERVAL_MS = MINUTE_MS;
+
+/** Returns the current cached report. While there is none, it asks the source at every check. */
+export function useWeatherReport(airport: Airport): WeatherReport | undefined {
+  const nowMs = useCurrentTimeMs(CHECK_INTERVAL_MS);
   const refreshWeather = useSetAtom(refreshWeatherAtom);
   const report = useAtomValue(weatherReportsAtom).find(
     ({airportId, fetchedAt}) =>
@@ -23,15 +21,10 @@ export function useWeatherReport(
   );
 
   useEffect(() => {
-    if (report) {
-      return undefined;
+    if (!report) {
+      refreshWeather(airport);
     }
-    refreshWeather(airport);
-    return clock.startInterval(
-      () => refreshWeather(airport),
-      RETRY_INTERVAL_MS,
-    );
-  }, [airport, clock, refreshWeather, report]);
+  }, [airport, nowMs, refreshWeather, report]);
 
   return report;
 }

@@ -8,14 +8,13 @@ import {twJoin} from 'tailwind-merge';
 import {photoPathsByAirportIdAtom} from '@/atoms/airportPhotos';
 import {colors} from '@/constants/colors';
 import {getDisplayCity} from '@/features/airports/getDisplayCity';
-import {useWindowLayout} from '@/hooks/useWindowLayout';
 import type {Airport} from '@/models/Airport';
 
 import {DisplayText} from '../display/DisplayText';
 import {GradientFill} from '../GradientFill';
 import {AirportPicture} from './AirportPicture';
 import {Headline} from './Headline';
-import {usePagePadding} from './usePagePadding';
+import {usePageLayout} from './usePageLayout';
 
 /** Keeps the values on the dark band at the bottom of a built-in picture. */
 const BOTTOM_MARGIN = 24;
@@ -39,11 +38,9 @@ interface Props {
 
 export function ArrivalPicturePage({destination, children}: Props) {
   const {t} = useTranslation();
-  const {width, isLandscape, isLarge} = useWindowLayout();
+  const {contentWidth, padding, isLandscape, isLarge} = usePageLayout();
   const insets = useSafeAreaInsets();
-  const padding = usePagePadding();
   const photoPath = useAtomValue(photoPathsByAirportIdAtom).get(destination.id);
-  const contentWidth = width - padding.paddingLeft - padding.paddingRight;
 
   return (
     <View

@@ -19,8 +19,9 @@ import {View} from 'react-native';
 import {colors} from '@/constants/colors';
 import {describeSky, describeWind} from '@/features/weather/describeWeather';
 import type {Sky} from '@/features/weather/sky';
+import {useWeatherReport} from '@/hooks/useWeatherReport';
+import type {Airport} from '@/models/Airport';
 import type {Units} from '@/models/Units';
-import type {Weather} from '@/models/WeatherReport';
 
 import {DisplayText} from '../display/DisplayText';
 import {Readout} from '../display/Readout';
@@ -44,13 +45,14 @@ const SKY_ICONS: Record<Sky, LucideIcon> = {
 };
 
 interface Props {
-  weather: Weather | undefined;
+  airport: Airport;
   units: Units;
   readoutClassName?: string;
 }
 
-export function WeatherReadouts({weather, units, readoutClassName}: Props) {
+export function WeatherReadouts({airport, units, readoutClassName}: Props) {
   const {t} = useTranslation();
+  const weather = useWeatherReport(airport);
 
   if (!weather) {
     return (

@@ -2,12 +2,11 @@ import {useState} from 'react';
 import {View, type LayoutRectangle} from 'react-native';
 import {twJoin} from 'tailwind-merge';
 
-import {useWindowLayout} from '@/hooks/useWindowLayout';
 import type {Branding} from '@/models/Branding';
 
 import {DestinationPanel} from './DestinationPanel';
 import {OperatorLogo} from './OperatorLogo';
-import {usePagePadding} from './usePagePadding';
+import {usePageLayout} from './usePageLayout';
 import {WelcomeMap} from './WelcomeMap';
 import {WelcomeMessage} from './WelcomeMessage';
 import type {WelcomePlan} from './WelcomePlan';
@@ -21,18 +20,19 @@ interface Props {
 
 /** The text is left of the route in landscape, and above it in portrait. */
 export function WelcomeLayout({plan, branding}: Props) {
-  const {width, height, isLandscape, isLarge} = useWindowLayout();
-  const padding = usePagePadding();
+  const {height, contentWidth, padding, isLandscape, isLarge, onLayout} =
+    usePageLayout();
   const [freeArea, setFreeArea] = useState<LayoutRectangle | null>(null);
-  const contentWidth = width - padding.paddingLeft - padding.paddingRight;
 
   return (
     <View
       className="flex-1 overflow-hidden bg-display-background"
-      style={padding}>
+      style={padding}
+      onLayout={onLayout}>
       {freeArea && (
         <WelcomeMap
           plan={plan}
+          height={height}
           freeInsets={{
             top: padding.paddingTop + freeArea.y,
             right: padding.paddingRight,

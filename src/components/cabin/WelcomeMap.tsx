@@ -24,14 +24,15 @@ const FADE_STOPS = [
 
 interface Props {
   plan: WelcomePlan;
-  /** The distances from the window's edges to the area that the text and the panel leave free. */
+  height: number;
+  /** The distances from the page's edges to the area that the text and the panel leave free. */
   freeInsets: Insets;
 }
 
 /** The route map behind the welcome page. It fades out under the text. */
-export function WelcomeMap({plan, freeInsets}: Props) {
+export function WelcomeMap({plan, height, freeInsets}: Props) {
   const {origin, destination, units} = plan;
-  const {width, height, isLandscape} = useWindowLayout();
+  const {width, isLandscape} = useWindowLayout();
   const textSide = isLandscape ? 'left' : 'top';
   const textEdge = freeInsets[textSide];
   const routeEdge = textEdge + ROUTE_MARGIN;

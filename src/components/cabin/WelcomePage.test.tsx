@@ -1,0 +1,196 @@
+import {screen} from '@testing-library/react-native';
+
+import {brandingAtom} from '@/atoms/branding';
+import {createAppStore} from '@/atoms/services';
+import {saveMetarAtom} from '@/atoms/weather';
+import {HOUR_MS, MINUTE_MS, SECOND_MS} from '@/constants/time';
+
+import {getCurrentPageName} from '../../../test/displayActions';
+import {emitFix} from '../../../test/emitFixes';
+import {ROME_CIAMPINO} from '../../../test/factories/airports';
+import {seedActiveFlight} from '../../../test/factories/flights';
+import {createFakeServices} from '../../../test/fakes/createFakeServices';
+import {advanceTime, renderApp, restartApp} from '../../../test/renderApp';
+
+const WEATHER = {tempC: 18, sky: 'clear', windDirDeg: 270, windKt: 8};
+
+let services;
+
+beforeEach(() => {
+  services = createFakeServices({isTablet: true});
+});
+
+async function showWelcome(planOverrides = {}) {
+  seedActiveFlight(services, {welcomeEnabled: true, ...planOverrides});
+  await renderApp(services);
+}
+
+async function emitFixes(fixCount, speedKt) {
+  for (let index = 0; index < fixCount; index++) {
+    await emitFix(services, {speedKt});
+  }
+}
+
+function delayWeather(delayMs) {
+  services.weatherSource.getReport.mockImplementation(
+    () => new Promise(resolve => setTimeout(resolve, delayMs, WEATHER)),
+  );
+}
+
+async function restartOfflineAfter(durationMs) {
+  services.weatherSource.getReport.mockRejectedValue(new Error('Offline'));
+  jest.setSystemTime(Date.now() + durationMs);
+  await restartApp(services);
+}
+
+describe('content', () => {
+  it('names the destination', async () => {
+    await showWelcome();
+
+    expect(screen.getByText('Your flight to Rome')).toBeOnTheScreen();
+  });
+
+  it('shows the local time at the destination', async () => {
+    await showWelcome();
+
+    expect(screen.getByLabelText('Time in Rome: 12:00')).toBeOnTheScreen();
+  });
+
+  it('shows the operator’s welcome text', async () => {
+    const branding = {logo: null, welcomeText: 'Benvenuti a bordo'};
+    createAppStore(services).set(brandingAtom, branding);
+
+    await showWelcome();
+
+    expect(screen.getByText('Benvenuti a bordo')).toBeOnTheScreen();
+  });
+
+  it('shows the app’s name when there is no logo', async () => {
+    await showWelcome();
+
+    expect(screen.getByText('Cabin Atlas')).toBeOnTheScreen();
+  });
+});
+
+describe('weather', () => {
+  it('is shown in the units of the flight', async () => {
+    services.weatherSource.getReport.mockResolvedValue(WEATHER);
+
+    await showWelcome({
+      units: {
+        distanceUnit: 'km',
+        speedUnit: 'kmh',
+        altUnit: 'm',
+        tempUnit: 'f',
+      },
+    });
+
+    expect(screen.getByLabelText('Clear: 64 °F')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Westerly wind: 15 km/h')).toBeOnTheScreen();
+  });
+
+  it('is unavailable when the source returns nothing', async () => {
+    await showWelcome();
+
+    expect(screen.getByText('Weather unavailable')).toBeOnTheScreen();
+  });
+
+  it('accepts an answer within 10 s', async () => {
+    delayWeather(9 * SECOND_MS);
+    await showWelcome();
+
+    await advanceTime(15 * SECOND_MS);
+
+    expect(screen.getByLabelText('Clear: 18 °C')).toBeOnTheScreen();
+  });
+
+  it('treats an answer after 10 s as a refusal', async () => {
+    delayWeather(11 * SECOND_MS);
+    await showWelcome();
+
+    await advanceTime(15 * SECOND_MS);
+
+    expect(screen.getByText('Weather unavailable')).toBeOnTheScreen();
+  });
+
+  it('asks again a minute after a refusal', async () => {
+    await showWelcome();
+    services.weatherSource.getReport.mockResolvedValue(WEATHER);
+
+    await advanceTime(MINUTE_MS);
+
+    expect(await screen.findByLabelText('Clear: 18 °C')).toBeOnTheScreen();
+  });
+
+  it('comes from a cached report under 3 hours old when offline', async () => {
+    services.weatherSource.getReport.mockResolvedValue(WEATHER);
+    await showWelcome();
+
+    await restartOfflineAfter(3 * HOUR_MS - MINUTE_MS);
+
+    expect(screen.getByLabelText('Clear: 18 °C')).toBeOnTheScreen();
+  });
+
+  it('is unavailable when the cached report is 3 hours old', async () => {
+    services.weatherSource.getReport.mockResolvedValue(WEATHER);
+    await showWelcome();
+
+    await restartOfflineAfter(3 * HOUR_MS);
+
+    expect(screen.getByText('Weather unavailable')).toBeOnTheScreen();
+  });
+
+  describe('from a METAR observed 2 h 58 min ago', () => {
+    beforeEach(() => {
+      const metar = 'LIRA 010702Z 00000KT 4000 RA OVC010 M00/M02 Q1002';
+      createAppStore(services).set(saveMetarAtom, metar, ROME_CIAMPINO);
+    });
+
+    it('is shown', async () => {
+      await showWelcome();
+
+      expect(screen.getByLabelText('Rain: 0 °C')).toBeOnTheScreen();
+      expect(screen.getByLabelText('Wind: Calm')).toBeOnTheScreen();
+    });
+
+    it('expires on screen two minutes later', async () => {
+      await showWelcome();
+
+      await advanceTime(2 * MINUTE_MS);
+
+      expect(screen.getByText('Weather unavailable')).toBeOnTheScreen();
+    });
+  });
+});
+
+describe.each([1, 5, 10])('the exit trigger after %i min', minutes => {
+  beforeEach(() => showWelcome({welcomeExit: `time_${minutes}`}));
+
+  it('keeps Welcome until then', async () => {
+    await advanceTime(minutes * MINUTE_MS - SECOND_MS);
+
+    expect(getCurrentPageName()).toBe('Welcome page');
+  });
+
+  it('leaves Welcome without any fix', async () => {
+    await advanceTime(minutes * MINUTE_MS + SECOND_MS);
+
+    expect(getCurrentPageName()).toBe('Route view');
+  });
+});
+
+describe.each([40, 100])('the exit trigger at %i kt', speedKt => {
+  beforeEach(() => showWelcome({welcomeExit: `speed_${speedKt}`}));
+
+  it('keeps Welcome below that speed', async () => {
+    await emitFixes(5, speedKt - 1);
+
+    expect(getCurrentPageName()).toBe('Welcome page');
+  });
+
+  it('leaves Welcome after three faster fixes', async () => {
+    await emitFixes(3, speedKt + 1);
+
+    expect(getCurrentPageName()).toBe('Close view');
+  });
+});

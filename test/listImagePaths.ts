@@ -1,0 +1,3 @@
+export function listImagePaths({fileStore}) {
+  return [...fileStore.files.keys()].filter(path => path.startsWith('images/'));
+}
