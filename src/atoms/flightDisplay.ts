@@ -12,6 +12,7 @@ import {
   listRotationPages,
   selectPage,
   selectUpcomingPage,
+  type DisplayPage,
 } from '@/features/flight/selectPage';
 import type {TrailPoint} from '@/models/TrailPoint';
 
@@ -23,6 +24,7 @@ import {settingsAtom} from './settings';
 // Each atom has a value without an active flight, because the pages outlive it by one render.
 
 const EMPTY_TRAIL: TrailPoint[] = [];
+const NO_PAGES: DisplayPage[] = [];
 
 export const displayPageAtom = atom(get => {
   const state = get(flightStateAtom);
@@ -34,9 +36,13 @@ export const upcomingPageAtom = atom(get => {
   return state && selectUpcomingPage(state, get(flightClockMsAtom));
 });
 
-export const rotationPagesAtom = atom(get =>
-  listRotationPages(get(flightStateAtom)?.pageOptions.hasCrewPage ?? false),
-);
+/** Empty while the rotation is suspended. */
+export const rotationPagesAtom = atom(get => {
+  const state = get(flightStateAtom);
+  return state && state.rotationStartedAt !== null
+    ? listRotationPages(state)
+    : NO_PAGES;
+});
 
 export const trailAtom = atom(
   get => get(flightStateAtom)?.trail ?? EMPTY_TRAIL,

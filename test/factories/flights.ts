@@ -11,11 +11,15 @@ import {createId} from '@/utils/createId';
 import {
   calculateBearingDeg,
   calculateDistanceNm,
+  EARTH_RADIUS_NM,
   interpolatePosition,
+  RADIANS_PER_DEGREE,
 } from '@/utils/geo';
 import {KNOTS_PER_METER_PER_SECOND, METERS_PER_FOOT} from '@/utils/units';
 
 import {FARNBOROUGH, ROME_CIAMPINO} from './airports';
+
+export const CRUISE = {speedKt: 300, altitudeFt: 20_000};
 
 type Storage = Pick<Services, 'keyValueStore'>;
 
@@ -41,6 +45,16 @@ export function createFlightPlan(
     cruiseAltFt: 41_000,
     ...overrides,
   };
+}
+
+/** A plan whose destination lies `routeNm` due south of the default origin. */
+export function createRoutePlan(
+  routeNm: number,
+  overrides: Partial<FlightPlan> = {},
+): FlightPlan {
+  const lat = FARNBOROUGH.lat - routeNm / EARTH_RADIUS_NM / RADIANS_PER_DEGREE;
+  const destination = {...ROME_CIAMPINO, lat, lon: FARNBOROUGH.lon};
+  return createFlightPlan({destination, ...overrides});
 }
 
 /** By default the fix is parked at the origin, at the current time. */

@@ -2,8 +2,8 @@ import {MINUTE_MS, SECOND_MS} from '@/constants/time';
 import type {LocationAvailability} from '@/services/LocationSource';
 import type {LocationPermissionStatus} from '@/services/Permissions';
 
-const NO_SIGNAL_TIMEOUT_MS = 60 * SECOND_MS;
-const WEAK_ACCURACY_M = 100;
+export const NO_SIGNAL_TIMEOUT_MS = 60 * SECOND_MS;
+export const WEAK_ACCURACY_M = 100;
 
 /** After this long without a fix, the permission and the availability are checked. */
 export const GPS_ACCESS_CHECK_INTERVAL_MS = 3 * SECOND_MS;

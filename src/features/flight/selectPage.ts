@@ -20,8 +20,8 @@ const PAGE_PRELOAD_MS = 2 * SECOND_MS;
 const ROTATION_PAGES: DisplayPage[] = ['far', 'close', 'info'];
 const ROTATION_PAGES_WITH_CREW: DisplayPage[] = [...ROTATION_PAGES, 'crew'];
 
-export function listRotationPages(hasCrewPage: boolean): DisplayPage[] {
-  return hasCrewPage ? ROTATION_PAGES_WITH_CREW : ROTATION_PAGES;
+export function listRotationPages({pageOptions}: FlightState): DisplayPage[] {
+  return pageOptions.hasCrewPage ? ROTATION_PAGES_WITH_CREW : ROTATION_PAGES;
 }
 
 function isAtDestination({flight, fix}: FlightState): boolean {
@@ -74,7 +74,7 @@ export function updateRotation(state: FlightState, nowMs: number): FlightState {
 }
 
 export function selectPage(state: FlightState, nowMs: number): DisplayPage {
-  const pages = listRotationPages(state.pageOptions.hasCrewPage);
+  const pages = listRotationPages(state);
   const elapsedMs = nowMs - (state.rotationStartedAt ?? nowMs);
   const stepCount = Math.floor(elapsedMs / ROTATION_INTERVAL_MS);
   return selectFixedPage(state, nowMs) ?? pages[stepCount % pages.length];
