@@ -12,7 +12,7 @@ import {AircraftIcon} from '@/features/map/components/AircraftIcon';
 import {getRectStyle} from '@/features/map/components/getRectStyle';
 import type {MapAircraft} from '@/features/map/flightMapProps';
 import {createCenteredRect, type Point} from '@/features/map/geometry';
-import {updateHeadingDeg} from '@/features/map/updateHeading';
+import {updateHeadingDeg} from '@/features/map/updateHeadingDeg';
 import type {Projection} from '@/features/map/viewport/projection';
 import type {Position} from '@/models/Position';
 
