@@ -3,7 +3,7 @@ import type {RegionId} from '@/models/RegionId';
 
 export const REGION_COVERAGE: Record<RegionId, BoundingBox> = {
   world: [-180, -90, 180, 90],
-  north_america: [-180, 5, -50, 75],
+  north_america: [172, 5, -50, 75],
   europe: [-32, 26, 45, 72],
   asia: [25, -12, 180, 65],
 };

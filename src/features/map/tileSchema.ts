@@ -10,7 +10,7 @@ export const TILE_BUFFER = 32;
 export const TILE_SIZE_PT = 512;
 export const MAX_TILE_ZOOM = 8;
 /** Every pack holds the whole world up to this zoom. */
-export const MAX_WORLDWIDE_ZOOM = 4;
+export const MAX_WORLDWIDE_ZOOM = 3;
 
 /**
  * An image covers its tile plus this many tile units on every side, so that
@@ -46,7 +46,7 @@ export const PAINT_RULES: readonly PaintRule[] = [
   {layer: 'glaciers', type: 'fill', color: '#F2F8FC', opacity: 0.45},
   {layer: 'urbanAreas', type: 'fill', color: '#E8DCC4', opacity: 0.2},
   {layer: 'bandShadows', type: 'fill', color: '#101A18', opacity: 0.2},
-  {layer: 'bandHighlights', type: 'fill', color: '#FFFBE8', opacity: 0.22},
+  {layer: 'bandHighlights', type: 'line', color: '#FFFBE8', opacity: 0.2, widthPt: 1},
   {layer: 'minorRoads', type: 'line', color: '#F3E3B8', opacity: 0.22, widthPt: 0.8},
   {layer: 'majorRoads', type: 'line', color: '#F3E3B8', opacity: 0.36, widthPt: 1.2},
   {layer: 'streams', type: 'line', color: '#3A86B4', opacity: 0.8, widthPt: 0.9},
@@ -54,7 +54,7 @@ export const PAINT_RULES: readonly PaintRule[] = [
   {layer: 'ocean', type: 'fill', color: SHALLOW_WATER_COLOR, opacity: 1},
   {layer: 'seabed', type: 'image'},
   {layer: 'depthShadows', type: 'fill', color: '#020A1C', opacity: 0.2},
-  {layer: 'depthHighlights', type: 'fill', color: '#9CD2FF', opacity: 0.12},
+  {layer: 'depthHighlights', type: 'line', color: '#9CD2FF', opacity: 0.14, widthPt: 1},
   {layer: 'lakes', type: 'fill', color: SHALLOW_WATER_COLOR, opacity: 1},
   {layer: 'ocean', type: 'line', color: '#CFE9F0', opacity: 0.4, widthPt: 0.8},
   {layer: 'stateBorders', type: 'line', color: '#FFFFFF', opacity: 0.3, widthPt: 0.8},

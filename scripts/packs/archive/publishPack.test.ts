@@ -1,0 +1,76 @@
+import {createHash} from 'node:crypto';
+import {readdirSync} from 'node:fs';
+
+import {PACK_CHUNK_SIZE_BYTES} from '@/models/PackManifest';
+
+import {setUpTemporaryDirectory} from '../../../test/packs/temporaryDirectory';
+import {
+  prepareOutputDirectory,
+  publishPack,
+  readPackEntries,
+} from './publishPack';
+
+const {getPath, writeFile} = setUpTemporaryDirectory();
+
+function publishText(regionId, text) {
+  return publishPack(getPath(), regionId, Buffer.from(text));
+}
+
+test('hashes each chunk, including the short last one', async () => {
+  const chunks = ['a'.repeat(PACK_CHUNK_SIZE_BYTES), 'b'];
+
+  const {chunkHashes} = await publishText('europe', chunks.join(''));
+
+  expect(chunkHashes).toEqual(
+    chunks.map(chunk => createHash('sha256').update(chunk).digest('hex')),
+  );
+});
+
+test('the version depends on the content alone', async () => {
+  const first = await publishText('europe', 'a');
+  const changed = await publishText('europe', 'b');
+  const restored = await publishText('europe', 'a');
+
+  expect(changed.version).not.toBe(first.version);
+  expect(restored.version).toBe(first.version);
+});
+
+test('keeps the manifest entries of other regions', async () => {
+  await publishText('europe', 'old');
+  const asia = await publishText('asia', 'a');
+  const europe = await publishText('europe', 'new');
+
+  expect(await readPackEntries(getPath())).toEqual([asia, europe]);
+});
+
+test('removes superseded packs and the partial files of an interrupted build', async () => {
+  await publishText('europe', 'old');
+  writeFile('world-0123abcd.pmtiles.partial', '');
+  writeFile('manifest.json.partial', '');
+
+  const {fileName} = await publishText('europe', 'new');
+
+  expect(readdirSync(getPath())).toEqual([fileName, 'manifest.json']);
+});
+
+test('keeps files that the builder did not write', async () => {
+  writeFile('europe-backup.pmtiles', '');
+
+  await publishText('europe', 'a');
+
+  expect(readdirSync(getPath())).toContain('europe-backup.pmtiles');
+});
+
+test('names a corrupt manifest instead of overwriting it', async () => {
+  const filePath = writeFile('manifest.json', '{"packs": 1}');
+
+  await expect(prepareOutputDirectory(getPath())).rejects.toThrow(filePath);
+});
+
+test('names an output directory that is a file', async () => {
+  const filePath = writeFile('packs', '');
+
+  await expect(prepareOutputDirectory(filePath)).rejects.toThrow(
+    `--output-directory '${filePath}'`,
+  );
+});

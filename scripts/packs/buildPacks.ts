@@ -1,0 +1,4 @@
+import {createBuildCommand} from './createBuildCommand';
+import {runBuild} from './runBuild';
+
+createBuildCommand(runBuild).parseAsync();

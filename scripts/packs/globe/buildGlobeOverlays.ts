@@ -1,0 +1,97 @@
+import {groups} from 'd3-array';
+
+import {
+  GLOBE_LAYERS,
+  GLOBE_UNITS_PER_DEGREE,
+  MAX_GLOBE_FEATURE_VERTEX_COUNT,
+} from '@/features/map/tileSchema';
+import type {Position} from '@/models/Position';
+
+import {convertGeometry} from '../geometry/convertGeometry';
+import {roundPath, type Path} from '../geometry/path';
+import type {RankedLabel} from '../labels/buildLabelLayers';
+import {clusterLights} from '../labels/buildLightLayers';
+import type {Label} from '../labels/label';
+import {readTopoJsonFile} from '../sources/dataFiles';
+import type {TileFeature, TileLayer} from '../tiles/encodeLayers';
+import {convertToGlobeUnits, generalizeGlobePath} from './globeCoordinates';
+
+const BORDER_TOLERANCE = 2.5;
+const MAX_LABEL_MIN_ZOOM = 3.6;
+const LIGHT_CLUSTER_SIZE_DEG = 0.75;
+
+function createPointPath(position: Position): number[] {
+  const {x, y} = convertToGlobeUnits(position);
+  return roundPath([x, y]);
+}
+
+/** Groups consecutive paths so that no group exceeds the vertex limit. */
+function batchPaths<BatchedPath extends Path>(
+  paths: BatchedPath[],
+): BatchedPath[][] {
+  const batches: BatchedPath[][] = [];
+  let vertexCount = Infinity;
+  for (const path of paths) {
+    if (vertexCount + path.length / 2 > MAX_GLOBE_FEATURE_VERTEX_COUNT) {
+      batches.push([]);
+      vertexCount = 0;
+    }
+    batches[batches.length - 1].push(path);
+    vertexCount += path.length / 2;
+  }
+  return batches;
+}
+
+function buildBorderFeatures(): TileFeature[] {
+  const lines = readTopoJsonFile('country-borders')
+    .flatMap(({geometry}) => convertGeometry(geometry, convertToGlobeUnits))
+    .map(line => generalizeGlobePath(line, BORDER_TOLERANCE))
+    .filter(line => line.length > 2);
+  return batchPaths(lines).map(paths => ({type: 'line', paths}));
+}
+
+function buildLabelFeatures(labels: RankedLabel[]): TileFeature[] {
+  return labels
+    .filter(({properties}) => properties.minZoom <= MAX_LABEL_MIN_ZOOM)
+    .map(label => ({
+      type: 'point',
+      paths: [createPointPath(label)],
+      properties: label.properties,
+    }));
+}
+
+function buildLightFeatures(cityLabels: Label[]): TileFeature[] {
+  return groups(
+    clusterLights(cityLabels, LIGHT_CLUSTER_SIZE_DEG),
+    ({brightness}) => brightness,
+  ).flatMap(([brightness, lights]) =>
+    batchPaths(lights.map(createPointPath)).map((points): TileFeature => ({
+      type: 'point',
+      paths: [points.flat()],
+      properties: {brightness},
+    })),
+  );
+}
+
+function buildSeaFeatures(): TileFeature[] {
+  return readTopoJsonFile<{name: string}>('seas').map(
+    ({geometry, properties}) => ({
+      type: 'polygon',
+      paths: convertGeometry(geometry, convertToGlobeUnits).map(roundPath),
+      properties,
+    }),
+  );
+}
+
+/** Builds every globe layer but the tints. */
+export function buildGlobeOverlays(
+  labels: RankedLabel[],
+  cityLabels: Label[],
+): TileLayer[] {
+  return [
+    {name: GLOBE_LAYERS.borders, features: buildBorderFeatures()},
+    {name: GLOBE_LAYERS.labels, features: buildLabelFeatures(labels)},
+    {name: GLOBE_LAYERS.lights, features: buildLightFeatures(cityLabels)},
+    {name: GLOBE_LAYERS.seas, features: buildSeaFeatures()},
+  ];
+}

@@ -1,0 +1,54 @@
+import {tileIdToZxy} from 'pmtiles';
+
+import {buildLabelLayers, rankLabels} from './buildLabelLayers';
+
+function createLabel(name, overrides) {
+  return {
+    name,
+    lat: 46,
+    lon: 7.5,
+    minZoom: 5.5,
+    details: {kind: 'island'},
+    ...overrides,
+  };
+}
+
+function listZooms(labels, name) {
+  return [...buildLabelLayers(rankLabels(labels))]
+    .filter(([, {features}]) =>
+      features.some(({properties}) => properties.name === name),
+    )
+    .map(([tileId]) => tileIdToZxy(tileId)[0]);
+}
+
+test('stores a label in one tile of each zoom from its minimum', () => {
+  expect(listZooms([createLabel('A')], 'A')).toEqual([5, 6, 7, 8]);
+});
+
+test('leaves a label out above its maximum zoom', () => {
+  expect(listZooms([createLabel('A', {maxTileZoom: 6})], 'A')).toEqual([5, 6]);
+});
+
+test('stores a polar label in the last zoom that its latitude has', () => {
+  expect(listZooms([createLabel('A', {lat: 78, minZoom: 8})], 'A')).toContain(
+    7,
+  );
+});
+
+test('drops the less important of two adjacent labels of one kind', () => {
+  expect(
+    listZooms(
+      [createLabel('Minor', {minZoom: 7}), createLabel('Major')],
+      'Minor',
+    ),
+  ).toEqual([]);
+});
+
+test('keeps adjacent labels of different kinds', () => {
+  const labels = [
+    createLabel('Major'),
+    createLabel('Minor', {minZoom: 7, details: {kind: 'range'}}),
+  ];
+
+  expect(listZooms(labels, 'Minor')).toEqual([7, 8]);
+});

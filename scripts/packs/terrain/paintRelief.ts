@@ -1,0 +1,93 @@
+import {rgb} from 'd3-color';
+import {scaleLinear} from 'd3-scale';
+
+import {mapSmoothstep} from '../raster/gridFilters';
+import type {SampleAxes} from '../raster/sampleRaster';
+import {calculateHillshade, type SlopeGain} from './calculateHillshade';
+
+const ROCK = rgb('#9C9488');
+const SNOW = rgb('#DDE5EC');
+const SUNLIGHT = rgb('#FFF6D6');
+const SHADOW = rgb('#0E2030');
+const ROCK_OPACITY = 0.65;
+const SUNLIGHT_OPACITY = 0.27;
+const SHADOW_OPACITY = 0.52;
+
+const getSnowLineM = scaleLinear(
+  [0, 25, 32, 36, 40, 43, 46, 55, 62, 70, 90],
+  [4800, 5500, 5750, 5400, 4100, 3300, 2650, 2200, 1650, 1300, 600],
+);
+const ROCK_ZONE_HEIGHT_M = 950;
+const SNOW_TRANSITION_M = 420;
+/** Only ice is this blue in the land cover, and rock must not replace it. */
+const ICE_BLUE_RANGE = [150, 200] as const;
+
+/** Square roots understate high slopes, so the gain rises with height. */
+export const LAND_SLOPE_GAIN: SlopeGain = {base: 0.05, perRootMeter: 0.0013};
+
+function subtractSnowLine(
+  heights: Float32Array,
+  {lons, lats}: SampleAxes,
+): Float32Array {
+  const differencesM = new Float32Array(heights.length);
+  for (let row = 0; row < lats.length; row++) {
+    const snowLineM = getSnowLineM(Math.abs(lats[row]));
+    for (
+      let index = row * lons.length;
+      index < (row + 1) * lons.length;
+      index++
+    ) {
+      differencesM[index] = heights[index] * heights[index] - snowLineM;
+    }
+  }
+  return differencesM;
+}
+
+/** Returns RGB pixels of land cover under bare rock, snow and a hillshade. */
+export function paintRelief(
+  heights: Float32Array,
+  [reds, greens, blues]: Float32Array[],
+  axes: SampleAxes,
+): Uint8ClampedArray {
+  const illuminations = calculateHillshade(heights, axes, LAND_SLOPE_GAIN);
+  const aboveSnowLineM = subtractSnowLine(heights, axes);
+  const snowMask = mapSmoothstep(
+    aboveSnowLineM,
+    -SNOW_TRANSITION_M,
+    SNOW_TRANSITION_M,
+  );
+  const rockMask = mapSmoothstep(aboveSnowLineM, -ROCK_ZONE_HEIGHT_M, 0);
+  const iceMask = mapSmoothstep(blues, ...ICE_BLUE_RANGE);
+
+  const pixels = new Uint8ClampedArray(heights.length * 3);
+  for (let index = 0; index < heights.length; index++) {
+    const isLit = illuminations[index] > 0;
+    const lightColor = isLit ? SUNLIGHT : SHADOW;
+    // Each weight takes its share of what the layers above it let through.
+    const light =
+      illuminations[index] * (isLit ? SUNLIGHT_OPACITY : -SHADOW_OPACITY);
+    const snow = (1 - light) * snowMask[index];
+    const rock =
+      (1 - light - snow) *
+      rockMask[index] *
+      (1 - iceMask[index]) *
+      ROCK_OPACITY;
+    const cover = 1 - light - snow - rock;
+    pixels[index * 3] =
+      reds[index] * cover +
+      ROCK.r * rock +
+      SNOW.r * snow +
+      lightColor.r * light;
+    pixels[index * 3 + 1] =
+      greens[index] * cover +
+      ROCK.g * rock +
+      SNOW.g * snow +
+      lightColor.g * light;
+    pixels[index * 3 + 2] =
+      blues[index] * cover +
+      ROCK.b * rock +
+      SNOW.b * snow +
+      lightColor.b * light;
+  }
+  return pixels;
+}

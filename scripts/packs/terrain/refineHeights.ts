@@ -1,0 +1,85 @@
+import {blurGrid, mapSmoothstep} from '../raster/gridFilters';
+import {sampleRaster, type Raster} from '../raster/sampleRaster';
+import {PATCH_VALUE_SCALE} from '../sources/readRasterSources';
+import type {TileGeometry} from '../tiles/buildVectorLayers';
+import {rasterizeLayers, type TileGrid} from './tileGrid';
+
+// Blur radii in tile units. Three times each must fit in SOURCE_BUFFER.
+const SHORE_BLUR_RADIUS = 64;
+const VALLEY_BLUR_RADIUS = 64;
+const PATCH_BLUR_RADIUS = 48;
+
+/** The blurred land fraction at which the ground reaches sea level. */
+const SEA_LEVEL_LAND_FRACTION = 0.2;
+const VALLEY_MASK_GAIN = 7;
+/** How much of its height the ground loses under a wide lake. */
+const MAX_VALLEY_DEPTH_FRACTION = 0.14;
+
+// The built-in grid is too coarse to know shores and rivers, so without these
+// two steps its bands would run across the water.
+
+export function lowerShores(
+  heights: Float32Array,
+  grid: TileGrid,
+  geometry: TileGeometry,
+): void {
+  const land = rasterizeLayers(grid, geometry, ['land']);
+  if (land.includes(0)) {
+    const factors = mapSmoothstep(
+      blurGrid(land, SHORE_BLUR_RADIUS / grid.cellSize),
+      SEA_LEVEL_LAND_FRACTION,
+      1,
+    );
+    for (let index = 0; index < heights.length; index++) {
+      heights[index] *= factors[index];
+    }
+  }
+}
+
+export function lowerValleys(
+  heights: Float32Array,
+  grid: TileGrid,
+  geometry: TileGeometry,
+): void {
+  const water = blurGrid(
+    rasterizeLayers(grid, geometry, ['lakes', 'rivers', 'streams']),
+    VALLEY_BLUR_RADIUS / grid.cellSize,
+  );
+  for (let index = 0; index < heights.length; index++) {
+    const valley = water[index] * VALLEY_MASK_GAIN;
+    heights[index] *= 1 - (MAX_VALLEY_DEPTH_FRACTION * valley) / (1 + valley);
+  }
+}
+
+export function hasPatchCoverage(patch: Raster, grid: TileGrid): boolean {
+  const [, coverage] = sampleRaster(patch, grid);
+  return coverage.some(value => value > 0);
+}
+
+/** Replaces the heights where the patch has data, fading in from its edges. */
+export function applyPatch(
+  heights: Float32Array,
+  grid: TileGrid,
+  patch: Raster,
+): void {
+  const [weightedHeights, coverage] = sampleRaster(
+    patch,
+    grid,
+    1 / PATCH_VALUE_SCALE,
+  );
+  const blurredCoverage = blurGrid(
+    coverage.slice(),
+    PATCH_BLUR_RADIUS / grid.cellSize,
+  );
+  const weights = mapSmoothstep(
+    coverage.map((value, index) => Math.min(value, blurredCoverage[index])),
+    0.5,
+    1,
+  );
+  weights.forEach((weight, index) => {
+    if (weight > 0) {
+      heights[index] +=
+        (weightedHeights[index] / coverage[index] - heights[index]) * weight;
+    }
+  });
+}
