@@ -113,10 +113,11 @@ export function updateAnnotations(
     ...(settings.isPanning ? [] : area.panels),
   ];
   const names = new Set(input.labels.map(label => label.name));
+  const sweptView = uniteRects(view, reusable?.input.view ?? view);
   const pinnedLabels = (reusable?.labels ?? []).filter(
     placed =>
       names.has(placed.label.name) &&
-      intersectsRect(view, placed.bounds) &&
+      intersectsRect(sweptView, placed.bounds) &&
       !obstacles.some(obstacle => intersectsRect(obstacle, placed.bounds)),
   );
   const aircraftRects = aircraftPoint

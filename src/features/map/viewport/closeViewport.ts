@@ -35,10 +35,10 @@ const MAX_CENTER_OFFSET_DEG = 90;
 const PRELOAD_MARGIN_PT = 24;
 /** Tiles are kept for this many of the aircraft's latest steps ahead and behind. */
 const PRELOAD_STEP_COUNT = 4;
-const RETAINED_STEP_COUNT = 2;
-const MAX_PRELOAD_DISTANCE_PT = 500;
+const RETAINED_STEP_COUNT = 1.25;
+const MAX_PRELOAD_DISTANCE_PT = 700;
 /** A longer step is a jump, which says nothing about the next step. */
-const MAX_STEP_PT = 400;
+const MAX_STEP_PT = 700;
 
 export interface FlightSnapshot {
   position: Position;

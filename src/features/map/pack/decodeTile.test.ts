@@ -1,0 +1,42 @@
+import {VectorTile} from '@mapbox/vector-tile';
+import fc from 'fast-check';
+import {PbfReader} from 'pbf';
+
+import {encodeLayers} from '../../../../scripts/packs/tiles/encodeLayers';
+import {decodeTile} from './decodeTile';
+
+const WORLD_ADDRESS = {zoom: 0, x: 0, y: 0};
+
+const coordinate = fc.integer({min: -64, max: 4160});
+const path = fc
+  .array(fc.tuple(coordinate, coordinate), {minLength: 4})
+  .map(points => points.flat());
+
+test.each(['line', 'polygon'])(
+  'decodes a %s as the vector-tile package does',
+  type => {
+    fc.assert(
+      fc.property(fc.array(path, {minLength: 1}), paths => {
+        const bytes = encodeLayers([
+          {name: 'shapes', features: [{type, paths}]},
+        ]);
+        const expected = new VectorTile(new PbfReader(bytes)).layers.shapes
+          .feature(0)
+          .loadGeometry()
+          .map(points => points.flatMap(({x, y}) => [x, y]));
+
+        const [{parts}] = decodeTile(bytes, WORLD_ADDRESS).getFeatures(
+          'shapes',
+        );
+
+        expect(
+          parts.map(({coordinates, isClosed}) => [
+            ...coordinates,
+            ...coordinates.slice(0, isClosed ? 2 : 0),
+          ]),
+        ).toEqual(expected);
+      }),
+      {seed: 1},
+    );
+  },
+);

@@ -1,0 +1,42 @@
+import {createScreenProjection} from '../../../test/factories/mapLayouts';
+import {updateHeadingDeg} from './updateHeadingDeg';
+
+const POSITION = {lat: 0, lon: 0};
+const DESTINATION = {lat: 0, lon: 10};
+const PROJECTION = createScreenProjection(POSITION, 20);
+
+function turnTo(previousDeg, trackDeg) {
+  return updateHeadingDeg(
+    previousDeg,
+    {position: POSITION, trackDeg},
+    DESTINATION,
+    PROJECTION,
+  );
+}
+
+test.each([
+  [350, 10, 370],
+  [10, 350, -10],
+])(
+  'turns from %d° to %d° the short way through north',
+  (previousDeg, trackDeg, expectedDeg) => {
+    expect(turnTo(previousDeg, trackDeg)).toBeCloseTo(expectedDeg);
+  },
+);
+
+test('keeps the last heading while the track is unknown', () => {
+  expect(turnTo(200, null)).toBe(200);
+});
+
+test('points at the destination before the first track', () => {
+  expect(turnTo(null, null)).toBeCloseTo(90);
+});
+
+test('keeps pointing up the screen after crossing the pole', () => {
+  const projection = createScreenProjection({lat: 89, lon: 0}, 20);
+  const aircraft = {position: {lat: 89, lon: 180}, trackDeg: 180};
+
+  expect(updateHeadingDeg(null, aircraft, DESTINATION, projection)).toBeCloseTo(
+    0,
+  );
+});

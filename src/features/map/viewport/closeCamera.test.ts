@@ -1,0 +1,46 @@
+import {TABLET_LAYOUT} from '../../../../test/factories/mapLayouts';
+import {updateCloseCamera} from './closeCamera';
+import {updateCloseFit} from './closeViewport';
+
+const createSnapshot = lon => ({position: {lat: 46, lon}, trail: []});
+const START = createSnapshot(7);
+const FIT = updateCloseFit(null, START, TABLET_LAYOUT);
+const CAMERA = updateCloseCamera(null, FIT.viewport, START, TABLET_LAYOUT);
+
+test('animates a move within the loaded tiles', () => {
+  const next = createSnapshot(7.01);
+
+  expect(
+    updateCloseCamera(CAMERA, FIT.viewport, next, TABLET_LAYOUT),
+  ).toMatchObject({from: START, to: next, jumpCount: CAMERA.jumpCount});
+});
+
+test('ignores GPS noise while parked', () => {
+  const camera = updateCloseCamera(
+    CAMERA,
+    FIT.viewport,
+    createSnapshot(7.0002),
+    TABLET_LAYOUT,
+  );
+
+  expect(camera.to).toBe(CAMERA.to);
+});
+
+test('keeps the picture until the tiles of a distant position are loaded', () => {
+  expect(
+    updateCloseCamera(CAMERA, FIT.viewport, createSnapshot(12), TABLET_LAYOUT),
+  ).toBe(CAMERA);
+});
+
+test('jumps to a distant position once its tiles are loaded', () => {
+  const distant = createSnapshot(12);
+  const {viewport} = updateCloseFit(FIT, distant, TABLET_LAYOUT);
+
+  expect(
+    updateCloseCamera(CAMERA, viewport, distant, TABLET_LAYOUT),
+  ).toMatchObject({
+    from: distant,
+    to: distant,
+    jumpCount: CAMERA.jumpCount + 1,
+  });
+});
