@@ -1,11 +1,6 @@
-import dayjs from 'dayjs';
-import timezone from 'dayjs/plugin/timezone';
-import utc from 'dayjs/plugin/utc';
-
 import {MINUTE_MS} from '@/constants/time';
 
-dayjs.extend(utc);
-dayjs.extend(timezone);
+import {convertToTimeZone} from './convertToTimeZone';
 
 const UNKNOWN_TIME_TEXT = '--:--';
 
@@ -32,7 +27,7 @@ export function formatLocalTime(
   timeZone: string,
   template = 'HH:mm',
 ): string {
-  return timeMs === null
-    ? UNKNOWN_TIME_TEXT
-    : dayjs(timeMs).tz(timeZone).format(template);
+  const localTime =
+    timeMs === null ? null : convertToTimeZone(timeMs, timeZone);
+  return localTime?.format(template) ?? UNKNOWN_TIME_TEXT;
 }
