@@ -6,6 +6,7 @@ import {twJoin} from 'tailwind-merge';
 
 import {colors} from '@/constants/colors';
 import {PIN_LENGTH} from '@/features/pin/pinHash';
+import {useSheetAutoFocus} from '@/hooks/useSheetAutoFocus';
 
 import {Text} from '../Text';
 
@@ -20,6 +21,8 @@ interface Props {
 export function PinInput({prompt, error, onSubmit}: Props) {
   const {t} = useTranslation();
   const inputRef = useRef<OtpTextInput>(null);
+  // `clear` is the library's way to focus the first cell.
+  const autoFocus = useSheetAutoFocus(true, () => inputRef.current?.clear());
 
   function handleTextChange(text: string) {
     // The library accepts letters, and the iPad's number pad offers them.
@@ -41,7 +44,7 @@ export function PinInput({prompt, error, onSubmit}: Props) {
       <OtpTextInput
         ref={inputRef}
         aria-label={t('pin.digit')}
-        autoFocus
+        autoFocus={autoFocus}
         secureTextEntry
         disableFullscreenUI
         autoComplete="off"
