@@ -5,11 +5,11 @@ import type {Services} from '../Services';
 import {createNativeDevice} from './createNativeDevice';
 import {createNativeLocationSource} from './createNativeLocationSource';
 import {createNativeScreenControl} from './createNativeScreenControl';
+import {createNativeSecretStore} from './createNativeSecretStore';
 import {NativeCameraView} from './NativeCameraView';
 import {nativeFileStore} from './nativeFileStore';
 import {nativeImagePicker} from './nativeImagePicker';
 import {getNativePermissions} from './nativePermissions';
-import {nativeSecretStore} from './nativeSecretStore';
 import {nativeSharing} from './nativeSharing';
 import {nativeSpeaker} from './nativeSpeaker';
 import {readBuildConfig} from './readBuildConfig';
@@ -26,7 +26,7 @@ export function createNativeServices(): Services {
     locationSource: createNativeLocationSource(),
     permissions: getNativePermissions(),
     screenControl: createNativeScreenControl(),
-    secretStore: nativeSecretStore,
+    secretStore: createNativeSecretStore(createMMKV({id: 'secretMarkers'})),
     sharing: nativeSharing,
     speaker: nativeSpeaker,
     // The app uses no weather vendor.
