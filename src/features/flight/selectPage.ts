@@ -14,7 +14,7 @@ import {
 export type DisplayPage =
   'welcome' | 'far' | 'close' | 'info' | 'crew' | 'picture' | 'arrived';
 
-const ROTATION_INTERVAL_MS = 20 * SECOND_MS;
+export const ROTATION_INTERVAL_MS = 20 * SECOND_MS;
 const PAGE_PRELOAD_MS = 2 * SECOND_MS;
 
 const ROTATION_PAGES: DisplayPage[] = ['far', 'close', 'info'];

@@ -1,0 +1,25 @@
+import {screen} from '@testing-library/react-native';
+
+import {DEFAULT_SETTINGS} from '@/models/Settings';
+
+import {emitFix} from '../emitFixes';
+import {seedActiveFlight} from '../factories/flights';
+import {createFakeServices} from '../fakes/createFakeServices';
+import {renderApp} from '../renderApp';
+
+it('shows 185 km, 370 km/h and 0:30 for a fix 100 NM out at 200 kt', async () => {
+  const services = createFakeServices();
+  const units = {
+    ...DEFAULT_SETTINGS.units,
+    distanceUnit: 'km',
+    speedUnit: 'kmh',
+  };
+  seedActiveFlight(services, {pageLock: 'info', units});
+  await renderApp(services);
+
+  await emitFix(services, {remainingNm: 100, speedKt: 200});
+
+  expect(screen.getByLabelText('Distance to go: 185 km')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Ground speed: 370 km/h')).toBeOnTheScreen();
+  expect(screen.getByLabelText(/^Time left.*: 0:30$/)).toBeOnTheScreen();
+});
