@@ -7,6 +7,7 @@ import Animated, {
 } from 'react-native-reanimated';
 
 import {colors} from '@/constants/colors';
+import {AircraftBackdrop} from '@/features/map/components/AircraftBackdrop';
 import {AircraftBody} from '@/features/map/components/AircraftBody';
 import {AircraftIcon} from '@/features/map/components/AircraftIcon';
 import {getRectStyle} from '@/features/map/components/getRectStyle';
@@ -66,6 +67,7 @@ export function AircraftMarker({
           transform: [{translateX: point.x}, {translateY: point.y}],
         },
       ]}>
+      <AircraftBackdrop size={size} />
       <Animated.View
         style={[
           getRectStyle(shadowBox),

@@ -1,3 +1,4 @@
+import {PlannedRoute} from '@/features/map/components/PlannedRoute';
 import type {FlightMapProps} from '@/features/map/flightMapProps';
 import type {Rect} from '@/features/map/geometry';
 import type {MapLabel} from '@/features/map/labels/MapLabel';
@@ -25,6 +26,12 @@ export function RouteOverlay({flight, projection, screen, labels}: Props) {
 
   return (
     <>
+      <PlannedRoute
+        origin={origin}
+        destination={destination}
+        projection={projection}
+        area={screen}
+      />
       <FlightOverlay
         projection={projection}
         area={screen}

@@ -61,7 +61,7 @@ function createCoordinateLabel(position: Position): MapLabel {
   const latitude = formatAngle(lat, lat < 0 ? 'south' : 'north');
   const longitude = formatAngle(lon, lon < 0 ? 'west' : 'east');
   const name = `${latitude} ${longitude}`;
-  return {kind: 'coordinate', name, rank: 0, position};
+  return {kind: 'coordinate', name, rank: 0, minZoom: 0, position};
 }
 
 function connectPositions(

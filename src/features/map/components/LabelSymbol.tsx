@@ -63,8 +63,8 @@ export function LabelSymbol({label, style: {color, symbolSize}}: Props) {
       <Triangle size={symbolSize} color={colors.map.halo} fill={color} />
     ))
     .with({kind: 'city', isCapital: true}, () => (
-      <View className="flex-1 rounded-full border border-map-halo bg-white p-0.5">
-        <View className="flex-1 rounded-full bg-map-capital" />
+      <View className="flex-1 rounded-full border-[1.5px] border-white bg-map-halo/80 p-0.5">
+        <View className="flex-1 rounded-full bg-white" />
       </View>
     ))
     .otherwise(() => (

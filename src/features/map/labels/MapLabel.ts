@@ -6,5 +6,6 @@ import type {LabelDetails} from '../tileSchema';
 export type MapLabel = (LabelDetails | {kind: 'coordinate'}) & {
   name: string;
   rank: number;
+  minZoom: number;
   position: Position;
 };

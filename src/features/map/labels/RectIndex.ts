@@ -6,23 +6,19 @@ function convertToBBox({x, y, width, height}: Rect): BBox {
   return {minX: x, minY: y, maxX: x + width, maxY: y + height};
 }
 
-/** A spatial index for overlap tests. */
-export class RectIndex {
-  private readonly tree = new RBush<BBox>();
+/** A spatial index of items by their bounds. */
+export class RectIndex<T extends {bounds: Rect} = {bounds: Rect}> {
+  private readonly tree = new RBush<BBox & {item: T}>();
 
-  constructor(rects: readonly Rect[]) {
-    this.tree.load(rects.map(convertToBBox));
+  constructor(items: readonly T[]) {
+    this.tree.load(items.map(item => ({...convertToBBox(item.bounds), item})));
   }
 
-  insert(rect: Rect) {
-    this.tree.insert(convertToBBox(rect));
+  insert(item: T) {
+    this.tree.insert({...convertToBBox(item.bounds), item});
   }
 
-  overlaps(rect: Rect): boolean {
-    return this.tree.collides(convertToBBox(rect));
-  }
-
-  countOverlaps(rect: Rect): number {
-    return this.tree.search(convertToBBox(rect)).length;
+  findOverlaps(rect: Rect): T[] {
+    return this.tree.search(convertToBBox(rect)).map(entry => entry.item);
   }
 }

@@ -16,7 +16,7 @@ export interface LabelStyle {
   isUppercase: boolean;
   /** 0 centres the text on its position, without a symbol. */
   symbolSize: number;
-  /** The least distance to any label of a higher priority, which sets the density. */
+  /** The least distance to a placed label of the same kind, which sets the density. */
   clearance: number;
 }
 
@@ -57,9 +57,9 @@ const TERRAIN: LabelStyle = {
 /** Lengths are in points on a tablet. */
 // prettier-ignore
 const STYLES = {
-  capital: {...PLACE, fontFamily: fonts.semibold, fontSize: 19, symbolSize: 15, clearance: 12},
-  metropolis: {...PLACE, fontFamily: fonts.semibold, fontSize: 18, symbolSize: 11, clearance: 22},
-  city: {...PLACE, fontSize: 17, symbolSize: 10, clearance: 36},
+  capital: {...PLACE, fontFamily: fonts.semibold, fontSize: 18, symbolSize: 14, clearance: 24},
+  metropolis: {...PLACE, fontFamily: fonts.semibold, fontSize: 17, symbolSize: 11, clearance: 22},
+  city: {...PLACE, symbolSize: 10, clearance: 32},
   town: {...PLACE, clearance: 50},
   peak: {...PLACE, fontFamily: fonts.semibold, color: colors.map.terrain, haloOpacity: 0.82, symbolSize: 16, clearance: 26},
   landmark: {...PLACE, color: colors.map.landmark, symbolSize: 26, clearance: 26},

@@ -11,6 +11,9 @@ import {
   type Rect,
   type Size,
 } from '../geometry';
+import {calculateParallelLengthNm} from '../mercator';
+import {TILE_SIZE_PT} from '../tileSchema';
+import type {Projection} from '../viewport/projection';
 import type {LabelStyle} from './labelStyles';
 import type {MapLabel} from './MapLabel';
 import {measureTextWidth} from './measureText';
@@ -18,6 +21,9 @@ import {measureTextWidth} from './measureText';
 export const LINE_HEIGHT_EM = 1.2;
 const MAX_LINE_WIDTH_EM = 10.5;
 const SYMBOL_GAP_PT = 4;
+/** The name of an area may move up or down by this many lines, within the area. */
+const AREA_OFFSETS_IN_LINES = [0, 1, -1, 2, -2];
+const MIN_AREA_RADIUS_PT = 10;
 
 interface TextSlot {
   /** Before rotation. */
@@ -79,11 +85,21 @@ function getRotatedBounds(rect: Rect, angleDeg: number): Rect {
   );
 }
 
+/** In points. An area doubles in size with each zoom level past its label's `minZoom`. */
+function estimateAreaRadius(
+  {position, minZoom}: MapLabel,
+  {pointsPerNm}: Projection,
+): number {
+  const worldSizePt = pointsPerNm * calculateParallelLengthNm(position.lat);
+  return (MIN_AREA_RADIUS_PT * worldSizePt) / (TILE_SIZE_PT * 2 ** minZoom);
+}
+
 function listTextSlots(
   label: MapLabel,
   point: Point,
   {symbolSize, fontSize}: LabelStyle,
   {width, height}: Size,
+  projection: Projection,
 ): TextSlot[] {
   const createSlot = (
     offsetX: number,
@@ -103,7 +119,10 @@ function listTextSlots(
   }
   if (symbolSize === 0) {
     const lineHeight = fontSize * LINE_HEIGHT_EM;
-    return [0, lineHeight, -lineHeight].map(offset => createSlot(0, offset));
+    const maxOffset = estimateAreaRadius(label, projection);
+    return AREA_OFFSETS_IN_LINES.map(lineCount => lineCount * lineHeight)
+      .filter(offset => Math.abs(offset) <= maxOffset)
+      .map(offset => createSlot(0, offset));
   }
   const sideOffset = (symbolSize + width) / 2 + SYMBOL_GAP_PT;
   const stackOffset = (symbolSize + height + SYMBOL_GAP_PT) / 2;
@@ -122,7 +141,7 @@ export function listPlacements(
   label: MapLabel,
   point: Point,
   style: LabelStyle,
-  altUnit: Units['altUnit'],
+  {altUnit, projection}: {altUnit: Units['altUnit']; projection: Projection},
 ): PlacedLabel[] {
   const lines = getLines(label, style, altUnit);
   const lineWidths = lines.map(line =>
@@ -135,7 +154,7 @@ export function listPlacements(
   const angleDeg = label.kind === 'river' ? label.angleDeg : 0;
   const symbolBox = createCenteredRect(point, style.symbolSize);
 
-  return listTextSlots(label, point, style, textSize).map(slot => ({
+  return listTextSlots(label, point, style, textSize, projection).map(slot => ({
     ...slot,
     label,
     style,

@@ -6,6 +6,7 @@ import {
   createCenteredRect,
   expandRect,
   getCenter,
+  intersectsRect,
   measureDistance,
   type Rect,
 } from '../geometry';
@@ -15,6 +16,9 @@ import {listPlacements, type PlacedLabel} from './listPlacements';
 import type {MapLabel} from './MapLabel';
 import {selectLeastCovered, type PlacementArea} from './placementArea';
 import {RectIndex} from './RectIndex';
+
+/** Labels of different kinds look different, so they may stand closer. */
+const OTHER_KIND_CLEARANCE_RATIO = 0.45;
 
 interface LabelLayoutOptions {
   projection: Projection;
@@ -49,37 +53,51 @@ function sortCandidates(
     );
 }
 
+function isCrowded(
+  rect: Rect,
+  {kind}: MapLabel,
+  clearance: number,
+  labelIndex: RectIndex<PlacedLabel>,
+): boolean {
+  const innerZone = expandRect(rect, clearance * OTHER_KIND_CLEARANCE_RATIO);
+  return labelIndex
+    .findOverlaps(expandRect(rect, clearance))
+    .some(
+      placed =>
+        placed.label.kind === kind || intersectsRect(placed.bounds, innerZone),
+    );
+}
+
 /** Places labels greedily by rank, each name once and without overlap. */
 export function placeLabels(
   labels: readonly MapLabel[],
   options: LabelLayoutOptions,
 ): PlacedLabel[] {
-  const {area, bounds, pinnedLabels, altUnit, scale} = options;
+  const {area, bounds, obstacles, pinnedLabels, scale} = options;
   const placedByName = new Map(
     pinnedLabels.map(placed => [placed.label.name, placed]),
   );
-  const labelIndex = new RectIndex(pinnedLabels.map(placed => placed.bounds));
-  const obstacleIndex = new RectIndex(options.obstacles);
+  const labelIndex = new RectIndex(pinnedLabels);
 
   for (const {label, point} of sortCandidates(labels, options)) {
     const style = getLabelStyle(label, scale);
     const isFree = (rect: Rect) =>
       containsRect(bounds, rect) &&
-      !labelIndex.overlaps(expandRect(rect, style.clearance)) &&
-      !obstacleIndex.overlaps(rect);
+      !isCrowded(rect, label, style.clearance, labelIndex) &&
+      !obstacles.some(obstacle => intersectsRect(obstacle, rect));
     const isSymbolBlocked =
       style.symbolSize > 0 &&
       !isFree(createCenteredRect(point, style.symbolSize));
     if (isSymbolBlocked || placedByName.has(label.name)) {
       continue;
     }
-    const placements = listPlacements(label, point, style, altUnit).filter(
+    const placements = listPlacements(label, point, style, options).filter(
       placement => isFree(placement.bounds),
     );
     if (placements.length > 0) {
       const placed = selectLeastCovered(placements, area);
       placedByName.set(label.name, placed);
-      labelIndex.insert(placed.bounds);
+      labelIndex.insert(placed);
     }
   }
   return [...placedByName.values()];

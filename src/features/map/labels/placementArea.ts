@@ -63,9 +63,9 @@ export function indexRoute(
   courseDots: readonly Point[],
 ): RectIndex {
   return new RectIndex(
-    [...trailSegments.flatMap(sampleSegment), ...courseDots].map(point =>
-      createCenteredRect(point, ROUTE_WIDTH_PT),
-    ),
+    [...trailSegments.flatMap(sampleSegment), ...courseDots].map(point => ({
+      bounds: createCenteredRect(point, ROUTE_WIDTH_PT),
+    })),
   );
 }
 
@@ -76,7 +76,7 @@ export function selectLeastCovered<T extends {bounds: Rect}>(
 ): T {
   const costs = options.map(
     ({bounds}) =>
-      area.routeIndex.countOverlaps(bounds) +
+      area.routeIndex.findOverlaps(bounds).length +
       (isFullyVisible(bounds, area) ? 0 : HIDDEN_COST),
   );
   return options[costs.indexOf(Math.min(...costs))];

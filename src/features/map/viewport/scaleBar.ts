@@ -12,6 +12,7 @@ const HEIGHT_PT = 34;
 /** The box's width without the bar: the text and the padding. */
 const CAPTION_WIDTH_PT = 90;
 const MARGIN_PT = 12;
+const TABLET_SIDE_MARGIN_PT = 24;
 
 export interface ScaleBarLayout {
   /** In the chosen unit. */
@@ -40,7 +41,7 @@ export function layOutScaleBar(
     lengthPt,
     fontSize: Math.round(FONT_SIZE_PT * scale),
     box: {
-      x: Math.max(insets.left, MARGIN_PT),
+      x: insets.left + (scale < 1 ? MARGIN_PT : TABLET_SIDE_MARGIN_PT),
       y: size.height - insets.bottom - MARGIN_PT - height,
       width: lengthPt + Math.round(CAPTION_WIDTH_PT * scale),
       height,
