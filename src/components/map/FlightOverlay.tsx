@@ -24,9 +24,8 @@ interface Props extends OverlayInput {
 
 /** The trail, the course, the labels and the endpoints, on any projection's plane. */
 export function FlightOverlay({children, ...input}: Props) {
-  const {trailTiles, courseDots, annotations} = useIncrementalValue<Overlay>(
-    previous => updateOverlay(previous, input),
-  );
+  const {trailTiles, courseDots, annotations, aircraftBox} =
+    useIncrementalValue<Overlay>(previous => updateOverlay(previous, input));
   const visibleArea = getVisibleArea(input.view, input.obstacles);
 
   return (
@@ -36,7 +35,11 @@ export function FlightOverlay({children, ...input}: Props) {
       ))}
       <TileLayer tiles={trailTiles} />
       {children}
-      <LabelLayer labels={annotations.labels} visibleArea={visibleArea} />
+      <LabelLayer
+        labels={annotations.labels}
+        visibleArea={visibleArea}
+        aircraftBox={aircraftBox}
+      />
       {annotations.tags
         .filter(tag => containsPoint(input.area, tag.point))
         .map(tag => (

@@ -21,6 +21,7 @@ function createTown(name, x, y, rank = 0) {
     kind: 'city',
     name,
     rank,
+    minZoom: 0,
     position: getPosition(x, y),
     isCapital: false,
     population: 5000,

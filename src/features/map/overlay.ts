@@ -1,7 +1,7 @@
 import type {Position} from '@/models/Position';
 
 import type {DisplayTile} from './DisplayTile';
-import type {Rect} from './geometry';
+import {createCenteredRect, type Rect} from './geometry';
 import {
   updateAnnotations,
   type Annotations,
@@ -16,6 +16,9 @@ import {
   type ProjectedTrail,
 } from './route/projectTrail';
 import {TRAIL_RULES} from './route/trailStyle';
+
+/** The corners of the icon's square are empty. */
+const AIRCRAFT_COVER_RATIO = 0.6;
 
 export interface OverlayInput extends AnnotationSettings {
   /** The part of the plane to draw. It contains `view`. */
@@ -36,6 +39,8 @@ export interface Overlay {
   trailTiles: readonly DisplayTile[];
   courseDots: readonly CourseDot[];
   annotations: Annotations;
+  /** The part of the plane that the aircraft's icon covers. */
+  aircraftBox: Rect | null;
 }
 
 export function updateOverlay(
@@ -62,14 +67,21 @@ export function updateOverlay(
     ? listCourseDots(courseStart, destination, projection, area)
     : [];
 
+  const aircraftPoint = position && projection.project(position);
+  const aircraftBox =
+    aircraftPoint &&
+    createCenteredRect(
+      aircraftPoint,
+      settings.aircraftSizePt * AIRCRAFT_COVER_RATIO,
+    );
   const annotations = updateAnnotations(previous?.annotations ?? null, {
     settings,
     labels,
     view,
     obstacles,
-    aircraftPoint: position && projection.project(position),
+    aircraftPoint,
     trailSegments: projectedTrail.segments,
     courseDots,
   });
-  return {projectedTrail, trailTiles, courseDots, annotations};
+  return {projectedTrail, trailTiles, courseDots, annotations, aircraftBox};
 }

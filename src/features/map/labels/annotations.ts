@@ -27,7 +27,7 @@ const REVISION_DISTANCE_PT = 60;
 /** A panning map places labels this far outside the screen, before they scroll in. */
 const LOOKAHEAD_PT = 220;
 /** A label this near to a tag of the same name would repeat it. */
-const SAME_PLACE_DISTANCE_PT = 160;
+const SAME_PLACE_DISTANCE_PT = 200;
 
 /** Changing any of these discards the previous layout. */
 export interface AnnotationSettings {
@@ -89,7 +89,7 @@ export function updateAnnotations(
   previous: Annotations | null,
   input: AnnotationInput,
 ): Annotations {
-  const {settings, view, aircraftPoint} = input;
+  const {settings, view} = input;
   const reusable = dequal(previous?.input.settings, settings) ? previous : null;
   if (reusable && isCurrent(reusable.input, input)) {
     return reusable;
@@ -120,9 +120,6 @@ export function updateAnnotations(
       intersectsRect(sweptView, placed.bounds) &&
       !obstacles.some(obstacle => intersectsRect(obstacle, placed.bounds)),
   );
-  const aircraftRects = aircraftPoint
-    ? [createCenteredRect(aircraftPoint, settings.aircraftSizePt)]
-    : [];
   const candidates = input.labels.filter(
     label => !tags.some(tag => repeatsTag(label, tag, settings.projection)),
   );
@@ -130,7 +127,7 @@ export function updateAnnotations(
     ...settings,
     area,
     bounds,
-    obstacles: [...obstacles, ...aircraftRects],
+    obstacles,
     pinnedLabels,
   });
   return {input, tags, labels};

@@ -39,7 +39,9 @@ export interface PlacedLabel extends TextSlot {
   point: Point;
   /** Clockwise about the centre of `textBox`. */
   angleDeg: number;
-  /** Encloses the symbol and the rotated text. */
+  /** Encloses the rotated text. */
+  textBounds: Rect;
+  /** Encloses the text and the symbol. */
   bounds: Rect;
 }
 
@@ -131,9 +133,14 @@ function listTextSlots(
     createSlot(-sideOffset, 0, 'end'),
   ];
   const stacked = [createSlot(0, stackOffset), createSlot(0, -stackOffset)];
+  const diagonalOffset = sideOffset - SYMBOL_GAP_PT;
+  const diagonal = [-stackOffset, stackOffset].flatMap(offsetY => [
+    createSlot(diagonalOffset, offsetY, 'start'),
+    createSlot(-diagonalOffset, offsetY, 'end'),
+  ]);
   return label.kind === 'peak'
-    ? [...stacked, ...beside]
-    : [...beside, ...stacked];
+    ? [...stacked, ...beside, ...diagonal]
+    : [...beside, ...stacked, ...diagonal];
 }
 
 /** The ways to draw `label` at `point`, best first. */
@@ -154,13 +161,21 @@ export function listPlacements(
   const angleDeg = label.kind === 'river' ? label.angleDeg : 0;
   const symbolBox = createCenteredRect(point, style.symbolSize);
 
-  return listTextSlots(label, point, style, textSize, projection).map(slot => ({
-    ...slot,
-    label,
-    style,
-    lines,
-    point,
-    angleDeg,
-    bounds: uniteRects(symbolBox, getRotatedBounds(slot.textBox, angleDeg)),
-  }));
+  return listTextSlots(label, point, style, textSize, projection).map(
+    ({textBox, textAnchor}) => {
+      const textBounds = getRotatedBounds(textBox, angleDeg);
+      return {
+        label,
+        style,
+        lines,
+        point,
+        textBox,
+        textAnchor,
+        angleDeg,
+        textBounds,
+        bounds:
+          style.symbolSize > 0 ? uniteRects(symbolBox, textBounds) : textBounds,
+      };
+    },
+  );
 }

@@ -14,7 +14,7 @@ const FONT_SIZE_PT = 19;
 const HEIGHT_EM = 1.9;
 const PADDING_EM = 0.7;
 const MAX_TEXT_WIDTH_EM = 11;
-/** The least distance between a tag and the route or the other tag. */
+/** The least distance between a tag and a label or the other tag. */
 const TAG_MARGIN_PT = 6;
 /** Unit steps from the endpoint to its tag, best first. */
 // prettier-ignore
@@ -98,7 +98,9 @@ export function placeEndpointTags(
       ...listTagPlacements(role, point, options),
     ].filter(({box}) => !tags.some(tag => intersectsRect(tag.bounds, box)));
     const panels = [...area.panels, ...markers];
-    tags.push(selectLeastCovered(placements, {...area, panels}));
+    tags.push(
+      selectLeastCovered(placements, tag => tag.box, {...area, panels}),
+    );
   }
   return tags;
 }

@@ -95,7 +95,11 @@ export function placeLabels(
       placement => isFree(placement.bounds),
     );
     if (placements.length > 0) {
-      const placed = selectLeastCovered(placements, area);
+      const placed = selectLeastCovered(
+        placements,
+        placement => placement.textBounds,
+        area,
+      );
       placedByName.set(label.name, placed);
       labelIndex.insert(placed);
     }

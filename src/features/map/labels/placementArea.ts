@@ -14,6 +14,8 @@ import {RectIndex} from './RectIndex';
 /** Text keeps this distance from the panels and the screen's edges. */
 const EDGE_MARGIN_PT = 6;
 const ROUTE_WIDTH_PT = 12;
+/** Nearer to the route than this, text is covered when the aircraft passes. */
+const WING_CLEARANCE_PT = 20;
 /** Outweighs any number of route crossings. */
 const HIDDEN_COST = 1000;
 
@@ -69,15 +71,26 @@ export function indexRoute(
   );
 }
 
-/** The first of the non-empty `options` that is visible and covers the least of the route. */
-export function selectLeastCovered<T extends {bounds: Rect}>(
+function calculateCost(textBox: Rect, area: PlacementArea): number {
+  const nearbySamples = area.routeIndex.findOverlaps(
+    expandRect(textBox, WING_CLEARANCE_PT),
+  );
+  const crossingCount = nearbySamples.filter(sample =>
+    intersectsRect(sample.bounds, textBox),
+  ).length;
+  return (
+    Math.min(1, nearbySamples.length) +
+    crossingCount +
+    (isFullyVisible(textBox, area) ? 0 : HIDDEN_COST)
+  );
+}
+
+/** The first of the non-empty `options` whose text is visible and clearest of the route. */
+export function selectLeastCovered<T>(
   options: readonly T[],
+  getTextBox: (option: T) => Rect,
   area: PlacementArea,
 ): T {
-  const costs = options.map(
-    ({bounds}) =>
-      area.routeIndex.findOverlaps(bounds).length +
-      (isFullyVisible(bounds, area) ? 0 : HIDDEN_COST),
-  );
+  const costs = options.map(option => calculateCost(getTextBox(option), area));
   return options[costs.indexOf(Math.min(...costs))];
 }

@@ -1,0 +1,104 @@
+import {renderAsync, screen} from '@testing-library/react-native';
+
+import {AppProviders} from '@/components/AppProviders';
+import {DEFAULT_SETTINGS} from '@/models/Settings';
+
+import {
+  ALPINE_LABELS,
+  ALPINE_POSITION,
+  createPackBytes,
+} from '../../../test/factories/packs';
+import {seedInstalledRegion} from '../../../test/factories/regions';
+import {createFakeServices} from '../../../test/fakes/createFakeServices';
+import {
+  layOutMaps,
+  listMapTexts,
+  TILE_LOAD_DURATION_MS,
+} from '../../../test/mapQueries';
+import {advanceTime} from '../../../test/renderApp';
+import {CloseMap} from './CloseMap';
+
+const PISA = {
+  ...ALPINE_LABELS[0],
+  name: 'Pisa',
+  position: {lat: 43.7, lon: 10.4},
+};
+const AIRCRAFT_NEAR_PISA = {
+  position: {lat: 43.9, lon: 10.4},
+  trackDeg: 140,
+  type: 'jet',
+  isStale: false,
+};
+
+function createMap(changes = {}) {
+  return (
+    <CloseMap
+      origin={{name: 'Evolène', ...ALPINE_POSITION}}
+      destination={{name: 'Rome', lat: 41.8, lon: 12.6}}
+      trail={[]}
+      aircraft={null}
+      units={DEFAULT_SETTINGS.units}
+      insets={{top: 0, right: 0, bottom: 0, left: 0}}
+      obstacles={[]}
+      isActive
+      {...changes}
+    />
+  );
+}
+
+async function renderMap(changes) {
+  const services = createFakeServices();
+  seedInstalledRegion(services, {
+    bytes: createPackBytes({labels: [...ALPINE_LABELS, PISA]}),
+  });
+  const readBytes = jest.spyOn(services.fileStore, 'readBytes');
+  await renderAsync(createMap(changes), {
+    wrapper: ({children}) => (
+      <AppProviders services={services}>{children}</AppProviders>
+    ),
+  });
+  await layOutMaps();
+  return {readBytes};
+}
+
+test('shows the origin before the first fix', async () => {
+  await renderMap();
+
+  expect(screen.getByText('Evolène')).toBeOnTheScreen();
+});
+
+test('shows the scale in the chosen unit', async () => {
+  await renderMap({units: {...DEFAULT_SETTINGS.units, distanceUnit: 'km'}});
+
+  expect(screen.getByText('10 km')).toBeOnTheScreen();
+});
+
+test('reads no tile while it is inactive', async () => {
+  const {readBytes} = await renderMap({isActive: false});
+
+  expect(readBytes).not.toHaveBeenCalled();
+});
+
+test('keeps the previous picture while the tiles after a jump load', async () => {
+  const {readBytes} = await renderMap();
+  readBytes.mockReturnValue(new Promise(() => {}));
+
+  await screen.rerenderAsync(createMap({aircraft: AIRCRAFT_NEAR_PISA}));
+  await advanceTime(TILE_LOAD_DURATION_MS);
+
+  expect(listMapTexts()).toContain('Sion');
+});
+
+test('ends at the latest of several jumps during one load', async () => {
+  await renderMap();
+  const position = {lat: 45, lon: 9};
+
+  await screen.rerenderAsync(
+    createMap({aircraft: {...AIRCRAFT_NEAR_PISA, position}}),
+  );
+  await screen.rerenderAsync(createMap({aircraft: AIRCRAFT_NEAR_PISA}));
+  await advanceTime(TILE_LOAD_DURATION_MS);
+  await advanceTime(TILE_LOAD_DURATION_MS);
+
+  expect(listMapTexts()).toEqual(['Pisa']);
+});
