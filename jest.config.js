@@ -7,6 +7,7 @@ const UNTRANSPILED_PACKAGES = [
   '@shopify',
   'd3-[^/]+',
   'geojson-vt',
+  'geotiff',
   'internmap',
   'metar-taf-parser',
   'nativewind',
