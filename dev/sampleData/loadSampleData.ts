@@ -7,6 +7,7 @@ import type {Airport} from '@/models/Airport';
 import {importLogo} from '@/screens/BrandingScreen/importLogo';
 import type {Services} from '@/services/Services';
 
+import {loadSampleFlights} from './loadSampleFlights';
 import {renderSampleImage, SAMPLE_IMAGE_URLS} from './renderSampleImage';
 
 const SAMPLE_CREW = [
@@ -49,4 +50,5 @@ export async function loadSampleData(services: Services): Promise<void> {
   store.set(brandingAtom, {...store.get(brandingAtom), logo});
   store.set(saveCustomAirportAtom, SAMPLE_AIRFIELD);
   await removeUnusedImages(services);
+  await loadSampleFlights(services.keyValueStore);
 }

@@ -8,6 +8,7 @@ import {
 import type {CrewMember} from '@/models/CrewMember';
 
 import {DisplayText} from '../display/DisplayText';
+import {calculateFontSize} from './calculateFontSize';
 import {CrewPhoto} from './CrewPhoto';
 
 interface Props {
@@ -15,11 +16,16 @@ interface Props {
   grid: CrewGrid;
 }
 
-function createTextStyle(fontSize: number) {
-  return {fontSize, lineHeight: fontSize * LINE_HEIGHT_RATIO};
-}
-
 export function CrewCard({member, grid}: Props) {
+  function createTextStyle(text: string, maxFontSize: number) {
+    const fontSize = calculateFontSize(text, {
+      maxFontSize,
+      maxWidth: grid.cardWidth - 2 * grid.padding,
+      maxLineCount: MAX_TEXT_LINE_COUNT,
+    });
+    return {fontSize, lineHeight: fontSize * LINE_HEIGHT_RATIO};
+  }
+
   return (
     <View
       className="items-center rounded-3xl border border-white/10 bg-display-card"
@@ -33,13 +39,13 @@ export function CrewCard({member, grid}: Props) {
         <DisplayText
           numberOfLines={MAX_TEXT_LINE_COUNT}
           className="text-center"
-          style={createTextStyle(grid.nameFontSize)}>
+          style={createTextStyle(member.name, grid.nameFontSize)}>
           {member.name}
         </DisplayText>
         <DisplayText
           numberOfLines={MAX_TEXT_LINE_COUNT}
           className="pt-1 text-center font-medium text-display-highlight"
-          style={createTextStyle(grid.positionFontSize)}>
+          style={createTextStyle(member.position, grid.positionFontSize)}>
           {member.position}
         </DisplayText>
       </View>

@@ -49,6 +49,7 @@ export function CrewPhoto({name, photoPath, size}: Props) {
           style={StyleSheet.absoluteFill}
         />
       )}
+      <View className="absolute inset-0 rounded-full border-2 border-white/20" />
     </View>
   );
 }

@@ -2,12 +2,14 @@ import {useTranslation} from 'react-i18next';
 import {Image, View} from 'react-native';
 
 import {colors} from '@/constants/colors';
+import {useWindowLayout} from '@/hooks/useWindowLayout';
 import type {Logo} from '@/models/Branding';
 import {useServices} from '@/services/ServicesContext';
 
 import {AppMark} from '../AppMark';
 import {DisplayText} from '../display/DisplayText';
 
+const COMPACT_SCALE = 0.7;
 /** In points. Equal areas give wide and square logos the same visual weight. */
 const TONES = {
   light: {maxWidth: 280, maxHeight: 104, maxArea: 16_000, className: ''},
@@ -29,6 +31,7 @@ const TONES = {
 export function OperatorLogo({logo}: {logo: Logo | null}) {
   const {t} = useTranslation();
   const {fileStore} = useServices();
+  const {isLarge} = useWindowLayout();
 
   if (logo === null) {
     return (
@@ -43,11 +46,13 @@ export function OperatorLogo({logo}: {logo: Logo | null}) {
 
   const {maxWidth, maxHeight, maxArea, className} = TONES[logo.tone];
   const {x, y, width, height} = logo.boundsPx;
-  const scale = Math.min(
-    maxWidth / width,
-    maxHeight / height,
-    Math.sqrt(maxArea / (width * height)),
-  );
+  const scale =
+    (isLarge ? 1 : COMPACT_SCALE) *
+    Math.min(
+      maxWidth / width,
+      maxHeight / height,
+      Math.sqrt(maxArea / (width * height)),
+    );
   return (
     <View className={className}>
       <View

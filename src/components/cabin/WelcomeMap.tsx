@@ -21,6 +21,10 @@ const FADE_STOPS = [
   {distance: 110, opacity: 0.08},
   {distance: 170, opacity: 0},
 ];
+const PANEL_FADE_STOPS = [
+  {offset: 0, color: colors.display.background, opacity: 0},
+  {offset: 1, color: colors.display.background, opacity: 0.9},
+];
 
 interface Props {
   plan: WelcomePlan;
@@ -66,6 +70,11 @@ export function WelcomeMap({plan, height, freeInsets}: Props) {
           opacity,
         })).filter(({offset}) => offset >= 0 && offset <= 1)}
       />
+      <View
+        className="absolute inset-x-0 bottom-0"
+        style={{height: freeInsets.bottom}}>
+        <GradientFill stops={PANEL_FADE_STOPS} />
+      </View>
     </View>
   );
 }

@@ -9,6 +9,8 @@ import {DisplayText} from '../display/DisplayText';
 import {Headline} from './Headline';
 import type {WelcomePlan} from './WelcomePlan';
 
+const CHARACTERS_PER_LINE = 22;
+
 interface Props {
   welcomeText: string;
   plan: WelcomePlan;
@@ -17,16 +19,20 @@ interface Props {
 
 export function WelcomeMessage({welcomeText, plan, width}: Props) {
   const {t} = useTranslation();
-  const {isLarge} = useWindowLayout();
+  const {isLandscape, isLarge} = useWindowLayout();
+  const largeFontSize = isLandscape ? 104 : 82;
   const destinationSize = isLarge ? 'text-3xl' : 'text-xl';
 
   return (
     <View className={isLarge ? 'gap-6' : 'gap-3'} style={{width}}>
       <Headline
         text={welcomeText || t('cabin.welcome.defaultText')}
-        maxFontSize={isLarge ? 92 : 48}
+        maxFontSize={isLarge ? largeFontSize : 48}
         maxWidth={width}
-        maxLineCount={3}
+        maxLineCount={Math.max(
+          2,
+          Math.ceil(welcomeText.length / CHARACTERS_PER_LINE),
+        )}
       />
       <View className="gap-1.5">
         <DisplayText

@@ -1,5 +1,4 @@
-const MIN_FONT_SIZE = 24;
-const FONT_SIZE_STEP = 4;
+const MIN_FONT_SIZE = 13;
 /** Mean advance widths of Inter Light in em, rounded up. Wide characters are CJK and emoji. */
 const CHARACTER_WIDTHS_EM = {
   space: 0.27,
@@ -8,6 +7,8 @@ const CHARACTER_WIDTHS_EM = {
   wide: 1.05,
 };
 const FIRST_WIDE_CHARACTER = '\u2e80';
+/** A line can break at a space, after a hyphen and after a CJK character. */
+const LINE_BREAK_PATTERN = / |(?<=[-\u2e80-\u9fff])/;
 
 export interface TextLimits {
   maxFontSize: number;
@@ -20,13 +21,13 @@ export function calculateFontSize(
   text: string,
   {maxFontSize, maxWidth, maxLineCount}: TextLimits,
 ): number {
-  const wordWidthsEm = text.split(/\s+/).map(estimateWidthEm);
-  let fontSize = maxFontSize;
+  const wordWidthsEm = text.split(LINE_BREAK_PATTERN).map(estimateWidthEm);
+  let fontSize = Math.floor(maxFontSize);
   while (
     fontSize > MIN_FONT_SIZE &&
     countLines(wordWidthsEm, maxWidth / fontSize) > maxLineCount
   ) {
-    fontSize -= FONT_SIZE_STEP;
+    fontSize--;
   }
   return fontSize;
 }

@@ -9,6 +9,7 @@ const MIN_CARD_WIDTH = 124;
 const MIN_PHOTO_SIZE = 80;
 const MIN_FONT_SIZE = 16;
 const RATIOS_TO_CARD_WIDTH = {
+  minHeight: 1.2,
   padding: 0.07,
   photo: 0.7,
   name: 0.088,
@@ -59,7 +60,7 @@ function createGrid(
   const cardWidth = Math.min(
     divideLength(area.width, columnCount),
     MAX_CARD_WIDTH,
-    cardHeight,
+    Math.floor(cardHeight / ratios.minHeight),
   );
   const padding = Math.round(cardWidth * ratios.padding);
   const nameFontSize = Math.max(MIN_FONT_SIZE, cardWidth * ratios.name);

@@ -13,9 +13,11 @@ import {
   createEmptyProfile,
   createFormValues,
   crewFormSchema,
+  type CrewFormValues,
 } from '@/features/crew/crewForm';
 import {useGuardedAction} from '@/hooks/useGuardedAction';
 import {useImageCleanup} from '@/hooks/useImageCleanup';
+import type {CrewProfile} from '@/models/CrewMember';
 
 export type CrewFormControl = ReturnType<typeof useCrewForm>['control'];
 
@@ -28,7 +30,11 @@ export function useCrewForm(crewMemberId: string | undefined) {
   // State keeps a deleted member on screen until the closing transition ends.
   const [member] = useState(() => crew.find(({id}) => id === crewMemberId));
   const [isFinished, setIsFinished] = useState(false);
-  const {control, formState, handleSubmit} = useForm({
+  const {control, formState, handleSubmit} = useForm<
+    CrewFormValues,
+    unknown,
+    CrewProfile
+  >({
     resolver: zodResolver(crewFormSchema),
     defaultValues: createFormValues(member ?? createEmptyProfile(crew)),
   });
