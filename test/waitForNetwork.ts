@@ -2,10 +2,8 @@ import {setTimeout as waitRealTime} from 'node:timers/promises';
 
 import {act} from '@testing-library/react-native';
 
-import {advanceTime} from './renderApp';
-
-const POLL_INTERVAL_MS = 10;
-const MAX_POLL_COUNT = 1500;
+const POLL_INTERVAL_MS = 20;
+const MAX_POLL_COUNT = 1000;
 
 /** Repeats a query until it succeeds. Under fake timers, `findBy` does not wait for real sockets. */
 export async function waitForNetwork(getElement) {
@@ -13,8 +11,11 @@ export async function waitForNetwork(getElement) {
     try {
       return getElement();
     } catch {
-      await act(() => waitRealTime(POLL_INTERVAL_MS));
-      await advanceTime(0);
+      await act(async () => {
+        await waitRealTime(POLL_INTERVAL_MS);
+        // Enough for immediate timers, and too little for a request timeout.
+        jest.advanceTimersByTime(1);
+      });
     }
   }
   return getElement();

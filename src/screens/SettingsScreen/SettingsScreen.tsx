@@ -5,6 +5,7 @@ import {DimLevelPicker} from '@/components/DimLevelPicker';
 import {PinSettingsRows} from '@/components/pin/PinSettingsRows';
 import {Screen} from '@/components/Screen';
 import {Section} from '@/components/Section';
+import {useWindowLayout} from '@/hooks/useWindowLayout';
 import {useServices} from '@/services/ServicesContext';
 
 import {DefaultUnitsSection} from './components/DefaultUnitsSection';
@@ -15,9 +16,11 @@ import {TabletPagesSection} from './components/TabletPagesSection';
 export function SettingsScreen() {
   const {t} = useTranslation();
   const {device} = useServices();
+  const {isLandscape} = useWindowLayout();
   return (
     <Screen title={t('settings.title')}>
       <Columns
+        isStacked={!isLandscape}
         start={
           <>
             <DefaultUnitsSection />

@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {AppMark} from '@/components/AppMark';
-import {BrandGradient} from '@/components/BrandGradient';
+import {RegionPicture} from '@/components/regions/RegionPicture';
 import {Text} from '@/components/Text';
 import {colors} from '@/constants/colors';
 import {useServices} from '@/services/ServicesContext';
@@ -11,9 +11,10 @@ export function AppIdentityCard() {
   const {t} = useTranslation();
   const {device} = useServices();
   return (
-    <View className="grow items-center justify-center gap-3 overflow-hidden rounded-[20px] bg-primary-dark px-5 py-8">
-      <BrandGradient />
-      <View className="items-center gap-3">
+    <View className="grow items-center justify-center gap-3 overflow-hidden rounded-[20px] bg-display-background">
+      <RegionPicture regionId="world" />
+      <View className="absolute inset-0 bg-display-background/50" />
+      <View className="items-center gap-3 px-5 pt-8">
         <AppMark size={72} color={colors.white} />
         <View>
           <Text className="text-center font-bold text-2xl text-white">
@@ -24,7 +25,7 @@ export function AppIdentityCard() {
           </Text>
         </View>
       </View>
-      <Text className="font-medium text-xs text-primary-tint">
+      <Text className="pb-8 font-medium text-xs text-primary-tint">
         {t('about.version', {version: device.appVersion})}
       </Text>
     </View>

@@ -9,7 +9,9 @@ export function CreditsSection({group}: {group: 'data' | 'design'}) {
   const {t} = useTranslation();
   const credits = t(`about.${group}.credits`, {returnObjects: true});
   return (
-    <Section title={t(`about.${group}.title`)}>
+    <Section
+      title={t(`about.${group}.title`)}
+      caption={t(`about.${group}.caption`)}>
       <View>
         {credits.map(({source, usage, licence}) => (
           <View

@@ -10,6 +10,7 @@ import {ConfirmSheet} from '@/components/ConfirmSheet';
 import {Text} from '@/components/Text';
 import {useGuardedAction} from '@/hooks/useGuardedAction';
 import type {Flight} from '@/models/Flight';
+import {DISPLAY_NAVIGATION_STATE} from '@/navigation/displayState';
 import {useAppNavigation} from '@/navigation/useAppNavigation';
 
 import {RouteHeading} from './RouteHeading';
@@ -49,7 +50,7 @@ export function ActiveFlightPanel({flight}: {flight: Flight}) {
       <Button
         label={t('home.activeFlight.resume')}
         icon={Play}
-        onPress={() => navigation.reset({routes: [{name: 'Display'}]})}
+        onPress={() => navigation.reset(DISPLAY_NAVIGATION_STATE)}
       />
       <ConfirmSheet
         isVisible={isConfirming}

@@ -2,9 +2,9 @@ import type {ReactNode} from 'react';
 import {ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
-import {BrandGradient} from '@/components/BrandGradient';
 import {useWindowLayout} from '@/hooks/useWindowLayout';
 
+import {BrandGradient} from './BrandGradient';
 import {HomeHeader} from './HomeHeader';
 
 interface Props {

@@ -1,28 +1,19 @@
-import Gauge from 'lucide-react-native/icons/gauge';
-import MountainSnow from 'lucide-react-native/icons/mountain-snow';
 import Settings from 'lucide-react-native/icons/settings';
 import TowerControl from 'lucide-react-native/icons/tower-control';
-import Volume2 from 'lucide-react-native/icons/volume-2';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {twJoin} from 'tailwind-merge';
 
 import {Button} from '@/components/Button';
-import {IconTile} from '@/components/IconTile';
 import {Text} from '@/components/Text';
 import {useWindowLayout} from '@/hooks/useWindowLayout';
 import {useAppNavigation} from '@/navigation/useAppNavigation';
 
 import {DownloadMapButton} from './DownloadMapButton';
+import {FeatureList} from './FeatureList';
 
 /** In a shorter window, the feature list would push the main action off the screen. */
 const FEATURE_LIST_MIN_WINDOW_HEIGHT = 720;
-
-const FEATURES = [
-  {name: 'map', icon: MountainSnow},
-  {name: 'info', icon: Gauge},
-  {name: 'briefings', icon: Volume2},
-] as const;
 
 const LINKS = [
   {route: 'Airports', icon: TowerControl},
@@ -46,18 +37,7 @@ export function IntroPanel() {
           {t('home.intro.message')}
         </Text>
       </View>
-      {height >= FEATURE_LIST_MIN_WINDOW_HEIGHT && (
-        <View className="gap-3">
-          {FEATURES.map(({name, icon}) => (
-            <View key={name} className="flex-row items-center gap-3.5">
-              <IconTile icon={icon} />
-              <Text className="flex-1 font-medium text-md">
-                {t(`home.intro.${name}`)}
-              </Text>
-            </View>
-          ))}
-        </View>
-      )}
+      {height >= FEATURE_LIST_MIN_WINDOW_HEIGHT && <FeatureList />}
       <View className="gap-2">
         <DownloadMapButton />
         <View className="flex-row flex-wrap">

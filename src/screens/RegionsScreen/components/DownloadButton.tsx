@@ -14,7 +14,7 @@ export function DownloadButton({region}: {region: RegionSummary}) {
   const pauseDownload = useSetAtom(pauseDownloadAtom);
   const runAction = useGuardedAction();
   const {id, state, targetPack} = region;
-  if (!targetPack) {
+  if (!targetPack || state === 'installed') {
     return null;
   }
 

@@ -27,6 +27,14 @@ export function RegionCard({region}: {region: RegionSummary}) {
       testID={`region-${region.id}`}
       className="grow overflow-hidden rounded-xl border border-gray-200 bg-white">
       <RegionCardHeader region={region} isActive={isActive} />
+      {(failure || state === 'damaged') && (
+        <View className="px-2.5 pt-2.5">
+          <Notice
+            tone="error"
+            message={failure ? formatFailure(failure) : t('regions.damaged')}
+          />
+        </View>
+      )}
       <View className="flex-row flex-wrap items-center justify-end gap-x-4 gap-y-2 py-2.5 pl-4 pr-2.5">
         <View className="min-h-11 grow basis-24 justify-center">
           {download ? (
@@ -50,14 +58,6 @@ export function RegionCard({region}: {region: RegionSummary}) {
           )}
         </View>
       </View>
-      {(failure || state === 'damaged') && (
-        <View className="px-2.5 pb-2.5">
-          <Notice
-            tone="error"
-            message={failure ? formatFailure(failure) : t('regions.damaged')}
-          />
-        </View>
-      )}
     </View>
   );
 }

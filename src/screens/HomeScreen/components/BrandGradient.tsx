@@ -1,6 +1,5 @@
+import {GradientFill} from '@/components/GradientFill';
 import {colors} from '@/constants/colors';
-
-import {GradientFill} from './GradientFill';
 
 const STOPS = [
   {offset: 0, color: colors.primary.dark},
