@@ -28,15 +28,15 @@ export const colors = {
   map: {
     background: '#0D1F3A',
     grid: '#2B4468',
+    coordinate: '#BCCDE4',
     halo: '#0B1622',
     region: '#EEF2E6',
-    capital: '#D9482F',
     terrain: '#FFE9BD',
     water: '#CDEBFF',
     waterHalo: '#0A2C4D',
-    landmark: '#FFD9C2',
+    landmark: '#FFE3D1',
     airport: '#D3E6FF',
-    wing: '#DCE4EF',
+    wing: '#E6ECF5',
     windscreen: '#1C3557',
   },
 } as const;

@@ -108,6 +108,14 @@ test('labels a coordinate grid without a pack', async () => {
   );
 });
 
+test('labels coordinates over open sea', async () => {
+  const viewport = createViewport({center: {lat: 50, lon: -30}});
+
+  const scene = await loadScene(new FakeMapSource(), viewport, null);
+
+  expect(listNames(scene)).toContain('50°N 30°W');
+});
+
 test('draws the grid when no tile is readable', async () => {
   const scene = await loadScene(
     {getTiles: async () => []},

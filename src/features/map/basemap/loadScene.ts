@@ -11,9 +11,11 @@ import {
   wrapTileAddress,
 } from '../pack/tileAddress';
 import {alignToGrid, listGridCells} from '../tileGrid';
+import {MAX_TILE_ZOOM} from '../tileSchema';
 import type {FlatProjection} from '../viewport/projection';
 import {buildDisplayTile} from './buildDisplayTile';
-import {buildGrid} from './buildGrid';
+import {buildGridTiles} from './buildGridTiles';
+import {listCoordinateLabels} from './listCoordinateLabels';
 
 export interface Viewport {
   projection: FlatProjection;
@@ -92,7 +94,12 @@ export async function loadScene<V extends Viewport>(
         )
       : [];
   if (!mercator || sourceTiles.length === 0) {
-    return {viewport, source, ...buildGrid(projection, area)};
+    return {
+      viewport,
+      source,
+      tiles: buildGridTiles(projection, area),
+      labels: listCoordinateLabels(projection, area, []),
+    };
   }
 
   const isReusable =
@@ -103,8 +110,11 @@ export async function loadScene<V extends Viewport>(
     sourceTiles,
     isReusable ? previous.tiles : [],
   );
-  const labels = sourceTiles
+  const labels: MapLabel[] = sourceTiles
     .flatMap(tile => tile.labels)
     .filter(label => label.minZoom <= mercator.labelZoom);
+  if (mercator.sourceZoom === MAX_TILE_ZOOM) {
+    labels.push(...listCoordinateLabels(projection, area, labels));
+  }
   return {viewport, source, tiles, labels};
 }

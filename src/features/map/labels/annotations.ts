@@ -73,7 +73,7 @@ function isCurrent(previous: AnnotationInput, input: AnnotationInput): boolean {
 }
 
 function listTagRects({bounds, point, leaderEnd}: EndpointTag): Rect[] {
-  const marker = createCenteredRect(point, ENDPOINT_MARKER_SIZE_PT);
+  const marker = createCenteredRect(point, 2 * ENDPOINT_MARKER_SIZE_PT);
   return [bounds, uniteRects(marker, createCenteredRect(leaderEnd, 0))];
 }
 

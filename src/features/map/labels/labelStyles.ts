@@ -73,7 +73,7 @@ const STYLES = {
   sea: {...WATER, fontSize: 17, letterSpacing: 1.2, haloOpacity: 0.45},
   lake: WATER,
   river: {...WATER, clearance: 12},
-  coordinate: {...PLACE, color: colors.display.caption, haloColor: colors.map.background, haloOpacity: 1, symbolSize: 7, clearance: 70},
+  coordinate: {...PLACE, fontFamily: fonts.normal, color: colors.map.coordinate, haloColor: colors.map.background, symbolSize: 7, clearance: 8},
 } satisfies Record<string, LabelStyle>;
 
 function selectStyle(label: MapLabel): LabelStyle {

@@ -73,8 +73,10 @@ function getLines(
     const height = formatAltitude(label.elevationM / METERS_PER_FOOT, altUnit);
     return [label.name, joinQuantity(height)];
   }
-  const isSingleLine = label.kind === 'river' || label.kind === 'coordinate';
-  return isSingleLine ? [label.name] : wrapName(label.name, style);
+  if (label.kind === 'coordinate') {
+    return label.name.split(' ');
+  }
+  return label.kind === 'river' ? [label.name] : wrapName(label.name, style);
 }
 
 function getRotatedBounds(rect: Rect, angleDeg: number): Rect {
@@ -138,6 +140,10 @@ function listTextSlots(
     createSlot(diagonalOffset, offsetY, 'start'),
     createSlot(-diagonalOffset, offsetY, 'end'),
   ]);
+  if (label.kind === 'coordinate') {
+    // A single slot keeps the grid regular.
+    return [diagonal[0]];
+  }
   return label.kind === 'peak'
     ? [...stacked, ...beside, ...diagonal]
     : [...beside, ...stacked, ...diagonal];

@@ -6,7 +6,7 @@ export const TRAIL_WIDTH_PT = 4;
 
 // prettier-ignore
 export const TRAIL_RULES: readonly PaintRule[] = [
-  {layer: 'trail', type: 'line', color: colors.map.halo, opacity: 0.45, widthPt: TRAIL_WIDTH_PT + 3},
+  {layer: 'trail', type: 'line', color: colors.map.halo, opacity: 0.6, widthPt: TRAIL_WIDTH_PT + 3},
   {layer: 'trail', type: 'line', color: colors.display.highlight, opacity: 1, widthPt: TRAIL_WIDTH_PT},
 ];
 

@@ -1,0 +1,60 @@
+import {i18n} from '@/i18n';
+import type {Position} from '@/models/Position';
+import {wrapAngleDeg} from '@/utils/geo';
+
+import {measureDistance, type Rect} from '../geometry';
+import type {MapLabel} from '../labels/MapLabel';
+import type {FlatProjection} from '../viewport/projection';
+import {MINUTES_PER_DEGREE, selectGraticule} from './graticule';
+
+const MIN_DISTANCE_FROM_PLACES_PT = 400;
+
+function formatAngle(
+  angleDeg: number,
+  hemisphere: 'north' | 'south' | 'east' | 'west',
+): string {
+  const totalMinutes = Math.round(Math.abs(angleDeg) * MINUTES_PER_DEGREE);
+  const degrees = Math.floor(totalMinutes / MINUTES_PER_DEGREE);
+  const minutes = totalMinutes % MINUTES_PER_DEGREE;
+  const angle = `${degrees}°${minutes ? `${String(minutes).padStart(2, '0')}′` : ''}`;
+  return angleDeg % 180 === 0
+    ? angle
+    : i18n.t(`map.hemisphere.${hemisphere}`, {angle});
+}
+
+function createCoordinateLabel(position: Position): MapLabel {
+  const {lat, lon} = position;
+  const latitude = formatAngle(lat, lat < 0 ? 'south' : 'north');
+  const longitude = formatAngle(lon, lon < 0 ? 'west' : 'east');
+  const name = `${latitude} ${longitude}`;
+  return {
+    kind: 'coordinate',
+    name,
+    rank: Number.MAX_SAFE_INTEGER,
+    minZoom: 0,
+    position,
+  };
+}
+
+/** Labels the graticule's crossings that are far from all `placeLabels`, as over open sea. */
+export function listCoordinateLabels(
+  projection: FlatProjection,
+  area: Rect,
+  placeLabels: readonly MapLabel[],
+): MapLabel[] {
+  const {lats, lons} = selectGraticule(projection, area);
+  const placePoints = placeLabels.map(label =>
+    projection.project(label.position),
+  );
+  const isRemote = (position: Position) => {
+    const point = projection.project(position);
+    return placePoints.every(
+      place => measureDistance(place, point) >= MIN_DISTANCE_FROM_PLACES_PT,
+    );
+  };
+  return lats
+    .filter(lat => Math.abs(lat) < 90)
+    .flatMap(lat => lons.map(lon => ({lat, lon: wrapAngleDeg(lon)})))
+    .filter(isRemote)
+    .map(createCoordinateLabel);
+}
