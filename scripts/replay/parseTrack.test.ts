@@ -23,6 +23,9 @@ it.each([
   ['tabs', TRACK.replaceAll(',', '\t')],
   ['spaces and upper case', TRACK.replaceAll(',', ' , ').toUpperCase()],
   ['empty rows', `\n${HEADER}\n,,,,,,\n${ROW}\n\n`],
+  ['a title above the header', `Exported; 1 June\n${TRACK}`],
+  ['header words', TRACK.replace('altM', 'Alt M')],
+  ['an offset without a colon', TRACK.replace('Z', '+0000')],
   ['an extra column', `note,${HEADER}\n"a, b",${ROW}`],
   ['a time zone offset', TRACK.replace('T10:00:00Z', ' 12:00:00+02:00')],
 ])('reads %s', (_, text) => {

@@ -6,6 +6,7 @@ import type {PositionFix} from '@/models/PositionFix';
 import {InputError} from './InputError';
 
 const DECIMAL_NUMBER = /^[+-]?(\d+\.?\d*|\.\d+)(e[+-]?\d+)?$/i;
+const COMPACT_UTC_OFFSET = /([+-]\d\d)(\d\d)$/;
 const UNKNOWN_VALUE = /^(|nan|null|n\/?a)$/i;
 
 function createNumberSchema(decimalSeparator: string) {
@@ -23,7 +24,9 @@ function createRangeSchema(limitDeg: number) {
 
 const timestampSchema = z
   .string()
-  .overwrite(text => text.toUpperCase().replace(' ', 'T'))
+  .overwrite(text =>
+    text.toUpperCase().replace(' ', 'T').replace(COMPACT_UTC_OFFSET, '$1:$2'),
+  )
   .pipe(
     z.iso.datetime({
       offset: true,
@@ -56,12 +59,28 @@ interface Row {
   rowNumber: number;
 }
 
-function readRows(text: string, delimiter: string): Row[] {
+/** The header is the first line that names `lat`, so title and metadata lines are skipped. */
+function findHeader(text: string) {
+  const lines = text.split(/\r\n|\n|\r/);
+  const index = Math.max(
+    0,
+    lines.findIndex(line => /\blat\b/i.test(line)),
+  );
+  const delimiter = /[,;\t]/.exec(lines[index])?.[0] ?? ',';
+  return {rowNumber: index + 1, delimiter};
+}
+
+function readRows(
+  text: string,
+  delimiter: string,
+  firstRowNumber: number,
+): Row[] {
   const rows: Row[] = [];
   try {
     parse(text, {
       bom: true,
       delimiter,
+      from_line: firstRowNumber,
       record_delimiter: ['\r\n', '\n', '\r'],
       relax_column_count: true,
       skip_records_with_empty_values: true,
@@ -82,7 +101,9 @@ function readRows(text: string, delimiter: string): Row[] {
 }
 
 function findColumnIndex(header: Row, column: string): number {
-  const names = header.cells.map(name => name.toLowerCase());
+  const names = header.cells.map(name =>
+    name.toLowerCase().replace(/[ _]/g, ''),
+  );
   const index = names.indexOf(column.toLowerCase());
   if (index === -1 || index !== names.lastIndexOf(column.toLowerCase())) {
     throw new InputError(
@@ -107,8 +128,8 @@ function checkCellCount(header: Row, {cells, rowNumber}: Row): void {
 
 /** Throws an `InputError` that names the row and column of the first fault. */
 export function parseTrack(text: string): PositionFix[] {
-  const delimiter = /[,;\t]/.exec(text)?.[0] ?? ',';
-  const [header, ...rows] = readRows(text, delimiter);
+  const {rowNumber, delimiter} = findHeader(text);
+  const [header, ...rows] = readRows(text, delimiter, rowNumber);
   if (header === undefined) {
     throw new InputError('the file is empty');
   }

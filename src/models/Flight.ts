@@ -29,6 +29,7 @@ export const flightSchema = flightPlanSchema.extend({
   startedAt: z.number(),
   /** Stays null when no fix was received around the take-off. */
   takeoffAt: z.number().nullable(),
+  /** Refers to the current destination, so a change of destination resets it. */
   arrivedAt: z.number().nullable(),
   /** From the origin, or from the position where the destination was changed in flight. */
   routeDistanceNm: z.number(),

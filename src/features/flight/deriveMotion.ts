@@ -8,6 +8,7 @@ import {FLYING_SPEED_KT, MOVING_SPEED_KT, SPEED_WINDOW_MS} from './thresholds';
 /** A baseline of several seconds averages out position and timestamp jitter. */
 const PREFERRED_BASELINE_MS = 5 * SECOND_MS;
 const MAX_BASELINE_MS = 10 * MINUTE_MS;
+const CORRECTION_DISTANCE_FRACTION = 0.8;
 
 /** The displacement between two fixes that their accuracy alone can explain. */
 export function calculateUncertaintyNm(
@@ -17,13 +18,36 @@ export function calculateUncertaintyNm(
   return ((from.accuracyM ?? 0) + (to.accuracyM ?? 0)) / METERS_PER_NM;
 }
 
-function measureMotion(from: NormalizedFix, to: NormalizedFix) {
+/** A parked receiver can correct its position in one step, by more than its stated accuracy. */
+function isPositionCorrection(
+  fixes: NormalizedFix[],
+  distanceNm: number,
+  elapsedMs: number,
+): boolean {
+  return fixes
+    .slice(1)
+    .some(
+      (fix, index) =>
+        fix.t - fixes[index].t <= elapsedMs / 2 &&
+        calculateDistanceNm(fixes[index], fix) >
+          distanceNm * CORRECTION_DISTANCE_FRACTION,
+    );
+}
+
+/** The mean motion from the first of `fixes` to the last. Null when it may be noise. */
+function measureMotion(fixes: NormalizedFix[]) {
+  const from = fixes[0];
+  const to = fixes[fixes.length - 1];
   const elapsedMs = to.t - from.t;
+  if (elapsedMs === 0 || elapsedMs > MAX_BASELINE_MS) {
+    return null;
+  }
   const distanceNm = calculateDistanceNm(from, to);
   const speedKt = (distanceNm * HOUR_MS) / elapsedMs;
   const mayBeNoise =
-    speedKt > MOVING_SPEED_KT && distanceNm <= calculateUncertaintyNm(from, to);
-  return mayBeNoise || elapsedMs > MAX_BASELINE_MS
+    distanceNm <= calculateUncertaintyNm(from, to) ||
+    isPositionCorrection(fixes, distanceNm, elapsedMs);
+  return speedKt > MOVING_SPEED_KT && mayBeNoise
     ? null
     : {elapsedMs, speedKt, courseDeg: calculateBearingDeg(from, to)};
 }
@@ -33,10 +57,11 @@ export function deriveMotion(
   fix: NormalizedFix,
   earlierFixes: NormalizedFix[],
 ): NormalizedFix {
-  const baseFix =
-    earlierFixes.find(({t}) => fix.t - t <= PREFERRED_BASELINE_MS) ??
-    earlierFixes.at(-1);
-  const measured = baseFix && measureMotion(baseFix, fix);
+  const baselineFixes = earlierFixes.filter(
+    ({t}, index) =>
+      fix.t - t <= PREFERRED_BASELINE_MS || index === earlierFixes.length - 1,
+  );
+  const measured = measureMotion([...baselineFixes, fix]);
   if (!measured) {
     return fix;
   }

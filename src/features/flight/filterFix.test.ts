@@ -121,6 +121,13 @@ describe('unknown values', () => {
     expect(getLastResult(fixes).speedKt).toBe(0);
   });
 
+  it('derives no speed when a parked receiver corrects its position', () => {
+    const fixes = [200, 200, 200, 199.9, 199.9, 199.9].map(
+      (remainingNm, second) => createFixAt(second, {remainingNm, speedKt: 0}),
+    );
+    expect(getLastResult(fixes).speedKt).toBe(0);
+  });
+
   it('derives no speed across a long outage', () => {
     const lateFix = createFixAt(1, {
       t: STARTED_AT + 20 * MINUTE_MS,

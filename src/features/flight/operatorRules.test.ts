@@ -56,6 +56,15 @@ it('keeps every briefing after a change of destination on the ground', () => {
   ]);
 });
 
+it('records a new arrival time when the destination changes after a stop-and-go', () => {
+  const {state, nowMs} = new FlightScenario()
+    .takeOff()
+    .parkAtDestination()
+    .dispatchAction({type: 'destination_changed', destination: FARNBOROUGH})
+    .receiveFix({speedKt: 10});
+  expect(state.flight.arrivedAt).toBe(nowMs);
+});
+
 it('ends Welcome when the operator locks a page', () => {
   const scenario = new FlightScenario({welcomeEnabled: true});
   scenario.dispatchAction({type: 'page_lock_changed', pageLock: 'far'});

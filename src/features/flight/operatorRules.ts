@@ -34,7 +34,7 @@ export function changeDestination(
   const routeStart = isDiversion ? fix : flight.origin;
   const routeDistanceNm = calculateDistanceNm(routeStart, destination);
   const next = {
-    ...updateFlight(state, {destination, routeDistanceNm}),
+    ...updateFlight(state, {destination, routeDistanceNm, arrivedAt: null}),
     routeOffsetNm: summary.flownDistanceNm,
     pictureShownAt: null,
   };

@@ -9,6 +9,10 @@ import {FLYING_SPEED_KT} from './thresholds';
 import {isSignificantPoint, limitTrail} from './trail';
 import {applyRules, withoutEffects} from './transitions';
 
+function hasFlyingSpeed(fix: NormalizedFix | null): boolean {
+  return fix !== null && isSpeedAbove(fix, FLYING_SPEED_KT);
+}
+
 function addTrailPoint(state: FlightState, point: TrailPoint): Transition {
   return {
     state: {
@@ -54,23 +58,21 @@ function extendTrail(state: FlightState, fix: NormalizedFix): Transition {
     altitudeFt: fix.altitudeFt,
     flownDistanceNm: summary.flownDistanceNm,
   };
-  return isArrivalFix(state, fix) || isSignificantPoint(state.trail, point)
+  const isLastPoint = !hasFlyingSpeed(fix);
+  return isLastPoint || isSignificantPoint(state.trail, point)
     ? addTrailPoint({...state, summary}, point)
     : withoutEffects({...state, summary});
 }
 
-function isArrivalFix({flight}: FlightState, fix: NormalizedFix): boolean {
-  return flight.arrivedAt === fix.t;
-}
-
-/** Updates the trail and the summary. Taxiing and parking add to neither. */
+/** Updates the trail and the summary at flying speed, and once more when that speed ends. */
 export function recordProgress(
   state: FlightState,
   fix: NormalizedFix,
+  previousFix: NormalizedFix | null,
 ): Transition {
   const isInFlight =
-    hasTakenOff(state.flight) && isSpeedAbove(fix, FLYING_SPEED_KT);
-  return isInFlight || isArrivalFix(state, fix)
+    hasTakenOff(state.flight) && [fix, previousFix].some(hasFlyingSpeed);
+  return isInFlight
     ? applyRules(state, [startTrail, next => extendTrail(next, fix)])
     : withoutEffects(state);
 }

@@ -36,7 +36,7 @@ function applyFix(
     state => applyArrival(state, fix),
     state => applyBriefingTriggers(state, fix),
     state => applyPictureTrigger(state, fix, nowMs),
-    state => recordProgress(state, fix),
+    state => recordProgress(state, fix, previous.fix),
   ]);
 }
 

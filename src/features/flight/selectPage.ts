@@ -26,7 +26,7 @@ export function listRotationPages({pageOptions}: FlightState): DisplayPage[] {
 
 function isAtDestination({flight, fix}: FlightState): boolean {
   return (
-    flight.state === 'arrived' &&
+    flight.arrivedAt !== null &&
     fix !== null &&
     (fix.speedKt === null || isSpeedBelow(fix, FLYING_SPEED_KT)) &&
     calculateRemainingNm(flight, fix) <= AIRPORT_RADIUS_NM

@@ -6,7 +6,7 @@ import type {NormalizedFix} from '@/models/FlightCheckpoint';
 import {skipSlotsPassedBeforeStart} from './briefingRules';
 import {isFlying} from './detectTakeoff';
 import {isSpeedAbove, isSpeedBelow, isSustained} from './fixConditions';
-import type {FlightState, Transition} from './flightState';
+import {hasTakenOff, type FlightState, type Transition} from './flightState';
 import {
   calculateDepartureDistanceNm,
   calculateRemainingNm,
@@ -69,7 +69,8 @@ export function applyArrival(
   fix: NormalizedFix,
 ): Transition {
   const isDue =
-    state.flight.state === 'airborne' &&
+    hasTakenOff(state.flight) &&
+    state.flight.arrivedAt === null &&
     isSpeedBelow(fix, ARRIVAL_SPEED_KT) &&
     calculateRemainingNm(state.flight, fix) <= RUNWAY_RADIUS_NM;
   return isDue

@@ -8,7 +8,11 @@ import {
 } from '@/features/briefings/insertPlaceholder';
 import type {Placeholder} from '@/features/briefings/placeholders';
 import {hasUnsupportedPlaceholder} from '@/features/briefings/renderBriefingText';
-import type {Briefings, BriefingSlot} from '@/models/Briefing';
+import {
+  DEFAULT_BRIEFINGS,
+  type Briefings,
+  type BriefingSlot,
+} from '@/models/Briefing';
 
 const END_OF_TEXT: TextSelection = {start: Infinity, end: Infinity};
 
@@ -27,7 +31,7 @@ export function useBriefingText(
     }
     return hasUnsupportedPlaceholder(slot, field.value)
       ? t('briefings.unsupportedPlaceholder')
-      : undefined;
+      : t('briefings.insertHint');
   }
 
   function trackSelection(selection: TextSelection) {
@@ -44,6 +48,11 @@ export function useBriefingText(
     trackSelection({start: caretIndex, end: caretIndex});
   }
 
+  function restoreDefault() {
+    field.onChange(DEFAULT_BRIEFINGS[slot].text);
+    trackSelection(END_OF_TEXT);
+  }
+
   return {
     field,
     isEmpty,
@@ -51,5 +60,6 @@ export function useBriefingText(
     error: fieldState.error?.message,
     trackSelection,
     insertAtCaret,
+    restoreDefault,
   };
 }

@@ -1,4 +1,3 @@
-import Plus from 'lucide-react-native/icons/plus';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import type {Control} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
@@ -9,7 +8,6 @@ import {TextField} from '@/components/TextField';
 import {listPlaceholders} from '@/features/briefings/placeholders';
 import {useWindowLayout} from '@/hooks/useWindowLayout';
 import {
-  DEFAULT_BRIEFINGS,
   MAX_BRIEFING_LENGTH,
   type Briefings,
   type BriefingSlot,
@@ -18,7 +16,7 @@ import {
 import {useBriefingText} from '../useBriefingText';
 
 /** In points. Each fits a default text at its card's width. */
-const MIN_INPUT_HEIGHTS = {column: 256, narrowRow: 160, wideRow: 88};
+const MIN_INPUT_HEIGHTS = {column: 256, narrowRow: 160, wideRow: 64};
 
 interface Props {
   slot: BriefingSlot;
@@ -29,8 +27,15 @@ interface Props {
 export function BriefingTextField({slot, control, isColumn}: Props) {
   const {t} = useTranslation();
   const rowLayout = useWindowLayout().isWide ? 'wideRow' : 'narrowRow';
-  const {field, isEmpty, caption, error, trackSelection, insertAtCaret} =
-    useBriefingText(slot, control);
+  const {
+    field,
+    isEmpty,
+    caption,
+    error,
+    trackSelection,
+    insertAtCaret,
+    restoreDefault,
+  } = useBriefingText(slot, control);
   const slotName = t(`briefings.slot.${slot}`);
 
   return (
@@ -53,13 +58,12 @@ export function BriefingTextField({slot, control, isColumn}: Props) {
           <Chip
             icon={RotateCcw}
             label={t('briefings.restoreDefault')}
-            onPress={() => field.onChange(DEFAULT_BRIEFINGS[slot].text)}
+            onPress={restoreDefault}
           />
         )}
         {listPlaceholders(slot).map(name => (
           <Chip
             key={name}
-            icon={Plus}
             label={t(`briefings.placeholder.${name}`)}
             accessibilityLabel={t('briefings.insertPlaceholder', {
               placeholder: t(`briefings.placeholder.${name}`),

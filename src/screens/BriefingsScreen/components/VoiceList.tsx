@@ -2,6 +2,8 @@ import {FlashList} from '@shopify/flash-list';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
+import {formatLanguage} from '@/features/briefings/formatLanguage';
+
 import {useVoices} from '../useVoices';
 import {VoiceListStatus} from './VoiceListStatus';
 import {VoiceRow} from './VoiceRow';
@@ -26,7 +28,7 @@ export function VoiceList({selectedVoiceId, onSelect}: Props) {
         renderItem={({item}) => (
           <VoiceRow
             name={item.name}
-            caption={item.language}
+            caption={formatLanguage(item.language)}
             isSelected={item.id === selectedVoiceId}
             onPress={() => onSelect(item.id)}
           />
