@@ -6,6 +6,7 @@ import {
   type RouteFit,
 } from '@/features/map/viewport/routeViewport';
 
+import {NightLayer} from './NightLayer';
 import {RouteOverlay} from './RouteOverlay';
 import {useIncrementalValue} from './useIncrementalValue';
 import {useScene} from './useScene';
@@ -16,7 +17,7 @@ interface Props {
 }
 
 export function FlatRouteView({flight, layout}: Props) {
-  const {origin, destination, trail, aircraft, isActive} = flight;
+  const {origin, destination, trail, aircraft, sunTimeMs, isActive} = flight;
   const position = aircraft?.position ?? null;
   const fit = useIncrementalValue<RouteFit>(previous =>
     updateRouteFit(previous, {layout, origin, destination, trail, position}),
@@ -29,6 +30,13 @@ export function FlatRouteView({flight, layout}: Props) {
   return (
     <>
       <TileLayer tiles={scene.tiles} />
+      {sunTimeMs !== undefined && (
+        <NightLayer
+          viewport={scene.viewport}
+          timeMs={sunTimeMs}
+          isActive={isActive}
+        />
+      )}
       <RouteOverlay
         flight={flight}
         projection={scene.viewport.projection}

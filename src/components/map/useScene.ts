@@ -8,18 +8,26 @@ import {
   type Scene,
   type Viewport,
 } from '@/features/map/basemap/loadScene';
+import type {ErrorListener, MapSource} from '@/features/map/pack/MapSource';
+
+type SceneLoader<V, S> = (
+  source: MapSource | null,
+  viewport: V,
+  previous: S | null,
+  onTileError: ErrorListener,
+) => Promise<S>;
 
 /**
  * The last scene that finished loading. A load is never cancelled, so a
  * viewport that changes faster than tiles load still gets pictures.
  */
-export function useScene<V extends Viewport>(
-  viewport: V,
-  isActive: boolean,
-): Scene<V> | null {
+export function useSceneLoader<
+  V,
+  S extends {viewport: V; source: MapSource | null},
+>(load: SceneLoader<V, S>, viewport: V, isActive: boolean): S | null {
   const source = useAtomValue(mapSourceAtom);
   const logError = useSetAtom(logErrorAtom);
-  const [scene, setScene] = useState<Scene<V> | null>(null);
+  const [scene, setScene] = useState<S | null>(null);
   const isLoading = useRef(false);
 
   useEffect(() => {
@@ -32,7 +40,7 @@ export function useScene<V extends Viewport>(
       return;
     }
     isLoading.current = true;
-    loadScene(source, viewport, scene, error => logError('map.readTile', error))
+    load(source, viewport, scene, error => logError('map.readTile', error))
       .then(setScene)
       // Thrown from a state update, the error reaches the nearest error boundary.
       .catch(error =>
@@ -40,7 +48,12 @@ export function useScene<V extends Viewport>(
           throw error;
         }),
       );
-  }, [isActive, logError, scene, source, viewport]);
+  }, [isActive, load, logError, scene, source, viewport]);
 
   return scene;
+}
+
+/** The flat basemap for `viewport`. */
+export function useScene<V extends Viewport>(viewport: V, isActive: boolean) {
+  return useSceneLoader<V, Scene<V>>(loadScene, viewport, isActive);
 }

@@ -28,6 +28,8 @@ export interface FlightMapProps {
   insets: Insets;
   /** The panels over the map, which labels and endpoint tags avoid. */
   obstacles: readonly Rect[];
+  /** With a time, a route view shades the night side. Each change redraws the shade. */
+  sunTimeMs?: number;
   /** An inactive map keeps its picture, loads no tiles and does not animate. */
   isActive: boolean;
 }

@@ -22,7 +22,7 @@ function formatAngle(
     : i18n.t(`map.hemisphere.${hemisphere}`, {angle});
 }
 
-function createCoordinateLabel(position: Position): MapLabel {
+export function createCoordinateLabel(position: Position): MapLabel {
   const {lat, lon} = position;
   const latitude = formatAngle(lat, lat < 0 ? 'south' : 'north');
   const longitude = formatAngle(lon, lon < 0 ? 'west' : 'east');

@@ -31,7 +31,7 @@ export interface Scene<V extends Viewport = Viewport> {
   labels: readonly MapLabel[];
 }
 
-function getBoundingBox(
+export function getBoundingBox(
   {projection, area}: Viewport,
   displayZoom: number,
 ): BoundingBox {

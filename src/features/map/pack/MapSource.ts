@@ -24,6 +24,8 @@ export interface MapTile {
   labels: readonly TileLabel[];
   /** Decodes a layer on first use. Empty when the tile lacks the layer. */
   getFeatures(layerName: string): readonly TileFeature[];
+  /** Decodes one feature at a time and keeps none, for a layer too large for one task. */
+  readFeatures(layerName: string): Iterable<TileFeature>;
 }
 
 export type ErrorListener = (error: unknown) => void;

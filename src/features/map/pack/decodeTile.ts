@@ -1,24 +1,20 @@
 import {VectorTile} from '@mapbox/vector-tile';
 import {PbfReader} from 'pbf';
 
-import {convertFromMercator} from '../mercator';
-import {LABEL_LAYER, PAINT_RULES, TILE_EXTENT} from '../tileSchema';
+import {LABEL_LAYER, PAINT_RULES} from '../tileSchema';
 import {decodeGeometry, indexGeometry} from './decodeGeometry';
 import type {MapTile, TileFeature, TileLabel} from './MapSource';
 import {parseLabel} from './parseLabel';
-import type {TileAddress} from './tileAddress';
+import {convertFromTileUnits, type TileAddress} from './tileAddress';
 
 function decodeLabels(
   features: readonly TileFeature[],
-  {zoom, x, y}: TileAddress,
+  address: TileAddress,
 ): TileLabel[] {
   return features.flatMap(({properties, parts}) => {
     const label = parseLabel(properties);
-    const {coordinates} = parts[0];
-    const position = convertFromMercator({
-      x: (x + coordinates[0] / TILE_EXTENT) / 2 ** zoom,
-      y: (y + coordinates[1] / TILE_EXTENT) / 2 ** zoom,
-    });
+    const [x, y] = parts[0].coordinates;
+    const position = convertFromTileUnits({x, y}, address);
     return label ? {...label, position} : [];
   });
 }
@@ -29,20 +25,25 @@ export function decodeTile(bytes: Uint8Array, address: TileAddress): MapTile {
   const geometryIndex = indexGeometry(bytes);
   const decodedLayers = new Map<string, TileFeature[]>();
 
-  function decodeLayer(layerName: string): TileFeature[] {
-    return (geometryIndex.get(layerName) ?? []).map((offset, index) => ({
-      properties: layers[layerName].feature(index).properties,
-      parts: decodeGeometry(bytes, offset),
-    }));
+  function* readFeatures(layerName: string): Iterable<TileFeature> {
+    const offsets = geometryIndex.get(layerName) ?? [];
+    for (const [index, offset] of offsets.entries()) {
+      yield {
+        properties: layers[layerName].feature(index).properties,
+        parts: decodeGeometry(bytes, offset),
+      };
+    }
   }
 
   function getFeatures(layerName: string): TileFeature[] {
-    const features = decodedLayers.get(layerName) ?? decodeLayer(layerName);
+    const features = decodedLayers.get(layerName) ?? [
+      ...readFeatures(layerName),
+    ];
     decodedLayers.set(layerName, features);
     return features;
   }
 
   PAINT_RULES.forEach(rule => getFeatures(rule.layer));
-  const labels = decodeLabels(decodeLayer(LABEL_LAYER), address);
-  return {address, labels, getFeatures};
+  const labels = decodeLabels([...readFeatures(LABEL_LAYER)], address);
+  return {address, labels, getFeatures, readFeatures};
 }

@@ -1,7 +1,9 @@
-import type {BoundingBox} from '@/models/Position';
+import type {BoundingBox, Position} from '@/models/Position';
 import {clamp} from '@/utils/clamp';
 
-import {convertToMercator} from '../mercator';
+import type {Point} from '../geometry';
+import {convertFromMercator, convertToMercator} from '../mercator';
+import {TILE_EXTENT} from '../tileSchema';
 
 export interface TileAddress {
   zoom: number;
@@ -30,6 +32,16 @@ export function getAncestorAddress(
 export function containsTile(outer: TileAddress, inner: TileAddress): boolean {
   const {x, y} = getAncestorAddress(inner, outer.zoom);
   return outer.zoom <= inner.zoom && x === outer.x && y === outer.y;
+}
+
+export function convertFromTileUnits(
+  vertex: Point,
+  {zoom, x, y}: TileAddress,
+): Position {
+  return convertFromMercator({
+    x: (x + vertex.x / TILE_EXTENT) / 2 ** zoom,
+    y: (y + vertex.y / TILE_EXTENT) / 2 ** zoom,
+  });
 }
 
 export function listTileAddresses(

@@ -1,5 +1,3 @@
-import {dequal} from 'dequal';
-
 import type {Position} from '@/models/Position';
 import {sampleGreatCircle, wrapAngleDeg} from '@/utils/geo';
 
@@ -9,43 +7,26 @@ import {
   createCenteredRect,
   expandRect,
   getCenter,
-  getFreeArea,
   uniteRects,
   type Rect,
 } from '../geometry';
 import {convertFromMercator, convertToMercator} from '../mercator';
 import {TILE_SIZE_PT} from '../tileSchema';
-import type {MapLayout} from './MapLayout';
 import {createMercatorProjection} from './projection';
+import {
+  getFitAreas,
+  updateFit,
+  type Fit,
+  type FittedViewport,
+  type RouteFitInput,
+} from './routeFit';
 
 const MAX_WORLD_SIZE_PT = TILE_SIZE_PT * 2 ** 10.5;
 const ROUTE_SAMPLE_STEP_NM = 50;
-/** Room around the route for the aircraft and the tags, as a share of the free area's shorter side. */
-const PADDING_RATIO = 0.13;
-const MIN_PADDING_PT = 26;
-const MIN_FIT_SIZE_PT = 40;
 /** Room around an aircraft that left the view, as a share of the route's size. */
 const OFF_ROUTE_SLACK_RATIO = 0.15;
 
-interface RouteFrame {
-  layout: MapLayout;
-  origin: Position;
-  destination: Position;
-}
-
-interface RouteViewportInput extends RouteFrame {
-  trail: readonly Position[];
-  position: Position | null;
-}
-
-export interface RouteFit {
-  /** Its plane coordinates are the map's own screen coordinates. */
-  viewport: Viewport;
-  frame: RouteFrame;
-  /** The fit lasts until the flight leaves this area. */
-  limits: Rect;
-  checkedTrailLength: number;
-}
+export type RouteFit = Fit<Viewport>;
 
 function getMercatorBounds(positions: Position[], centerLon: number): Rect {
   return positions
@@ -55,7 +36,7 @@ function getMercatorBounds(positions: Position[], centerLon: number): Rect {
     .reduce(uniteRects);
 }
 
-function getFlightBounds(input: RouteViewportInput): Rect {
+function getFlightBounds(input: RouteFitInput): Rect {
   const {origin, destination, trail, position} = input;
   const centerLon = origin.lon + wrapAngleDeg(destination.lon - origin.lon) / 2;
   const route = sampleGreatCircle(origin, destination, ROUTE_SAMPLE_STEP_NM);
@@ -74,18 +55,9 @@ function getFlightBounds(input: RouteViewportInput): Rect {
     : uniteRects(bounds, createCenteredRect(point, 2 * slack));
 }
 
-function fitRoute(input: RouteViewportInput) {
-  const {size, insets, pixelRatio} = input.layout;
-  const freeArea = getFreeArea(size, insets);
-  const paddingPt = Math.max(
-    MIN_PADDING_PT,
-    Math.min(freeArea.width, freeArea.height) * PADDING_RATIO,
-  );
-  const fitArea = createCenteredRect(
-    getCenter(freeArea),
-    Math.max(MIN_FIT_SIZE_PT, freeArea.width - 2 * paddingPt),
-    Math.max(MIN_FIT_SIZE_PT, freeArea.height - 2 * paddingPt),
-  );
+function fitRoute(input: RouteFitInput): FittedViewport<Viewport> {
+  const {size, pixelRatio} = input.layout;
+  const {fitArea, limits} = getFitAreas(input.layout);
   const bounds = getFlightBounds(input);
   const projection = createMercatorProjection({
     center: convertFromMercator(getCenter(bounds)),
@@ -99,29 +71,13 @@ function fitRoute(input: RouteViewportInput) {
   });
   return {
     viewport: {projection, area: {x: 0, y: 0, ...size}},
-    limits: expandRect(fitArea, paddingPt / 2),
+    isShown: flown => containsPoint(limits, projection.project(flown)),
   };
 }
 
-/** Keeps the previous viewport for as long as it shows the whole flight. */
 export function updateRouteFit(
   previous: RouteFit | null,
-  input: RouteViewportInput,
+  input: RouteFitInput,
 ): RouteFit {
-  const {trail, position, ...frame} = input;
-  const checkedTrailLength = trail.length;
-  if (previous && dequal(previous.frame, frame)) {
-    const {viewport, limits} = previous;
-    const isShown = (flown: Position) =>
-      containsPoint(limits, viewport.projection.project(flown));
-    // A trail that got shorter was thinned, so its indices have changed.
-    const uncheckedTrail =
-      trail.length < previous.checkedTrailLength
-        ? trail
-        : trail.slice(previous.checkedTrailLength);
-    if (uncheckedTrail.every(isShown) && (!position || isShown(position))) {
-      return {...previous, checkedTrailLength};
-    }
-  }
-  return {...fitRoute(input), frame, checkedTrailLength};
+  return updateFit(previous, input, fitRoute);
 }
