@@ -66,6 +66,7 @@ export function CloseView({flight, layout}: Props) {
               isPanning
               obstacles={[...obstacles, scaleBar.box]}
               labels={scene.labels}
+              nearbyFeature={flight.nearbyFeature}
               origin={origin}
               destination={destination}
               trail={camera.from.trail}

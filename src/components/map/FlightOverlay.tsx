@@ -1,6 +1,6 @@
 import type {ReactNode} from 'react';
 
-import {CourseDot} from '@/features/map/components/CourseDot';
+import {CourseLayer} from '@/features/map/components/CourseLayer';
 import {LabelLayer} from '@/features/map/components/LabelLayer';
 import {TileLayer} from '@/features/map/components/TileLayer';
 import {containsPoint} from '@/features/map/geometry';
@@ -30,15 +30,14 @@ export function FlightOverlay({children, ...input}: Props) {
 
   return (
     <>
-      {courseDots.map(({index, x, y}) => (
-        <CourseDot key={index} x={x} y={y} />
-      ))}
+      <CourseLayer dots={courseDots} />
       <TileLayer tiles={trailTiles} />
       {children}
       <LabelLayer
         labels={annotations.labels}
         visibleArea={visibleArea}
         aircraftBox={aircraftBox}
+        highlightedName={input.nearbyFeature?.name}
       />
       {annotations.tags
         .filter(tag => containsPoint(input.area, tag.point))

@@ -24,7 +24,9 @@ export function PanningPlane({camera, layout, children}: Props) {
   const frame = {...getFocusPoint(layout), ...layout.size};
 
   return (
-    <Animated.View style={[getRectStyle(frame), panStyle]}>
+    <Animated.View
+      testID="panning-plane"
+      style={[getRectStyle(frame), panStyle]}>
       {children(<TrailConnector from={camera.from.point} toX={x} toY={y} />)}
     </Animated.View>
   );

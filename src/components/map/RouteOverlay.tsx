@@ -39,6 +39,7 @@ export function RouteOverlay({flight, projection, screen, labels}: Props) {
         isPanning={false}
         obstacles={obstacles}
         labels={labels}
+        nearbyFeature={flight.nearbyFeature}
         origin={origin}
         destination={destination}
         trail={trail}

@@ -3,6 +3,7 @@ import type {Position} from '@/models/Position';
 import type {Units} from '@/models/Units';
 
 import type {Insets, Rect} from './geometry';
+import type {NearbyFeature} from './nearby/NearbyFeature';
 
 export interface MapEndpoint extends Position {
   name: string;
@@ -28,6 +29,8 @@ export interface FlightMapProps {
   insets: Insets;
   /** The panels over the map, which labels and endpoint tags avoid. */
   obstacles: readonly Rect[];
+  /** Labelled and highlighted while it is in view. Compared by identity. */
+  nearbyFeature?: NearbyFeature | null;
   /** With a time, a route view shades the night side. Each change redraws the shade. */
   sunTimeMs?: number;
   /** An inactive map keeps its picture, loads no tiles and does not animate. */

@@ -9,7 +9,8 @@ import {
 } from './labels/annotations';
 import type {MapLabel} from './labels/MapLabel';
 import {appendSegments, buildLineTiles} from './lineTiles';
-import {listCourseDots, type CourseDot} from './route/listCourseDots';
+import type {NearbyFeature} from './nearby/NearbyFeature';
+import {listCourseDots, type CoursePoint} from './route/listCourseDots';
 import {
   projectContinuation,
   updateProjectedTrail,
@@ -28,6 +29,7 @@ export interface OverlayInput extends AnnotationSettings {
   /** In screen coordinates. */
   obstacles: readonly Rect[];
   labels: readonly MapLabel[];
+  nearbyFeature?: NearbyFeature | null;
   trail: readonly Position[];
   /** Where the trail ends and the course starts. */
   position: Position | null;
@@ -37,7 +39,7 @@ export interface OverlayInput extends AnnotationSettings {
 export interface Overlay {
   projectedTrail: ProjectedTrail;
   trailTiles: readonly DisplayTile[];
-  courseDots: readonly CourseDot[];
+  courseDots: readonly CoursePoint[];
   annotations: Annotations;
   /** The part of the plane that the aircraft's icon covers. */
   aircraftBox: Rect | null;
@@ -45,7 +47,16 @@ export interface Overlay {
 
 export function updateOverlay(
   previous: Overlay | null,
-  {area, view, obstacles, labels, trail, position, ...settings}: OverlayInput,
+  {
+    area,
+    view,
+    obstacles,
+    labels,
+    nearbyFeature,
+    trail,
+    position,
+    ...settings
+  }: OverlayInput,
 ): Overlay {
   const {projection, origin, destination} = settings;
   const projectedTrail = updateProjectedTrail(
@@ -77,6 +88,7 @@ export function updateOverlay(
   const annotations = updateAnnotations(previous?.annotations ?? null, {
     settings,
     labels,
+    highlightedLabel: nearbyFeature?.label ?? null,
     view,
     obstacles,
     aircraftPoint,

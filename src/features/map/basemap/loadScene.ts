@@ -17,6 +17,8 @@ import {buildDisplayTile} from './buildDisplayTile';
 import {buildGridTiles} from './buildGridTiles';
 import {listCoordinateLabels} from './listCoordinateLabels';
 
+const TIME_SLICE_MS = 8;
+
 export interface Viewport {
   projection: FlatProjection;
   /** The part of the projection's plane to draw. */
@@ -52,6 +54,7 @@ async function buildDisplayTiles(
   reusableTiles: readonly DisplayTile[],
 ): Promise<DisplayTile[]> {
   const tiles: DisplayTile[] = [];
+  let yieldAt = 0;
   for (const cell of listGridCells(area, projection.tileGrid)) {
     const address = wrapTileAddress({
       zoom: displayZoom,
@@ -68,10 +71,13 @@ async function buildDisplayTiles(
     const reusableTile = reusableTiles.find(tile => tile.key === key);
     if (reusableTile) {
       tiles.push(reusableTile);
-    } else {
-      await yieldToEventLoop();
-      tiles.push(buildDisplayTile(sourceTile, address, {...cell, key}));
+      continue;
     }
+    if (performance.now() >= yieldAt) {
+      await yieldToEventLoop();
+      yieldAt = performance.now() + TIME_SLICE_MS;
+    }
+    tiles.push(buildDisplayTile(sourceTile, address, {...cell, key}));
   }
   return tiles;
 }

@@ -1,3 +1,5 @@
+import {colors} from '@/constants/colors';
+
 import {intersectsRect, type Rect} from '../geometry';
 import type {PlacedLabel} from '../labels/listPlacements';
 import {isFullyVisible, type VisibleArea} from '../labels/placementArea';
@@ -7,14 +9,29 @@ interface Props {
   labels: readonly PlacedLabel[];
   visibleArea: VisibleArea;
   aircraftBox?: Rect | null;
+  /** The label of this name gets the highlight colour. A sea has no other highlight. */
+  highlightedName?: string;
+}
+
+function applyHighlightColor(placed: PlacedLabel): PlacedLabel {
+  return {...placed, style: {...placed.style, color: colors.display.highlight}};
 }
 
 /** A label that the screen's edge, a panel or the aircraft would cut fades out. */
-export function LabelLayer({labels, visibleArea, aircraftBox}: Props) {
+export function LabelLayer({
+  labels,
+  visibleArea,
+  aircraftBox,
+  highlightedName,
+}: Props) {
   return labels.map(placed => (
     <Label
       key={placed.label.name}
-      placed={placed}
+      placed={
+        placed.label.name === highlightedName
+          ? applyHighlightColor(placed)
+          : placed
+      }
       isVisible={
         isFullyVisible(placed.bounds, visibleArea) &&
         !(aircraftBox && intersectsRect(aircraftBox, placed.textBounds))

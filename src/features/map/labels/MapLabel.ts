@@ -8,4 +8,5 @@ export type MapLabel = (LabelDetails | {kind: 'coordinate'}) & {
   rank: number;
   minZoom: number;
   position: Position;
+  isHighlighted?: boolean;
 };

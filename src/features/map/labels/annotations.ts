@@ -19,8 +19,9 @@ import type {Projection} from '../viewport/projection';
 import type {PlacedLabel} from './listPlacements';
 import type {MapLabel} from './MapLabel';
 import {placeEndpointTags, type EndpointTag} from './placeEndpointTags';
+import {placeHighlight} from './placeHighlight';
 import {placeLabels} from './placeLabels';
-import {getVisibleArea, indexRoute} from './placementArea';
+import {getVisibleArea, indexRoute, type PlacementArea} from './placementArea';
 
 /** The layout is revised each time the aircraft has moved this far. */
 const REVISION_DISTANCE_PT = 60;
@@ -44,6 +45,8 @@ export interface AnnotationSettings {
 interface AnnotationInput {
   settings: AnnotationSettings;
   labels: readonly MapLabel[];
+  /** Placed before `labels`, which need not include it. */
+  highlightedLabel: MapLabel | null;
   /** The screen on the plane. */
   view: Rect;
   /** In screen coordinates. */
@@ -68,6 +71,7 @@ function isCurrent(previous: AnnotationInput, input: AnnotationInput): boolean {
   return (
     !hasAircraftMoved &&
     previous.labels === input.labels &&
+    previous.highlightedLabel === input.highlightedLabel &&
     dequal(previous.obstacles, input.obstacles)
   );
 }
@@ -81,6 +85,40 @@ function repeatsTag(label: MapLabel, tag: EndpointTag, {project}: Projection) {
   const point = label.name === tag.name ? project(label.position) : null;
   return (
     point !== null && measureDistance(point, tag.point) < SAME_PLACE_DISTANCE_PT
+  );
+}
+
+function updateHighlight(
+  previous: Annotations | null,
+  {settings, highlightedLabel: label, aircraftPoint}: AnnotationInput,
+  tags: readonly EndpointTag[],
+  area: PlacementArea,
+  bounds: Rect,
+): PlacedLabel | null {
+  // At a route view's scale, an endpoint's tag already marks its city.
+  const isTagged = (tag: EndpointTag) =>
+    !settings.isPanning && tag.name === label?.name;
+  if (!label || tags.some(isTagged)) {
+    return null;
+  }
+  const previousPlacement =
+    previous?.input.highlightedLabel === label
+      ? previous.labels.find(placed => placed.label.isHighlighted)
+      : null;
+  const panels = [...area.panels, ...tags.flatMap(listTagRects)];
+  return placeHighlight(label, previousPlacement ?? null, {
+    ...settings,
+    area: {...area, panels},
+    bounds,
+    aircraftPoint,
+  });
+}
+
+function yieldsToHighlight(placed: PlacedLabel, highlight: PlacedLabel | null) {
+  return (
+    placed.label.isHighlighted ||
+    placed.label.name === highlight?.label.name ||
+    (highlight !== null && intersectsRect(highlight.bounds, placed.bounds))
   );
 }
 
@@ -112,11 +150,13 @@ export function updateAnnotations(
     ...tags.flatMap(listTagRects),
     ...(settings.isPanning ? [] : area.panels),
   ];
+  const highlight = updateHighlight(reusable, input, tags, area, bounds);
   const names = new Set(input.labels.map(label => label.name));
   const sweptView = uniteRects(view, reusable?.input.view ?? view);
   const pinnedLabels = (reusable?.labels ?? []).filter(
     placed =>
       names.has(placed.label.name) &&
+      !yieldsToHighlight(placed, highlight) &&
       intersectsRect(sweptView, placed.bounds) &&
       !obstacles.some(obstacle => intersectsRect(obstacle, placed.bounds)),
   );
@@ -128,7 +168,13 @@ export function updateAnnotations(
     area,
     bounds,
     obstacles,
-    pinnedLabels,
+    pinnedLabels: highlight ? [...pinnedLabels, highlight] : pinnedLabels,
   });
-  return {input, tags, labels};
+  // The rest only reserved their space, and cannot scroll in before the next revision.
+  const reach = expandRect(sweptView, REVISION_DISTANCE_PT);
+  return {
+    input,
+    tags,
+    labels: labels.filter(placed => intersectsRect(reach, placed.bounds)),
+  };
 }

@@ -57,6 +57,7 @@ const TERRAIN: LabelStyle = {
 /** Lengths are in points on a tablet. */
 // prettier-ignore
 const STYLES = {
+  highlight: {...PLACE, fontFamily: fonts.semibold, fontSize: 19, color: colors.display.highlight, haloOpacity: 0.92, symbolSize: 44},
   capital: {...PLACE, fontFamily: fonts.semibold, fontSize: 18, symbolSize: 14, clearance: 24},
   metropolis: {...PLACE, fontFamily: fonts.semibold, fontSize: 17, symbolSize: 11, clearance: 22},
   city: {...PLACE, symbolSize: 10, clearance: 32},
@@ -77,6 +78,9 @@ const STYLES = {
 } satisfies Record<string, LabelStyle>;
 
 function selectStyle(label: MapLabel): LabelStyle {
+  if (label.isHighlighted) {
+    return STYLES.highlight;
+  }
   if (label.kind !== 'city') {
     return STYLES[label.kind];
   }

@@ -1,7 +1,6 @@
 import QuickLRU from 'quick-lru';
 
 import type {BoundingBox} from '@/models/Position';
-import {yieldToEventLoop} from '@/utils/yieldToEventLoop';
 
 import type {ErrorListener, MapSource, MapTile} from './MapSource';
 import type {PackReader} from './PackReader';
@@ -12,8 +11,8 @@ import {
   type TileAddress,
 } from './tileAddress';
 
-/** Holds both map pages of a large tablet. quick-lru keeps up to twice as many. */
-export const CACHED_TILE_COUNT = 32;
+/** Holds both map pages of a large tablet and the nearby features' tiles. quick-lru keeps up to twice as many. */
+export const CACHED_TILE_COUNT = 42;
 
 export class PackMapSource implements MapSource {
   private readonly cache = new QuickLRU<string, Promise<MapTile | null>>({
@@ -28,7 +27,7 @@ export class PackMapSource implements MapSource {
     onError?: ErrorListener,
   ): Promise<MapTile[]> {
     const tiles = new Set<MapTile>();
-    // One at a time, so that each tile is decoded in a task of its own.
+    // One at a time, so that a file read separates each decode from the next.
     for (const address of listTileAddresses(bbox, zoom)) {
       const tile = await this.findTileOrAncestor(address, onError);
       if (tile) {
@@ -63,7 +62,6 @@ export class PackMapSource implements MapSource {
   }
 
   private async readTile(address: TileAddress): Promise<MapTile | null> {
-    await yieldToEventLoop();
     try {
       return await this.reader.readTile(address);
     } catch (error) {

@@ -44,6 +44,17 @@ export function convertFromTileUnits(
   });
 }
 
+export function convertToTileUnits(
+  position: Position,
+  {zoom, x, y}: TileAddress,
+): Point {
+  const point = convertToMercator(position);
+  return {
+    x: (point.x * 2 ** zoom - x) * TILE_EXTENT,
+    y: (point.y * 2 ** zoom - y) * TILE_EXTENT,
+  };
+}
+
 export function listTileAddresses(
   [west, south, east, north]: BoundingBox,
   zoom: number,

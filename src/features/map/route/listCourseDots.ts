@@ -10,7 +10,7 @@ const DOT_SPACING_PT = 11;
 /** Dots move in steps of this size, so that most fixes move none. */
 const DOT_PRECISION_PT = 0.25;
 
-export interface CourseDot extends Point {
+export interface CoursePoint extends Point {
   /** Counted from the destination, so that a dot stays in place as the aircraft nears it. */
   index: number;
 }
@@ -21,7 +21,7 @@ export function listCourseDots(
   destination: Position,
   projection: Projection,
   area: Rect,
-): CourseDot[] {
+): CoursePoint[] {
   const spacingNm = DOT_SPACING_PT / projection.pointsPerNm;
   const spaceCount = calculateDistanceNm(from, destination) / spacingNm;
   const interpolate = geoInterpolate(
@@ -29,7 +29,7 @@ export function listCourseDots(
     [from.lon, from.lat],
   );
 
-  const dots: CourseDot[] = [];
+  const dots: CoursePoint[] = [];
   for (let index = Math.floor(spaceCount); index > 0; index--) {
     const [lon, lat] = interpolate(index / spaceCount);
     const point = projection.project({lat, lon});

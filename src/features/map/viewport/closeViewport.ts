@@ -71,7 +71,7 @@ function getTargetPointsPerNm({size}: MapLayout): number {
   return Math.min(size.width, size.height) / (2 * CLOSE_RADIUS_NM);
 }
 
-function isPolar({lat}: Position): boolean {
+export function isPolar({lat}: Position): boolean {
   return Math.abs(lat) > MAX_MERCATOR_LAT;
 }
 
