@@ -61,11 +61,14 @@ function findCityPictureId(
   return neighbor?.cityPictureId ?? null;
 }
 
+export function isMajorAirport({type}: SourceAirport): boolean {
+  return type === 'large_airport' || type === 'medium_airport';
+}
+
 function deriveNames(source: SourceAirport) {
   const names = {name: shortenName(source.name), city: cleanCity(source.city)};
   const isMajorCivilAirport =
-    ['large_airport', 'medium_airport'].includes(source.type) &&
-    /airport/i.test(source.name);
+    isMajorAirport(source) && /airport/i.test(source.name);
   return isMajorCivilAirport ? nameMajorAirport(names, source) : names;
 }
 

@@ -1,3 +1,5 @@
+import {saveCustomAirportAtom} from '@/atoms/airports';
+import {createAppStore} from '@/atoms/services';
 import type {Airport} from '@/models/Airport';
 
 export const FARNBOROUGH: Airport = {
@@ -38,3 +40,9 @@ export const CUSTOM_AIRFIELD: Airport = {
   cityPictureId: null,
   timeZone: 'Europe/Zurich',
 };
+
+export function seedCustomAirfield(services, overrides = {}) {
+  const airfield = {...CUSTOM_AIRFIELD, ...overrides};
+  createAppStore(services).set(saveCustomAirportAtom, airfield);
+  return airfield;
+}

@@ -6,7 +6,8 @@ import {
   type AirportDatabase,
 } from './airportDatabase';
 import {createCustomEntry, type AirportEntry} from './AirportEntry';
-import {buildSearchText} from './searchText';
+import {createSearchIndex, type SearchIndex} from './searchIndex';
+import {listSearchTerms} from './searchTerms';
 
 const MAJOR_AIRPORT_SUGGESTION_COUNT = 40;
 
@@ -14,7 +15,8 @@ const MAJOR_AIRPORT_SUGGESTION_COUNT = 40;
 export interface AirportCatalog {
   database: AirportDatabase;
   /** Sorted by name. */
-  customEntries: (AirportEntry & {searchText: string})[];
+  customEntries: AirportEntry[];
+  customSearchIndex: SearchIndex;
 }
 
 const collator = new Intl.Collator('en');
@@ -27,14 +29,15 @@ export function createAirportCatalog(
   database: AirportDatabase,
   customAirports: Airport[],
 ): AirportCatalog {
-  const customEntries = customAirports.map(airport => ({
-    ...createCustomEntry(airport),
-    searchText: buildSearchText(airport.ident ? [airport.ident] : [], [
-      airport.name,
-      airport.city,
-    ]),
-  }));
-  return {database, customEntries: customEntries.sort(compareNames)};
+  const customEntries = customAirports
+    .map(createCustomEntry)
+    .sort(compareNames);
+  const customSearchIndex = createSearchIndex(
+    customEntries.map(({airport: {ident, name, city}}) =>
+      listSearchTerms(ident ? [ident] : [], [name, city]),
+    ),
+  );
+  return {database, customEntries, customSearchIndex};
 }
 
 export function findCatalogEntry(

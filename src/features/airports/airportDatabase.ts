@@ -3,7 +3,8 @@ import type {Position} from '@/models/Position';
 import {calculateDistanceNm} from '@/utils/geo';
 
 import {AIRPORT_TYPES, type AirportEntry} from './AirportEntry';
-import {toCodeTerm} from './searchText';
+import {findRowsByPrefix, type SearchIndex} from './searchIndex';
+import {toCodeTerm} from './searchTerms';
 
 export const FIELD_SEPARATOR = '|';
 const ID_PREFIX = 'airport-';
@@ -11,21 +12,21 @@ const NM_PER_DEGREE_OF_LATITUDE = 60;
 
 /** The file that `npm run import:airports` writes. */
 export interface AirportDatabase {
-  timeZones: string[];
-  areas: {name: string; searchText: string}[];
-  /** Large and medium airports, which are the first rows. */
-  majorAirportCount: number;
-  /** This column and those below have one value per airport, largest airport first. */
+  /** These three columns have one value per airport, largest airport first. */
   rows: string[];
-  searchTexts: string[];
-  areaIndexes: number[];
   latitudes: number[];
   longitudes: number[];
+  airportSearchIndex: SearchIndex;
+  /** Countries and states, each with the rows of its airports. */
+  areas: {name: string; rowIndexes: number[]}[];
+  areaSearchIndex: SearchIndex;
+  timeZones: string[];
 }
 
-/** The module system evaluates the file on the first call and caches it. */
+/** The file holds one string of JSON, so compilers process one literal instead of a million. */
 export async function loadAirportDatabase(): Promise<AirportDatabase> {
-  return (await import('@/assets/airports/airports.json')).default;
+  const {json} = await import('@/assets/airports/airports.json');
+  return JSON.parse(json);
 }
 
 export function readEntry(
@@ -42,6 +43,7 @@ export function readEntry(
     elevationFt,
     typeIndex,
     timeZoneIndex,
+    areaIndex,
     cityPictureId,
   ] = database.rows[rowIndex].split(FIELD_SEPARATOR);
   return {
@@ -60,7 +62,7 @@ export function readEntry(
     type: AIRPORT_TYPES[Number(typeIndex)],
     officialName: officialName || null,
     iataCode: iataCode || null,
-    areaName: database.areas[database.areaIndexes[rowIndex]].name,
+    areaName: database.areas[Number(areaIndex)].name,
   };
 }
 
@@ -81,9 +83,13 @@ export function findAirportByCode(
   database: AirportDatabase,
   code: string,
 ): Airport | undefined {
-  const term = toCodeTerm(code);
-  const rowIndex = database.searchTexts.findIndex(text => text.includes(term));
-  return rowIndex === -1 ? undefined : readEntry(database, rowIndex).airport;
+  const [rowIndex] = findRowsByPrefix(
+    database.airportSearchIndex,
+    toCodeTerm(code),
+  );
+  return rowIndex === undefined
+    ? undefined
+    : readEntry(database, rowIndex).airport;
 }
 
 export function findNearestAirport(

@@ -1,10 +1,11 @@
 import {zodResolver} from '@hookform/resolvers/zod';
-import {useSetAtom} from 'jotai';
+import {useStore} from 'jotai';
 import {useState} from 'react';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 
 import {saveCustomAirportAtom} from '@/atoms/airports';
+import {activeFlightAtom, dispatchFlightActionAtom} from '@/atoms/flight';
 import {showToast} from '@/components/showToast';
 import {
   findCatalogEntry,
@@ -16,11 +17,12 @@ import {
 } from '@/features/airports/airportForm';
 import {splitCoordinatePair} from '@/features/airports/parseCoordinate';
 import {useGuardedAction} from '@/hooks/useGuardedAction';
+import type {Airport} from '@/models/Airport';
 import {createId} from '@/utils/createId';
 
 export function useAirportForm(catalog: AirportCatalog, editedId?: string) {
   const {t} = useTranslation();
-  const saveAirport = useSetAtom(saveCustomAirportAtom);
+  const store = useStore();
   const runAction = useGuardedAction();
   const [isSaved, setIsSaved] = useState(false);
   const [airportId] = useState(() => editedId ?? createId());
@@ -44,6 +46,17 @@ export function useAirportForm(catalog: AirportCatalog, editedId?: string) {
     if (pair) {
       setText('lat', pair.lat);
       setText('lon', pair.lon);
+    }
+  }
+
+  function saveAirport(airport: Airport) {
+    store.set(saveCustomAirportAtom, airport);
+    // The active flight holds its own copy of the destination.
+    if (store.get(activeFlightAtom)?.destination.id === airport.id) {
+      store.set(dispatchFlightActionAtom, {
+        type: 'destination_changed',
+        destination: airport,
+      });
     }
   }
 

@@ -1,16 +1,14 @@
 import {useEffect, useEffectEvent, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {SECOND_MS} from '@/constants/time';
+import {
+  NO_SIGNAL_TIMEOUT_MS,
+  WEAK_ACCURACY_M,
+} from '@/features/flight/getGpsStatus';
 import {useGuardedAction} from '@/hooks/useGuardedAction';
 import {useLocationPermission} from '@/hooks/useLocationPermission';
 import type {PositionFix} from '@/models/PositionFix';
 import {useServices} from '@/services/ServicesContext';
-
-const FIX_TIMEOUT_MS = 60 * SECOND_MS;
-/** A receiver's first fix can be a cached one from another location. */
-const MAX_FIX_AGE_MS = 60 * SECOND_MS;
-const MAX_ACCURACY_M = 100;
 
 type Status = 'idle' | 'waiting' | 'timeout' | 'services_off' | 'no_hardware';
 
@@ -23,8 +21,9 @@ export function useCurrentPosition(onFix: (fix: PositionFix) => void) {
   const [status, setStatus] = useState<Status>('idle');
 
   const handleFix = useEffectEvent((fix: PositionFix) => {
-    const isFresh = clock.getTimeMs() - fix.t <= MAX_FIX_AGE_MS;
-    if (isFresh && (fix.hAccM ?? 0) <= MAX_ACCURACY_M) {
+    // A receiver's first fix can be a cached one from another location.
+    const isFresh = clock.getTimeMs() - fix.t <= NO_SIGNAL_TIMEOUT_MS;
+    if (isFresh && (fix.hAccM ?? 0) <= WEAK_ACCURACY_M) {
       setStatus('idle');
       onFix(fix);
     }
@@ -37,7 +36,7 @@ export function useCurrentPosition(onFix: (fix: PositionFix) => void) {
     const stopWatch = locationSource.watchFixes(fix => handleFix(fix));
     const cancelTimeout = clock.startTimeout(
       () => setStatus('timeout'),
-      FIX_TIMEOUT_MS,
+      NO_SIGNAL_TIMEOUT_MS,
     );
     return () => {
       stopWatch();

@@ -24,6 +24,7 @@ import {useStartFlight} from './useStartFlight';
 export function FlightSetupScreen({route}: RouteProps<'FlightSetup'>) {
   const {t} = useTranslation();
   const {isLarge, isLandscape} = useWindowLayout();
+  const isTabletPortrait = isLarge && !isLandscape;
   const form = useFlightSetupForm(route.params?.isReturnFlight ?? false);
   const [metarText, setMetarText] = useState('');
   const {startFlight, isWelcomeAvailable, permissionSheetProps} =
@@ -50,13 +51,14 @@ export function FlightSetupScreen({route}: RouteProps<'FlightSetup'>) {
         />
       }>
       <ActiveFlightNotice />
-      {isLarge && !isLandscape && <RoutePreview form={form} />}
+      {isTabletPortrait && <RoutePreview form={form} />}
       <Columns
         start={
           <>
             <RouteSection form={form} />
             {isLarge && isLandscape && <RoutePreview form={form} />}
             <AircraftSection form={form} />
+            {isTabletPortrait && <SpeakerTestRow />}
           </>
         }
         end={
@@ -76,7 +78,7 @@ export function FlightSetupScreen({route}: RouteProps<'FlightSetup'>) {
                 onChangeMetarText={setMetarText}
               />
             )}
-            <SpeakerTestRow />
+            {!isTabletPortrait && <SpeakerTestRow />}
           </>
         }
       />

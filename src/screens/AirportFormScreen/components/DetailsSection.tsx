@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {Platform, View} from 'react-native';
 
 import {FormTextField} from '@/components/FormTextField';
 import {Section} from '@/components/Section';
@@ -48,7 +48,10 @@ export function DetailsSection({form}: {form: AirportForm}) {
             {...commonProps}
             name="elevationFt"
             label={t('airports.form.elevation')}
-            keyboardType="numbers-and-punctuation"
+            keyboardType={Platform.select({
+              ios: 'numbers-and-punctuation',
+              android: 'numeric',
+            })}
             onSubmitEditing={() => form.setFocus('lat')}
             trailing={
               <Text className="text-gray-600">{t('units.symbol.ft')}</Text>

@@ -11,7 +11,7 @@ import {StateMessage} from '@/components/StateMessage';
 import {Touchable} from '@/components/Touchable';
 import {colors} from '@/constants/colors';
 import {formatTimeZone} from '@/features/airports/formatAirport';
-import {splitSearchWords} from '@/features/airports/searchText';
+import {splitSearchWords} from '@/features/airports/searchTerms';
 
 interface Props {
   timeZones: string[];

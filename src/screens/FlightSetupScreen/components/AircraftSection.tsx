@@ -1,6 +1,6 @@
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {Platform, View} from 'react-native';
 
 import {FormTextField} from '@/components/FormTextField';
 import {Section} from '@/components/Section';
@@ -49,7 +49,11 @@ export function AircraftSection({form}: {form: FlightSetupForm}) {
         name="cruiseAltitude"
         label={t('flightSetup.cruiseAltitude.label')}
         caption={t('flightSetup.cruiseAltitude.caption')}
-        keyboardType="numbers-and-punctuation"
+        // Both show a row of digits and still allow the letters of FL410.
+        keyboardType={Platform.select({
+          ios: 'numbers-and-punctuation',
+          android: 'visible-password',
+        })}
         autoCapitalize="characters"
         autoCorrect={false}
         enterKeyHint="done"

@@ -29,7 +29,7 @@ export function RoutePreview({form}: {form: FlightSetupForm}) {
           trail={EMPTY_TRAIL}
           aircraft={null}
           units={units}
-          insets={{top: 0, right: 0, bottom: 0, left: 0}}
+          insets={{top: 8, right: 8, bottom: 8, left: 8}}
           obstacles={[]}
           isActive
         />

@@ -47,11 +47,24 @@ export function splitSearchWords(text: string): string[] {
   );
 }
 
-/** The substrings of a search text that mark a word's start, the name's first word and a whole code. */
-export const toPrefixTerm = (word: string) => ` ${word}`;
-export const toFirstWordTerm = (word: string) => `# ${word} `;
-export const toCodeTerm = (code: string) =>
-  ` ${splitSearchWords(code).join('')}#`;
+/** "M & M Airfield" gives `mm` and `airfield`. */
+export function joinLeadingInitials(words: string[]): string[] {
+  const wordIndex = words.findIndex(word => word.length > 1);
+  const initialCount = wordIndex === -1 ? words.length : wordIndex;
+  return initialCount > 1
+    ? [words.slice(0, initialCount).join(''), ...words.slice(initialCount)]
+    : words;
+}
+
+/** The terminator turns a prefix lookup into an exact one. */
+export function toCodeTerm(code: string): string {
+  return `${splitSearchWords(code).join('')}#`;
+}
+
+/** The term for the first word of a major airport's name. */
+export function toFirstWordTerm(word: string): string {
+  return `^${word}#`;
+}
 
 /** Adds Zuerich to Zürich, OHare to O’Hare and La Guardia to LaGuardia. */
 function listSpellings(name: string): string[] {
@@ -65,15 +78,13 @@ function listSpellings(name: string): string[] {
   ];
 }
 
-/** Returns text such as ` lszh# zrh# zurich zuerich `, which a search tests with `includes`. */
-export function buildSearchText(codes: string[], names: string[]): string {
-  const words = splitSearchWords(names.flatMap(listSpellings).join(' '));
+/** Returns terms such as `lszh#`, `zrh#`, `zurich` and `zuerich`. */
+export function listSearchTerms(codes: string[], names: string[]): string[] {
+  const words = names
+    .flatMap(listSpellings)
+    .flatMap(spelling => joinLeadingInitials(splitSearchWords(spelling)));
   const synonyms = SYNONYM_GROUPS.filter(group =>
     group.some(word => words.includes(word)),
   ).flat();
-  const terms = new Set([
-    ...codes.map(toCodeTerm),
-    ...[...words, ...synonyms].map(toPrefixTerm),
-  ]);
-  return `${[...terms].join('')} `;
+  return [...codes.map(toCodeTerm), ...words, ...synonyms];
 }
