@@ -1,6 +1,13 @@
 import {screen} from '@testing-library/react-native';
 
-import {seedPastFlight} from '../../../test/factories/flights';
+import {
+  getCurrentPageName,
+  longPressDisplay,
+} from '../../../test/displayActions';
+import {
+  seedActiveFlight,
+  seedPastFlight,
+} from '../../../test/factories/flights';
 import {seedInstalledRegion} from '../../../test/factories/regions';
 import {createFakeServices} from '../../../test/fakes/createFakeServices';
 import {pressButton, renderApp} from '../../../test/renderApp';
@@ -62,4 +69,40 @@ test.each([
   expect(
     screen.queryAllByRole('button', {name: /^(Crew|Branding)/}),
   ).toHaveLength(expectedRowCount);
+});
+
+describe('with an active flight', () => {
+  beforeEach(async () => {
+    seedPastFlight(services);
+    seedActiveFlight(services, {pageLock: 'info'});
+    await renderApp(services);
+    await longPressDisplay();
+    await pressButton('Leave display');
+  });
+
+  test('offers no second flight', () => {
+    expect(queryButton(/Start Flight|Fly return/)).toBeNull();
+  });
+
+  test('offers no second flight through Regions', async () => {
+    await pressButton(/^Regions/);
+    expect(queryButton('Continue without a map')).toBeNull();
+  });
+
+  test('resumes the display', async () => {
+    await pressButton('Resume display');
+    expect(getCurrentPageName()).toBe('Flight Info');
+  });
+
+  test('keeps the flight when ending it is not confirmed', async () => {
+    await pressButton('End flight');
+    await pressButton('Keep flying');
+    expect(queryButton('Resume display')).toBeOnTheScreen();
+  });
+
+  test('ends the flight after confirmation', async () => {
+    await pressButton('End flight');
+    await pressButton('End now');
+    expect(screen.getByText('Last flight · 1 June')).toBeOnTheScreen();
+  });
 });

@@ -26,6 +26,14 @@ export function DownloadButton({region}: {region: RegionSummary}) {
     .with('update_available', () => t('regions.action.update'))
     .otherwise(() => t('regions.action.download'));
 
+  const toggleDownload = () => {
+    if (isRunning) {
+      runAction('regions.pause', () => pauseDownload(id));
+    } else {
+      startDownload(targetPack);
+    }
+  };
+
   return (
     <Button
       label={label}
@@ -36,11 +44,7 @@ export function DownloadButton({region}: {region: RegionSummary}) {
       icon={state === 'not_installed' ? Download : undefined}
       variant={isRunning ? 'secondary' : 'tinted'}
       size="small"
-      onPress={() =>
-        isRunning
-          ? runAction('regions.pause', () => pauseDownload(id))
-          : startDownload(targetPack)
-      }
+      onPress={toggleDownload}
     />
   );
 }
