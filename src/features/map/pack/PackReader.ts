@@ -3,6 +3,7 @@ import {Gunzip} from 'fflate';
 import {PMTiles, ResolvedValueCache, type Source} from 'pmtiles';
 
 import type {FileStore} from '@/services/FileStore';
+import {yieldToEventLoop} from '@/utils/yieldToEventLoop';
 
 import {decodeTile} from './decodeTile';
 import type {MapTile} from './MapSource';
@@ -62,17 +63,21 @@ function createFileSource(fileStore: ByteReader, filePath: string): Source {
   };
 }
 
+export function openArchive(fileStore: ByteReader, filePath: string): PMTiles {
+  return new PMTiles(
+    createFileSource(fileStore, filePath),
+    // Unlike the default cache, this one does not remember a failed read.
+    new ResolvedValueCache(MAX_CACHED_DIRECTORY_COUNT, true, decompressGzip),
+    decompressGzip,
+  );
+}
+
 /** Reads single tiles from a PMTiles file by byte range. */
 export class PackReader {
   private readonly archive: PMTiles;
 
   constructor(fileStore: ByteReader, filePath: string) {
-    this.archive = new PMTiles(
-      createFileSource(fileStore, filePath),
-      // Unlike the default cache, this one does not remember a failed read.
-      new ResolvedValueCache(MAX_CACHED_DIRECTORY_COUNT, true, decompressGzip),
-      decompressGzip,
-    );
+    this.archive = openArchive(fileStore, filePath);
   }
 
   /** Resolves to null when the pack has no such tile. Rejects only with a `PackError`. */
@@ -80,12 +85,15 @@ export class PackReader {
     try {
       const {zoom, x, y} = address;
       const response = await this.archive.getZxy(zoom, x, y);
-      if (response?.data.byteLength === 0) {
+      if (!response) {
+        return null;
+      }
+      if (response.data.byteLength === 0) {
         throw new Error('The tile lies past the end of the file');
       }
-      return response
-        ? decodeTile(new Uint8Array(response.data), address)
-        : null;
+      // Inflating and decoding take about as long as each other.
+      await yieldToEventLoop();
+      return decodeTile(new Uint8Array(response.data), address);
     } catch (cause) {
       if (cause instanceof PackError) {
         throw cause;
