@@ -63,6 +63,8 @@ export const PAINT_RULES: readonly PaintRule[] = [
   {layer: 'runways', type: 'line', color: '#F4F6FA', opacity: 0.95, widthPt: 2},
 ];
 
+/** Polygons of salt water. */
+export const OCEAN_LAYER = 'ocean';
 /** One point feature per label, in the one tile per zoom that contains it. */
 export const LABEL_LAYER = 'labels';
 /** Multipoint features with `LightProperties`, for the night side. */

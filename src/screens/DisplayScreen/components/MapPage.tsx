@@ -3,6 +3,7 @@ import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {aircraftAtom, isFixStaleAtom, trailAtom} from '@/atoms/flightDisplay';
+import {sunTimeMsAtom} from '@/atoms/sunTime';
 import {CloseMap} from '@/components/map/CloseMap';
 import {RouteMap} from '@/components/map/RouteMap';
 import {getDisplayCity} from '@/features/airports/getDisplayCity';
@@ -11,7 +12,9 @@ import type {Flight} from '@/models/Flight';
 
 import {calculateMapPageLayout} from '../calculateMapPageLayout';
 import {useAtomValueWhile} from '../useAtomValueWhile';
+import {useNearbyFeature} from '../useNearbyFeature';
 import {FlightProgressPanel} from './FlightProgressPanel';
+import {NearbyFeatureBanner} from './NearbyFeatureBanner';
 import {PageIndicator} from './PageIndicator';
 import {PositionedView} from './PositionedView';
 
@@ -26,6 +29,8 @@ export function MapPage({zoom, flight, isActive}: Props) {
   const aircraft = useAtomValueWhile(aircraftAtom, isActive);
   const trail = useAtomValueWhile(trailAtom, isActive);
   const isStale = useAtomValueWhile(isFixStaleAtom, isActive);
+  const sunTimeMs = useAtomValueWhile(sunTimeMsAtom, isActive);
+  const nearbyFeature = useNearbyFeature(isActive);
   const windowLayout = useWindowLayout();
   const [pageHeight, setPageHeight] = useState(windowLayout.height);
   const layout = calculateMapPageLayout(
@@ -57,8 +62,15 @@ export function MapPage({zoom, flight, isActive}: Props) {
         units={flight.units}
         insets={layout.insets}
         obstacles={[layout.panel, layout.nearbyFeature, layout.pageIndicator]}
+        nearbyFeature={nearbyFeature}
+        sunTimeMs={sunTimeMs}
         isActive={isActive}
       />
+      {isActive && (
+        <PositionedView rect={layout.nearbyFeature}>
+          <NearbyFeatureBanner />
+        </PositionedView>
+      )}
       {isActive && windowLayout.isLarge && (
         <PositionedView rect={layout.pageIndicator}>
           <PageIndicator currentPage={zoom} />

@@ -1,0 +1,66 @@
+import {
+  containsPoint,
+  createCenteredRect,
+  uniteRects,
+  type Point,
+  type Rect,
+} from '../geometry';
+import type {AnnotationSettings} from './annotations';
+import {getLabelStyle} from './labelStyles';
+import {listPlacements, type PlacedLabel} from './listPlacements';
+import type {MapLabel} from './MapLabel';
+import {selectLeastCovered, type PlacementArea} from './placementArea';
+
+/** Diameters to keep free of text, as shares of the aircraft's size, for a symbol that the aircraft covers. */
+const STANDOFF_RATIOS = [0.7, 1.1];
+const AIRCRAFT_CLEARANCE_RATIO = 0.75;
+
+interface HighlightOptions extends AnnotationSettings {
+  /** The text avoids its panels. */
+  area: PlacementArea;
+  bounds: Rect;
+  aircraftPoint: Point | null;
+}
+
+/**
+ * Places `source` in the highlight style, with its text clear of the aircraft.
+ * `previous` moves only to a better side. Null outside `bounds`.
+ */
+export function placeHighlight(
+  source: MapLabel,
+  previous: PlacedLabel | null,
+  options: HighlightOptions,
+): PlacedLabel | null {
+  const {area, bounds, aircraftPoint, aircraftSizePt, projection} = options;
+  const point = projection.project(source.position);
+  if (!point || !containsPoint(bounds, point)) {
+    return null;
+  }
+  const label = {...source, isHighlighted: true};
+  const style = getLabelStyle(label, options.scale);
+  const symbolBox = createCenteredRect(point, style.symbolSize);
+  const standoffs = STANDOFF_RATIOS.map(ratio => ratio * aircraftSizePt);
+  const placements = [style.symbolSize, ...standoffs]
+    .flatMap(symbolSize =>
+      listPlacements(label, point, {...style, symbolSize}, options),
+    )
+    .map(placed => ({
+      ...placed,
+      style,
+      bounds: uniteRects(symbolBox, placed.textBounds),
+    }));
+
+  const aircraftBoxes = aircraftPoint
+    ? [
+        createCenteredRect(
+          aircraftPoint,
+          aircraftSizePt * AIRCRAFT_CLEARANCE_RATIO,
+        ),
+      ]
+    : [];
+  return selectLeastCovered(
+    previous ? [previous, ...placements] : placements,
+    placed => placed.textBounds,
+    {...area, panels: [...area.panels, ...aircraftBoxes]},
+  );
+}

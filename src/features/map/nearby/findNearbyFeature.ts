@@ -1,0 +1,78 @@
+import {greatest} from 'd3-array';
+
+import {calculateDistanceNm} from '@/utils/geo';
+
+import type {MapLabel} from '../labels/MapLabel';
+import {findSeaName} from './findSeaName';
+import type {Surroundings} from './loadSurroundings';
+import {getHeightNm} from './locateSight';
+import type {NearbyFeature} from './NearbyFeature';
+import type {Observation} from './Observation';
+import {scoreSight} from './scoreSight';
+
+/** A sight that scores less is not worth a look out of the window. */
+const MIN_SIGHT_SCORE = 0.8;
+/** Another sight must beat the current one by this factor, so that near equals do not alternate. */
+const CURRENT_SIGHT_WEIGHT = 1.3;
+const MAX_TOWN_DISTANCE_NM = 35;
+/** Keeps a village from winning just because the aircraft is on its centre. */
+const TOWN_DISTANCE_OFFSET_NM = 0.5;
+
+function findSight(
+  labels: readonly MapLabel[],
+  observation: Observation,
+  current: NearbyFeature | null,
+): NearbyFeature | null {
+  const currentName = current?.kind === 'sight' ? current.name : null;
+  const scoredLabels = labels.map(label => {
+    const weight = label.name === currentName ? CURRENT_SIGHT_WEIGHT : 1;
+    return {label, score: weight * scoreSight(label, observation)};
+  });
+  const best = greatest(scoredLabels, ({score}) => score);
+  return best && best.score >= MIN_SIGHT_SCORE
+    ? {kind: 'sight', name: best.label.name, label: best.label}
+    : null;
+}
+
+/** The town that looks largest, so that villages count at low level and cities at cruise. */
+function findTown(
+  labels: readonly MapLabel[],
+  observation: Observation,
+): NearbyFeature | null {
+  const offsetNm = TOWN_DISTANCE_OFFSET_NM + getHeightNm(observation);
+  const towns = labels
+    .filter(label => label.kind === 'city')
+    .map(label => ({
+      label,
+      distanceNm: calculateDistanceNm(observation.position, label.position),
+    }))
+    .filter(town => town.distanceNm <= MAX_TOWN_DISTANCE_NM);
+  const best = greatest(
+    towns,
+    ({label, distanceNm}) =>
+      Math.sqrt(label.population) / (distanceNm + offsetNm),
+  );
+  return best ? {kind: 'town', name: best.label.name, label: best.label} : null;
+}
+
+function findSea(
+  surroundings: Surroundings,
+  {position, heightFt}: Observation,
+): NearbyFeature | null {
+  // The coastline omits some runways on reclaimed land.
+  const name = heightFt > 0 ? findSeaName(surroundings, position) : null;
+  return name ? {kind: 'sea', name, label: null} : null;
+}
+
+/** The best sight in view, else the sea below, else a nearby town. */
+export function findNearbyFeature(
+  surroundings: Surroundings,
+  observation: Observation,
+  current: NearbyFeature | null,
+): NearbyFeature | null {
+  return (
+    findSight(surroundings.labels, observation, current) ??
+    findSea(surroundings, observation) ??
+    findTown(surroundings.labels, observation)
+  );
+}
