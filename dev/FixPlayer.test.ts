@@ -86,6 +86,16 @@ it('holds its position at cruise speed at rate 0', () => {
   });
 });
 
+it('arrives in a second seek at rate 0', () => {
+  const {store, player} = startPlayer(createRoutePlan(791));
+  changeSettings({playbackRate: 0});
+
+  player.seekToRoutePercent(58);
+  player.seekToRoutePercent(100);
+
+  expect(store.get(activeFlightAtom).state).toBe('arrived');
+});
+
 it('follows a changed destination', () => {
   const {store, player} = startPlayer();
   player.seekToRoutePercent(40);

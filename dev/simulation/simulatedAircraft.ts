@@ -22,8 +22,8 @@ const TAXI_DISTANCE_NM = 0.25;
 /** Taxiway and runway, at each end of the route. */
 const GROUND_DISTANCE_NM = 0.8;
 const MIN_CRUISE_HEIGHT_FT = 1000;
-const CLIMB_FT_PER_NM = 500;
-const DESCENT_FT_PER_NM = 320;
+const CLIMB_FT_PER_NM = 280;
+const DESCENT_FT_PER_NM = 220;
 
 // Simulated time between fixes. The runway needs several for each speed trigger.
 const GROUND_STEP_MS = 2 * SECOND_MS;
@@ -75,6 +75,16 @@ function calculateSpeedKt(aircraft: SimulatedAircraft, plan: FlightPlan) {
   ).clamp(true)(calculateAirportDistanceNm(aircraft, plan));
 }
 
+/** Curves a straight climb of `linearGainFt` so that it levels off gradually. */
+function easeAltitudeFt(
+  groundFt: number,
+  levelFt: number,
+  linearGainFt: number,
+): number {
+  const fraction = Math.min(1, linearGainFt / (levelFt - groundFt));
+  return groundFt + (levelFt - groundFt) * Math.sin((fraction * Math.PI) / 2);
+}
+
 function calculateAltitudeFt(
   aircraft: SimulatedAircraft,
   {origin, destination, cruiseAltFt}: FlightPlan,
@@ -92,14 +102,21 @@ function calculateAltitudeFt(
   if (touchdownNm <= stepNm) {
     return elevationFt;
   }
-  if (heightFt >= touchdownNm * DESCENT_FT_PER_NM) {
-    return altitudeFt - (heightFt * stepNm) / touchdownNm;
-  }
   const levelFt = Math.max(
     cruiseAltFt,
     Math.max(origin.elevationFt ?? 0, elevationFt) + MIN_CRUISE_HEIGHT_FT,
   );
-  return Math.min(levelFt, altitudeFt + stepNm * CLIMB_FT_PER_NM);
+  const profileFt = Math.min(
+    easeAltitudeFt(
+      origin.elevationFt ?? 0,
+      levelFt,
+      (flownNm - GROUND_DISTANCE_NM) * CLIMB_FT_PER_NM,
+    ),
+    easeAltitudeFt(elevationFt, levelFt, touchdownNm * DESCENT_FT_PER_NM),
+  );
+  // After a diversion the profile can lie far below the aircraft, which then descends in a straight line.
+  const straightDescentFt = altitudeFt - (heightFt * stepNm) / touchdownNm;
+  return heightFt > 0 ? Math.max(profileFt, straightDescentFt) : profileFt;
 }
 
 /** Moves one step along the great circle to the destination, and stays parked once there. */

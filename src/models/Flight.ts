@@ -19,7 +19,6 @@ export const flightPlanSchema = z.object({
 });
 export type FlightPlan = z.infer<typeof flightPlanSchema>;
 export type AircraftType = FlightPlan['icon'];
-export type WelcomeExit = FlightPlan['welcomeExit'];
 export type PageLock = FlightPlan['pageLock'];
 
 /** Times are milliseconds since the Unix epoch. */

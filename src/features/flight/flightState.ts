@@ -38,7 +38,7 @@ export type FlightAction =
 /** `nowMs` is clock time. It drives timeouts and rotation, never physics. */
 export type FlightEvent = FlightAction & {nowMs: number};
 
-export type FlightEffect =
+type FlightEffect =
   | {type: 'state_changed'; state: Flight['state']}
   | {type: 'briefing_due'; slot: BriefingSlot}
   | {type: 'briefing_missed'; slot: BriefingSlot}

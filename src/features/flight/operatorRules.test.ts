@@ -35,11 +35,11 @@ describe('a change of destination in flight', () => {
     );
   });
 
-  it('is ignored for the current destination', () => {
+  it('keeps the mid-flight briefing when the destination is only renamed', () => {
     const scenario = new FlightScenario().takeOff();
     scenario.dispatchAction({
       type: 'destination_changed',
-      destination: scenario.plan.destination,
+      destination: {...scenario.plan.destination, name: 'Renamed'},
     });
     expect(scenario.cruiseTo(149).listPlayedSlots()).toContain('midflight');
   });

@@ -27,8 +27,9 @@ export function changeDestination(
   destination: Airport,
 ): Transition {
   const {flight, fix, pendingSlots, summary} = state;
-  if (destination.id === flight.destination.id) {
-    return withoutEffects(state);
+  // An edit that does not move the airport, such as a new name, keeps the route.
+  if (calculateDistanceNm(destination, flight.destination) === 0) {
+    return withoutEffects(updateFlight(state, {destination}));
   }
   const isDiversion = hasTakenOff(flight) && fix !== null;
   const routeStart = isDiversion ? fix : flight.origin;

@@ -53,7 +53,7 @@ export function BriefingTextField({slot, control, isColumn}: Props) {
         multiline
         style={{minHeight: MIN_INPUT_HEIGHTS[isColumn ? 'column' : rowLayout]}}
       />
-      <View className="flex-row flex-wrap gap-x-2">
+      <View className="flex-row flex-wrap gap-x-2 pt-1">
         {isEmpty && (
           <Chip
             icon={RotateCcw}
