@@ -5,8 +5,8 @@ import type {FlatProjection} from '../viewport/projection';
 
 export const MINUTES_PER_DEGREE = 60;
 const MAX_STEP_MINUTES = 1800;
-const STEPS_MINUTES = [1, 2, 5, 10, 15, 30, 60, 120, 300, 600, 900];
-const MIN_LINE_SPACING_PT = 130;
+const STEPS_MINUTES = [1, 2, 5, 10, 15, 20, 30, 60, 120, 300, 600, 900];
+const MIN_LINE_SPACING_PT = 110;
 /** Parallels are curves on the polar projection. */
 const MAX_PARALLEL_SEGMENT_MINUTES = 150;
 const SAMPLE_FRACTIONS = [0, 0.25, 0.5, 0.75, 1];

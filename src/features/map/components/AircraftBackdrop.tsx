@@ -25,9 +25,9 @@ export const AircraftBackdrop = memo(function AircraftBackdrop({
       <Svg width={box.width} height={box.height} viewBox="-50 -50 100 100">
         <Defs>
           <RadialGradient id={gradientId}>
-            <Stop offset={0} stopColor={colors.map.halo} stopOpacity={0.38} />
-            <Stop offset={0.5} stopColor={colors.map.halo} stopOpacity={0.2} />
-            <Stop offset={0.8} stopColor={colors.map.halo} stopOpacity={0.05} />
+            <Stop offset={0} stopColor={colors.map.halo} stopOpacity={0.28} />
+            <Stop offset={0.5} stopColor={colors.map.halo} stopOpacity={0.14} />
+            <Stop offset={0.8} stopColor={colors.map.halo} stopOpacity={0.04} />
             <Stop offset={1} stopColor={colors.map.halo} stopOpacity={0} />
           </RadialGradient>
         </Defs>

@@ -5,7 +5,7 @@ import {expandRect, type Rect} from '../geometry';
 import {LINE_HEIGHT_EM, type PlacedLabel} from '../labels/listPlacements';
 import {getRectStyle} from './getRectStyle';
 
-const HALO_WIDTH_EM = 0.22;
+const HALO_WIDTH_EM = 0.27;
 /** Room for the halo, accents and italic overhang. */
 const PADDING_PT = 4;
 /** From the top of a line, which centres Inter's capitals in it. */

@@ -34,7 +34,7 @@ const PLACE: LabelStyle = {
 const AREA: LabelStyle = {
   ...PLACE,
   color: colors.map.region,
-  haloOpacity: 0.5,
+  haloOpacity: 0.58,
   symbolSize: 0,
   clearance: 20,
 };
@@ -50,7 +50,7 @@ const TERRAIN: LabelStyle = {
   ...AREA,
   fontFamily: fonts.italic,
   color: colors.map.terrain,
-  haloOpacity: 0.6,
+  haloOpacity: 0.7,
   letterSpacing: 2,
 };
 
@@ -62,11 +62,11 @@ const STYLES = {
   metropolis: {...PLACE, fontFamily: fonts.semibold, fontSize: 17, symbolSize: 11, clearance: 22},
   city: {...PLACE, symbolSize: 10, clearance: 32},
   town: {...PLACE, clearance: 50},
-  peak: {...PLACE, fontFamily: fonts.semibold, color: colors.map.terrain, haloOpacity: 0.82, symbolSize: 16, clearance: 26},
+  peak: {...PLACE, fontFamily: fonts.semibold, color: colors.map.terrain, haloOpacity: 0.86, symbolSize: 16, clearance: 26},
   landmark: {...PLACE, color: colors.map.landmark, symbolSize: 26, clearance: 26},
   airport: {...PLACE, color: colors.map.airport, symbolSize: 24, clearance: 40},
   country: {...AREA, fontFamily: fonts.semibold, letterSpacing: 3, isUppercase: true, clearance: 10},
-  state: {...AREA, letterSpacing: 2, isUppercase: true, haloOpacity: 0.35},
+  state: {...AREA, letterSpacing: 2, isUppercase: true, haloOpacity: 0.5},
   island: {...AREA, fontFamily: fonts.italic, haloOpacity: 0.6, clearance: 30},
   range: TERRAIN,
   desert: TERRAIN,

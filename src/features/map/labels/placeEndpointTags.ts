@@ -13,7 +13,7 @@ import {selectLeastCovered, type PlacementArea} from './placementArea';
 const FONT_SIZE_PT = 19;
 const HEIGHT_EM = 1.9;
 const PADDING_EM = 0.7;
-const MAX_TEXT_WIDTH_EM = 11;
+const MAX_TEXT_WIDTH_EM = 15;
 /** The least distance between a tag and a label or the other tag. */
 const TAG_MARGIN_PT = 6;
 /** Unit steps from the endpoint to its tag, best first. */
