@@ -60,6 +60,15 @@ describe('a download', () => {
     expect(fixture.store.get(activePackAtom)).toBe(activePack);
   });
 
+  test('fails when a write is lost without an error', async () => {
+    jest.spyOn(services.fileStore, 'copyIntoFile').mockResolvedValue();
+    await fixture.startDownload();
+    expect(fixture.getSummary()).toMatchObject({
+      installedPack: null,
+      failure: {reason: 'storage'},
+    });
+  });
+
   test('runs beside the download of another region', async () => {
     const asia = server.publishPack('asia');
     await Promise.all([
@@ -80,7 +89,7 @@ describe('free space', () => {
     expect(fixture.isInstalled(europe)).toBe(true);
   });
 
-  test('one byte short prevents any request', async () => {
+  test('prevents any request when it is one byte short', async () => {
     services.fileStore.freeBytes = 1e9 + europe.entry.sizeBytes - 1;
     await fixture.startDownload();
     expect(fixture.getSummary().failure.reason).toBe('insufficient_space');
@@ -96,7 +105,7 @@ describe('free space', () => {
     });
   });
 
-  test('once restored lets a retry repair a partly written chunk', async () => {
+  test('lets a retry repair a partly written chunk once it is restored', async () => {
     fixture.fillDiskAtChunk(1);
     await fixture.startDownload();
     services.fileStore.freeBytes = 40e9;
@@ -104,7 +113,7 @@ describe('free space', () => {
     expect(fixture.isInstalled(europe)).toBe(true);
   });
 
-  test('missing in the key-value store fails the download', async () => {
+  test('fails the download when progress cannot be recorded', async () => {
     server.chunkFaults.set(1, (response, chunk) => {
       jest.spyOn(services.keyValueStore, 'set').mockImplementation(() => {
         throw new Error('ENOSPC');

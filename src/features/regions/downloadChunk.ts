@@ -75,6 +75,13 @@ function requestChunk(
         );
       }
       await services.fileStore.copyIntoFile(path, filePath, offset);
+      const fileSizeBytes =
+        (await services.fileStore.getSizeBytes(filePath)) ?? 0;
+      if (fileSizeBytes < offset + length) {
+        throw new Error(
+          `Write of length=${length} at offset=${offset} left fileSizeBytes=${fileSizeBytes}`,
+        );
+      }
       return length;
     },
   );
