@@ -44,3 +44,8 @@ input,
 textarea {
   outline: none;
 }
+
+/* A phone composites a transformed view without repainting it. Chromium needs this hint. */
+[data-testid='panning-plane'] {
+  will-change: transform;
+}
