@@ -26,6 +26,7 @@ export function PositionSlider({fixPlayer}: {fixPlayer: FixPlayer}) {
       <input
         type="range"
         name="routePercent"
+        min={0}
         max={100}
         step={0.1}
         value={routePercent}
