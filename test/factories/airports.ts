@@ -1,6 +1,7 @@
 import {saveCustomAirportAtom} from '@/atoms/airports';
 import {createAppStore} from '@/atoms/services';
 import type {Airport} from '@/models/Airport';
+import type {Services} from '@/services/Services';
 
 export const FARNBOROUGH: Airport = {
   id: 'airport-eglf',
@@ -41,7 +42,10 @@ export const CUSTOM_AIRFIELD: Airport = {
   timeZone: 'Europe/Zurich',
 };
 
-export function seedCustomAirfield(services, overrides = {}) {
+export function seedCustomAirfield(
+  services: Services,
+  overrides: Partial<Airport> = {},
+): Airport {
   const airfield = {...CUSTOM_AIRFIELD, ...overrides};
   createAppStore(services).set(saveCustomAirportAtom, airfield);
   return airfield;

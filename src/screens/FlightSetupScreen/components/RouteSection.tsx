@@ -41,24 +41,29 @@ export function RouteSection({form}: {form: FlightSetupForm}) {
 
   return (
     <View className="gap-2.5">
-      <View className="justify-center rounded-xl bg-gray-50">
+      <View className="rounded-xl bg-gray-50">
         <EndpointButton
           endpoint="origin"
           airport={origin}
           onPress={() => setOpenEndpoint('origin')}
         />
-        <View className="mx-4 h-px bg-gray-200" />
+        {/* The margins cancel the button's height, which centres it on the divider. */}
+        <View
+          pointerEvents="box-none"
+          className="z-10 -my-[22px] flex-row items-center px-4">
+          <View className="h-px flex-1 bg-gray-200" />
+          <IconButton
+            icon={ArrowUpDown}
+            label={t('flightSetup.route.swap')}
+            color={colors.primary.DEFAULT}
+            onPress={swapEndpoints}
+            className="border border-gray-200 bg-white"
+          />
+        </View>
         <EndpointButton
           endpoint="destination"
           airport={destination}
           onPress={() => setOpenEndpoint('destination')}
-        />
-        <IconButton
-          icon={ArrowUpDown}
-          label={t('flightSetup.route.swap')}
-          color={colors.primary.DEFAULT}
-          onPress={swapEndpoints}
-          className="absolute right-4 border border-gray-200 bg-white"
         />
       </View>
       {error && (
