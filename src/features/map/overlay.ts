@@ -1,7 +1,7 @@
 import type {Position} from '@/models/Position';
 
 import type {DisplayTile} from './DisplayTile';
-import {createCenteredRect, type Rect} from './geometry';
+import type {Rect} from './geometry';
 import {
   updateAnnotations,
   type Annotations,
@@ -9,6 +9,7 @@ import {
 } from './labels/annotations';
 import type {MapLabel} from './labels/MapLabel';
 import {appendSegments, buildLineTiles} from './lineTiles';
+import {getAircraftBox} from './markerSizes';
 import type {NearbyFeature} from './nearby/NearbyFeature';
 import {listCourseDots, type CoursePoint} from './route/listCourseDots';
 import {
@@ -17,9 +18,6 @@ import {
   type ProjectedTrail,
 } from './route/projectTrail';
 import {TRAIL_RULES} from './route/trailStyle';
-
-/** The corners of the icon's square are empty. */
-const AIRCRAFT_COVER_RATIO = 0.6;
 
 export interface OverlayInput extends AnnotationSettings {
   /** The part of the plane to draw. It contains `view`. */
@@ -80,11 +78,7 @@ export function updateOverlay(
 
   const aircraftPoint = position && projection.project(position);
   const aircraftBox =
-    aircraftPoint &&
-    createCenteredRect(
-      aircraftPoint,
-      settings.aircraftSizePt * AIRCRAFT_COVER_RATIO,
-    );
+    aircraftPoint && getAircraftBox(aircraftPoint, settings.aircraftSizePt);
   const annotations = updateAnnotations(previous?.annotations ?? null, {
     settings,
     labels,

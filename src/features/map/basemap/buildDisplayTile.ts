@@ -1,4 +1,4 @@
-import type {DisplayTile} from '../DisplayTile';
+import type {DisplayTile, Shape} from '../DisplayTile';
 import {expandRect, type Rect} from '../geometry';
 import type {MapTile} from '../pack/MapSource';
 import type {TileAddress} from '../pack/tileAddress';
@@ -29,6 +29,31 @@ function buildShapeData(tile: MapTile, rule: PaintRule, clip: Rect): string {
   return uri.startsWith('data:image/') ? uri : '';
 }
 
+function buildShapes(tile: MapTile, clip: Rect): Shape[] {
+  const dataByLayer = new Map<string, string>();
+  const shapes: Shape[] = [];
+  for (const rule of PAINT_RULES) {
+    const data =
+      dataByLayer.get(rule.layer) ?? buildShapeData(tile, rule, clip);
+    if (!data) {
+      continue;
+    }
+    dataByLayer.set(rule.layer, data);
+    const previous = shapes.at(-1);
+    if (
+      rule.type === 'line' &&
+      previous?.rule.type === 'fill' &&
+      previous.rule.layer === rule.layer &&
+      !previous.outline
+    ) {
+      previous.outline = rule;
+    } else {
+      shapes.push({rule, data});
+    }
+  }
+  return shapes;
+}
+
 /** Cuts the tile at `address` out of `source`, which is that tile or an ancestor. */
 export function buildDisplayTile(
   source: MapTile,
@@ -49,12 +74,6 @@ export function buildDisplayTile(
   );
   const clip = expandRect(viewBox, CLIP_MARGIN_PT * unitsPerPoint);
 
-  const dataByLayer = new Map<string, string>();
-  const shapes = PAINT_RULES.flatMap(rule => {
-    const data =
-      dataByLayer.get(rule.layer) ?? buildShapeData(source, rule, clip);
-    dataByLayer.set(rule.layer, data);
-    return data ? {rule, data} : [];
-  });
+  const shapes = buildShapes(source, clip);
   return {key, bounds: expandRect(bounds, OVERLAP_PT), viewBox, shapes};
 }

@@ -81,6 +81,21 @@ test('reuses no tile of another pack', async () => {
   expect(previous.tiles.filter(tile => scene.tiles.includes(tile))).toEqual([]);
 });
 
+test('fills and outlines a layer with one shape', async () => {
+  const paths = [[0, 0, 4096, 0, 4096, 4096, 0, 4096, 0, 0]];
+  const extraLayers = [{name: 'ocean', features: [{type: 'polygon', paths}]}];
+
+  const {tiles} = await loadScene(
+    new FakeMapSource({extraLayers}),
+    createViewport(),
+    null,
+  );
+
+  expect(
+    tiles[0].shapes.filter(shape => shape.rule.layer === 'ocean'),
+  ).toMatchObject([{rule: {type: 'fill'}, outline: {type: 'line'}}]);
+});
+
 test('draws no image from the network', async () => {
   const source = new FakeMapSource({
     reliefUri: 'https://example.invalid/relief.png',

@@ -1,10 +1,21 @@
 import {Image, Path} from 'react-native-svg';
 
-import type {Shape} from '../DisplayTile';
+import type {LineRule, Shape} from '../DisplayTile';
 import {IMAGE_BUFFER, TILE_EXTENT} from '../tileSchema';
 
+function getStrokeProps(rule: LineRule, unitsPerPoint: number) {
+  return {
+    stroke: rule.color,
+    strokeOpacity: rule.opacity,
+    strokeWidth: rule.widthPt * unitsPerPoint,
+    strokeDasharray: rule.dashPt?.map(dashPt => dashPt * unitsPerPoint),
+    strokeLinecap: 'round',
+    strokeLinejoin: 'round',
+  } as const;
+}
+
 export function renderShape(
-  {rule, data}: Shape,
+  {rule, data, outline}: Shape,
   unitsPerPoint: number,
   index: number,
 ) {
@@ -28,6 +39,7 @@ export function renderShape(
           d={data}
           fill={rule.color}
           fillOpacity={rule.opacity}
+          {...(outline && getStrokeProps(outline, unitsPerPoint))}
         />
       );
     case 'line':
@@ -36,12 +48,7 @@ export function renderShape(
           key={index}
           d={data}
           fill="none"
-          stroke={rule.color}
-          strokeOpacity={rule.opacity}
-          strokeWidth={rule.widthPt * unitsPerPoint}
-          strokeDasharray={rule.dashPt?.map(dashPt => dashPt * unitsPerPoint)}
-          strokeLinecap="round"
-          strokeLinejoin="round"
+          {...getStrokeProps(rule, unitsPerPoint)}
         />
       );
   }

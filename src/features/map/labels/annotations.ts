@@ -14,7 +14,7 @@ import {
   type Segment,
 } from '../geometry';
 import {filterSegments} from '../lineTiles';
-import {ENDPOINT_MARKER_SIZE_PT} from '../markerSizes';
+import {ENDPOINT_MARKER_SIZE_PT, getAircraftBox} from '../markerSizes';
 import type {Projection} from '../viewport/projection';
 import type {PlacedLabel} from './listPlacements';
 import type {MapLabel} from './MapLabel';
@@ -23,7 +23,7 @@ import {placeHighlight} from './placeHighlight';
 import {placeLabels} from './placeLabels';
 import {getVisibleArea, indexRoute, type PlacementArea} from './placementArea';
 
-/** The layout is revised each time the aircraft has moved this far. */
+/** The layout is revised each time the aircraft or the view has moved this far. */
 const REVISION_DISTANCE_PT = 60;
 /** A panning map places labels this far outside the screen, before they scroll in. */
 const LOOKAHEAD_PT = 220;
@@ -70,6 +70,7 @@ function isCurrent(previous: AnnotationInput, input: AnnotationInput): boolean {
       : previous.aircraftPoint !== input.aircraftPoint;
   return (
     !hasAircraftMoved &&
+    measureDistance(previous.view, input.view) < REVISION_DISTANCE_PT &&
     previous.labels === input.labels &&
     previous.highlightedLabel === input.highlightedLabel &&
     dequal(previous.obstacles, input.obstacles)
@@ -127,7 +128,7 @@ export function updateAnnotations(
   previous: Annotations | null,
   input: AnnotationInput,
 ): Annotations {
-  const {settings, view} = input;
+  const {settings, view, aircraftPoint} = input;
   const reusable = dequal(previous?.input.settings, settings) ? previous : null;
   if (reusable && isCurrent(reusable.input, input)) {
     return reusable;
@@ -163,9 +164,12 @@ export function updateAnnotations(
   const candidates = input.labels.filter(
     label => !tags.some(tag => repeatsTag(label, tag, settings.projection)),
   );
+  const panels = aircraftPoint
+    ? [...area.panels, getAircraftBox(aircraftPoint, settings.aircraftSizePt)]
+    : area.panels;
   const labels = placeLabels(candidates, {
     ...settings,
-    area,
+    area: {...area, panels},
     bounds,
     obstacles,
     pinnedLabels: highlight ? [...pinnedLabels, highlight] : pinnedLabels,
