@@ -93,6 +93,15 @@ describe('labels', () => {
     expect(listLines(layOut({labels}))).toEqual(['Major']);
   });
 
+  test('wrap a long name near its middle', () => {
+    const labels = [createTown('La Chapelle-Saint-Mesmin-sur-Loire', 800, 200)];
+
+    expect(listLines(layOut({labels}))).toEqual([
+      'La Chapelle-Saint-',
+      'Mesmin-sur-Loire',
+    ]);
+  });
+
   test('name a river once', () => {
     const labels = [200, 900].map(x => ({
       kind: 'river',
@@ -218,5 +227,51 @@ describe('the dotted course', () => {
     expect(
       layOut({trail: [INPUT.origin, getPosition(500, 300)]}).courseDots,
     ).toEqual([]);
+  });
+});
+
+describe('the nearby feature', () => {
+  const createFeature = label => ({kind: 'town', name: label.name, label});
+  const listHighlights = overlay =>
+    overlay.annotations.labels.filter(placed => placed.label.isHighlighted);
+
+  test('displaces the label that stood on its position', () => {
+    const first = layOut();
+    const [{label, point}] = first.annotations.labels;
+    const nearbyFeature = createFeature(
+      createTown('Zermatt', point.x, point.y),
+    );
+
+    const lines = listLines(layOut({nearbyFeature}, first));
+
+    expect(lines).toContain('Zermatt');
+    expect(lines).not.toContain(label.name);
+  });
+
+  test('has its text beside an aircraft that is above it', () => {
+    const label = createTown('Zermatt', 600, 300);
+
+    const overlay = layOut({
+      nearbyFeature: createFeature(label),
+      position: label.position,
+    });
+
+    const [{textBounds}] = listHighlights(overlay);
+    expect(intersectsRect(textBounds, overlay.aircraftBox)).toBe(false);
+  });
+
+  test('takes the highlight from the previous feature', () => {
+    const first = layOut({
+      nearbyFeature: createFeature(createTown('Sion', 400, 400)),
+    });
+
+    const overlay = layOut(
+      {nearbyFeature: createFeature(createTown('Zermatt', 600, 300))},
+      first,
+    );
+
+    expect(listHighlights(overlay).map(placed => placed.label.name)).toEqual([
+      'Zermatt',
+    ]);
   });
 });

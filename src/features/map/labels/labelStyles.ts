@@ -62,7 +62,7 @@ const STYLES = {
   metropolis: {...PLACE, fontFamily: fonts.semibold, fontSize: 17, symbolSize: 11, clearance: 22},
   city: {...PLACE, symbolSize: 10, clearance: 32},
   town: {...PLACE, clearance: 50},
-  peak: {...PLACE, fontFamily: fonts.semibold, color: colors.map.terrain, haloOpacity: 0.86, symbolSize: 16, clearance: 26},
+  peak: {...PLACE, fontFamily: fonts.semibold, color: colors.map.terrain, haloOpacity: 0.86, symbolSize: 16, clearance: 44},
   landmark: {...PLACE, color: colors.map.landmark, symbolSize: 26, clearance: 26},
   airport: {...PLACE, color: colors.map.airport, symbolSize: 24, clearance: 40},
   country: {...AREA, fontFamily: fonts.semibold, letterSpacing: 3, isUppercase: true, clearance: 10},

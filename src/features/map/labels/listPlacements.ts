@@ -1,7 +1,5 @@
 import type {Units} from '@/models/Units';
-import {formatAltitude, joinQuantity} from '@/utils/formatQuantity';
 import {RADIANS_PER_DEGREE} from '@/utils/geo';
-import {METERS_PER_FOOT} from '@/utils/units';
 
 import {
   createCenteredRect,
@@ -14,12 +12,12 @@ import {
 import {calculateParallelLengthNm} from '../mercator';
 import {TILE_SIZE_PT} from '../tileSchema';
 import type {Projection} from '../viewport/projection';
+import {getLabelLines} from './getLabelLines';
 import type {LabelStyle} from './labelStyles';
 import type {MapLabel} from './MapLabel';
 import {measureTextWidth} from './measureText';
 
 export const LINE_HEIGHT_EM = 1.2;
-const MAX_LINE_WIDTH_EM = 10.5;
 const SYMBOL_GAP_PT = 4;
 /** The name of an area may move up or down by this many lines, within the area. */
 const AREA_OFFSETS_IN_LINES = [0, 1, -1, 2, -2];
@@ -43,40 +41,6 @@ export interface PlacedLabel extends TextSlot {
   textBounds: Rect;
   /** Encloses the text and the symbol. */
   bounds: Rect;
-}
-
-/** Breaks a long name at the space nearest to its middle. */
-function wrapName(name: string, style: LabelStyle): string[] {
-  const text = style.isUppercase ? name.toUpperCase() : name;
-  const width = measureTextWidth(text, style.fontSize, style.letterSpacing);
-  if (width <= MAX_LINE_WIDTH_EM * style.fontSize || !text.includes(' ')) {
-    return [text];
-  }
-  const middle = text.length / 2;
-  const [breakIndex] = [
-    text.lastIndexOf(' ', middle),
-    text.indexOf(' ', middle),
-  ]
-    .filter(index => index >= 0)
-    .sort(
-      (first, second) => Math.abs(first - middle) - Math.abs(second - middle),
-    );
-  return [text.slice(0, breakIndex), text.slice(breakIndex + 1)];
-}
-
-function getLines(
-  label: MapLabel,
-  style: LabelStyle,
-  altUnit: Units['altUnit'],
-): string[] {
-  if (label.kind === 'peak') {
-    const height = formatAltitude(label.elevationM / METERS_PER_FOOT, altUnit);
-    return [label.name, joinQuantity(height)];
-  }
-  if (label.kind === 'coordinate') {
-    return label.name.split(' ');
-  }
-  return label.kind === 'river' ? [label.name] : wrapName(label.name, style);
 }
 
 function getRotatedBounds(rect: Rect, angleDeg: number): Rect {
@@ -156,7 +120,7 @@ export function listPlacements(
   style: LabelStyle,
   {altUnit, projection}: {altUnit: Units['altUnit']; projection: Projection},
 ): PlacedLabel[] {
-  const lines = getLines(label, style, altUnit);
+  const lines = getLabelLines(label, style, altUnit);
   const lineWidths = lines.map(line =>
     measureTextWidth(line, style.fontSize, style.letterSpacing),
   );

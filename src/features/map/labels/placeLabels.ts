@@ -14,7 +14,11 @@ import type {Projection} from '../viewport/projection';
 import {getLabelStyle} from './labelStyles';
 import {listPlacements, type PlacedLabel} from './listPlacements';
 import type {MapLabel} from './MapLabel';
-import {selectLeastCovered, type PlacementArea} from './placementArea';
+import {
+  isCrossedByRoute,
+  selectLeastCovered,
+  type PlacementArea,
+} from './placementArea';
 import {RectIndex} from './RectIndex';
 
 /** Labels of different kinds look different, so they may stand closer. */
@@ -92,7 +96,9 @@ export function placeLabels(
       continue;
     }
     const placements = listPlacements(label, point, style, options).filter(
-      placement => isFree(placement.bounds),
+      placement =>
+        isFree(placement.bounds) &&
+        !isCrossedByRoute(placement.textBounds, area),
     );
     if (placements.length > 0) {
       const placed = selectLeastCovered(

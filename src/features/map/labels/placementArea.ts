@@ -71,6 +71,16 @@ export function indexRoute(
   );
 }
 
+/** Whether the route runs through `textBox`, and does not only touch it. */
+export function isCrossedByRoute(
+  textBox: Rect,
+  {routeIndex}: PlacementArea,
+): boolean {
+  return (
+    routeIndex.findOverlaps(expandRect(textBox, -ROUTE_WIDTH_PT / 2)).length > 0
+  );
+}
+
 function calculateCost(textBox: Rect, area: PlacementArea): number {
   const nearbySamples = area.routeIndex.findOverlaps(
     expandRect(textBox, WING_CLEARANCE_PT),
