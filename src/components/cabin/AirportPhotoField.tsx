@@ -45,7 +45,7 @@ export function AirportPhotoField({airport}: {airport: Airport}) {
       title={t('cabin.airportPhoto.title')}
       caption={t(`cabin.airportPhoto.caption.${source}`)}>
       {source !== 'none' && (
-        <View className="aspect-[10/7] overflow-hidden rounded-xl bg-display-background">
+        <View className="h-[210px] w-[300px] max-w-full overflow-hidden rounded-xl bg-display-background">
           <AirportPicture airport={airport} photoPath={photoPath} />
         </View>
       )}

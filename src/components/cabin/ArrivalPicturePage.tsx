@@ -20,6 +20,7 @@ import {usePageLayout} from './usePageLayout';
 const BOTTOM_MARGIN = 24;
 /** Built-in pictures keep this part of a landscape window clear for the caption. */
 const LANDSCAPE_CAPTION_WIDTH_RATIO = 0.55;
+const MAX_FONT_SIZE_TO_HEIGHT_RATIO = 0.13;
 /** Keeps the text readable over a white photo. */
 const SCRIM_STOPS = [
   {offset: 0, opacity: 0.8},
@@ -38,9 +39,12 @@ interface Props {
 
 export function ArrivalPicturePage({destination, children}: Props) {
   const {t} = useTranslation();
-  const {contentWidth, padding, isLandscape, isLarge} = usePageLayout();
+  const {height, contentWidth, padding, isLandscape, isLarge} = usePageLayout();
   const insets = useSafeAreaInsets();
   const photoPath = useAtomValue(photoPathsByAirportIdAtom).get(destination.id);
+  const hasPhoto = photoPath !== undefined;
+  const captionWidthRatio =
+    isLandscape && !hasPhoto ? LANDSCAPE_CAPTION_WIDTH_RATIO : 1;
 
   return (
     <View
@@ -50,17 +54,18 @@ export function ArrivalPicturePage({destination, children}: Props) {
         paddingBottom: Math.max(insets.bottom, BOTTOM_MARGIN),
       }}>
       <AirportPicture airport={destination} photoPath={photoPath} />
-      {photoPath !== undefined && <GradientFill stops={SCRIM_STOPS} />}
+      {hasPhoto && <GradientFill stops={SCRIM_STOPS} />}
       <View>
         <DisplayText className={isLarge ? 'text-2xl' : 'text-lg'}>
           {t('cabin.arrival.arrivingIn')}
         </DisplayText>
         <Headline
           text={getDisplayCity(destination)}
-          maxFontSize={isLarge ? 116 : 64}
-          maxWidth={
-            contentWidth * (isLandscape ? LANDSCAPE_CAPTION_WIDTH_RATIO : 1)
-          }
+          maxFontSize={Math.min(
+            isLarge ? 116 : 64,
+            height * MAX_FONT_SIZE_TO_HEIGHT_RATIO,
+          )}
+          maxWidth={contentWidth * captionWidthRatio}
           maxLineCount={1}
         />
       </View>

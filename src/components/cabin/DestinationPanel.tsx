@@ -17,17 +17,18 @@ import type {WelcomePlan} from './WelcomePlan';
 export function DestinationPanel({plan}: {plan: WelcomePlan}) {
   const {origin, destination, units} = plan;
   const {t} = useTranslation();
-  const {isLarge, isWide} = useWindowLayout();
+  const {isLandscape, isLarge, isWide} = useWindowLayout();
+  const isSingleRow = isWide && isLandscape;
   const localTime = useLocalTime(destination.timeZone);
   const distanceNm = calculateDistanceNm(origin, destination);
-  const readoutClassName = isWide ? undefined : 'min-w-[46%]';
+  const readoutClassName = isSingleRow ? undefined : 'min-w-[46%]';
 
   return (
     <DisplayPanel
       className={twJoin(
         'flex-row',
         isLarge ? 'px-8 py-6' : 'p-4',
-        isWide ? 'justify-between gap-6' : 'flex-wrap gap-4',
+        isSingleRow ? 'justify-between gap-6' : 'flex-wrap gap-4',
       )}>
       <Readout
         icon={Clock}

@@ -15,8 +15,8 @@ const ROUTE_MARGIN = 48;
 /** Opacity of the page background, by distance in points past the edge of the text. */
 const FADE_STOPS = [
   {distance: -260, opacity: 0.97},
-  {distance: -100, opacity: 0.9},
-  {distance: -20, opacity: 0.74},
+  {distance: -100, opacity: 0.92},
+  {distance: -20, opacity: 0.8},
   {distance: 50, opacity: 0.32},
   {distance: 110, opacity: 0.08},
   {distance: 170, opacity: 0},

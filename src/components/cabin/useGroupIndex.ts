@@ -1,9 +1,7 @@
 import {useEffect, useState} from 'react';
 
-import {SECOND_MS} from '@/constants/time';
+import {ROTATION_INTERVAL_MS} from '@/features/flight/selectPage';
 import {useServices} from '@/services/ServicesContext';
-
-const PAGE_DURATION_MS = 20 * SECOND_MS;
 
 /** Steps through all groups within one turn of a page in the Auto rotation. */
 export function useGroupIndex(groupCount: number): number {
@@ -16,7 +14,7 @@ export function useGroupIndex(groupCount: number): number {
     }
     return clock.startInterval(
       () => setStepCount(count => count + 1),
-      PAGE_DURATION_MS / groupCount,
+      ROTATION_INTERVAL_MS / groupCount,
     );
   }, [clock, groupCount]);
 

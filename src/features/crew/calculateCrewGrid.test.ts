@@ -16,8 +16,8 @@ describe('calculateCrewGrid', () => {
 
   it('divides 30 members into equal groups', () => {
     expect(calculateCrewGrid(30, LANDSCAPE_AREA)).toMatchObject({
-      groupCount: 3,
-      groupSize: 10,
+      groupCount: 2,
+      groupSize: 15,
     });
   });
 

@@ -1,14 +1,22 @@
-import {fireEventAsync, screen} from '@testing-library/react-native';
+import {act, fireEventAsync, screen} from '@testing-library/react-native';
+import {State} from 'react-native-gesture-handler';
+import {
+  fireGestureHandler,
+  getByGestureTestId,
+} from 'react-native-gesture-handler/jest-utils';
 
 import {seedCrew} from '../../../test/factories/crew';
 import {seedInstalledRegion} from '../../../test/factories/regions';
 import {createFakeServices} from '../../../test/fakes/createFakeServices';
 import {
+  advanceTime,
   pressButton,
   pressControl,
   renderApp,
   restartApp,
 } from '../../../test/renderApp';
+
+const ROW_HEIGHT = 80;
 
 async function openCrew(memberCount) {
   const services = createFakeServices({isTablet: true});
@@ -32,6 +40,21 @@ function listMemberNumbers() {
   return getRows().map(row => Number(/\d+/.exec(row.props.accessibilityLabel)));
 }
 
+async function dragFirstRow(rowCount, finalState = State.END) {
+  const translationY = rowCount * ROW_HEIGHT;
+  await fireEventAsync(getRows()[0], 'layout', {
+    nativeEvent: {layout: {height: ROW_HEIGHT}},
+  });
+  await advanceTime(0);
+  await act(async () =>
+    fireGestureHandler(getByGestureTestId('drag-row-0'), [
+      {state: State.ACTIVE},
+      {translationY},
+      {state: finalState, translationY},
+    ]),
+  );
+}
+
 describe('CrewScreen', () => {
   it('explains the crew page when there is no crew', async () => {
     await openCrew(0);
@@ -42,10 +65,26 @@ describe('CrewScreen', () => {
   it('stores the order after a drag', async () => {
     const services = await openCrew(3);
 
-    await fireEventAsync(getRows()[0], 'dragEnd', {from: 0, to: 2});
+    await dragFirstRow(1.2);
     await reopenCrew(services);
 
+    expect(listMemberNumbers()).toEqual([2, 1, 3]);
+  });
+
+  it('ends a drag past the list at its last row', async () => {
+    await openCrew(3);
+
+    await dragFirstRow(10);
+
     expect(listMemberNumbers()).toEqual([2, 3, 1]);
+  });
+
+  it('keeps the order when the system cancels a drag', async () => {
+    await openCrew(3);
+
+    await dragFirstRow(2, State.CANCELLED);
+
+    expect(listMemberNumbers()).toEqual([1, 2, 3]);
   });
 
   it.each([

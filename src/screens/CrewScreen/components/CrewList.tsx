@@ -1,26 +1,23 @@
 import {useAtomValue, useSetAtom} from 'jotai';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {AccessibilityInfo, StyleSheet, View} from 'react-native';
-import DraggableFlatList from 'react-native-draggable-flatlist';
+import {AccessibilityInfo, ScrollView, View} from 'react-native';
 
 import {crewMembersAtom, moveCrewMemberAtom} from '@/atoms/crew';
 import {Text} from '@/components/Text';
 import {useGuardedAction} from '@/hooks/useGuardedAction';
 
-import {CrewRow} from './CrewRow';
+import {CrewMemberButton} from './CrewMemberButton';
+import {DraggableRow, type RowDrag} from './DraggableRow';
 import {MoveButtons} from './MoveButtons';
 import {OnFlightSwitch} from './OnFlightSwitch';
-
-/** In points. The list's pan gesture follows a drag at once, and otherwise yields to scrolling. */
-const ACTIVATION_DISTANCES = {dragging: 1, idle: 30};
 
 export function CrewList({hasMoveButtons}: {hasMoveButtons: boolean}) {
   const {t} = useTranslation();
   const members = useAtomValue(crewMembersAtom);
   const moveCrewMember = useSetAtom(moveCrewMemberAtom);
   const runAction = useGuardedAction();
-  const [dragState, setDragState] = useState<'dragging' | 'idle'>('idle');
+  const [drag, setDrag] = useState<RowDrag | null>(null);
 
   function moveMember(fromIndex: number, toIndex: number) {
     runAction('crew.move', () => {
@@ -47,33 +44,29 @@ export function CrewList({hasMoveButtons}: {hasMoveButtons: boolean}) {
           </Text>
         )}
       </View>
-      <DraggableFlatList
-        data={members}
-        keyExtractor={member => member.id}
-        containerStyle={styles.fill}
-        activationDistance={ACTIVATION_DISTANCES[dragState]}
-        onDragBegin={() => setDragState('dragging')}
-        onDragEnd={({from, to}) => {
-          setDragState('idle');
-          moveMember(from, to);
-        }}
-        renderItem={({item: member, drag, isActive}) => (
-          <CrewRow member={member} isDragging={isActive} onDragStart={drag}>
+      <ScrollView>
+        {members.map((member, index) => (
+          <DraggableRow
+            key={member.id}
+            index={index}
+            rowCount={members.length}
+            drag={drag}
+            onDragChange={setDrag}
+            onMove={moveMember}>
+            <CrewMemberButton member={member} />
             {hasMoveButtons ? (
               <MoveButtons
                 name={member.name}
-                index={members.indexOf(member)}
+                index={index}
                 memberCount={members.length}
                 onMove={moveMember}
               />
             ) : (
               <OnFlightSwitch member={member} />
             )}
-          </CrewRow>
-        )}
-      />
+          </DraggableRow>
+        ))}
+      </ScrollView>
     </View>
   );
 }
-
-const styles = StyleSheet.create({fill: {flex: 1}});

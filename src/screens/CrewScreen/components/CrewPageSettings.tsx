@@ -23,7 +23,7 @@ export function CrewPageSettings() {
     <View className={twJoin('px-5 pt-2', isWide && isLandscape && 'w-1/2')}>
       <View
         className={twJoin(
-          'rounded-xl bg-gray-50',
+          'grow justify-center rounded-xl bg-gray-50',
           isWide ? 'p-5' : 'px-4 py-2',
           isRow ? 'flex-row items-center gap-8' : 'gap-3',
         )}>
