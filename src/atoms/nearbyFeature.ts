@@ -2,10 +2,8 @@ import {dequal} from 'dequal';
 import {atom} from 'jotai';
 import {selectAtom} from 'jotai/utils';
 
-import {estimateHeightFt} from '@/features/flight/estimateHeightFt';
-import {getTrackDeg} from '@/features/flight/moveAircraft';
+import {createObservation} from '@/features/map/nearby/createObservation';
 import {describeNearbyFeature} from '@/features/map/nearby/describeNearbyFeature';
-import type {Observation} from '@/features/map/nearby/Observation';
 import {
   updateNearbySelection,
   type NearbySelection,
@@ -18,17 +16,11 @@ import {flightClockMsAtom, flightStateAtom} from './flightState';
 import {mapSourceAtom} from './map';
 
 /** Null without a current fix. */
-export const observationAtom = atom((get): Observation | null => {
+export const observationAtom = atom(get => {
   const state = get(flightStateAtom);
-  if (!state?.fix || get(isFixStaleAtom)) {
-    return null;
-  }
-  return {
-    position: state.fix,
-    heightFt: estimateHeightFt(state.flight, state.fix),
-    trackDeg: getTrackDeg(state.fix),
-    nowMs: get(flightClockMsAtom),
-  };
+  return state?.fix && !get(isFixStaleAtom)
+    ? createObservation(state.flight, state.fix, get(flightClockMsAtom))
+    : null;
 });
 
 const latestSelectionAtom = atom<NearbySelection | null>(null);

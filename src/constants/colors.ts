@@ -37,7 +37,7 @@ export const colors = {
     landmark: '#FFE3D1',
     airport: '#D3E6FF',
     sky: '#020716',
-    night: '#00153A',
+    night: '#00122E',
     atmosphere: '#3F9BFF',
     horizon: '#A8DBFF',
     light: '#FFEDC2',

@@ -205,6 +205,17 @@ describe('endpoint tags', () => {
     ).toEqual([]);
   });
 
+  test('slide a long name into a narrow map', () => {
+    const view = {...TABLET_SCREEN, width: 330};
+    const origin = {name: 'Santiago de Compostela', ...getPosition(110, 300)};
+
+    const {tags} = layOut({view, origin}).annotations;
+
+    expect(
+      containsRect(view, tags.find(tag => tag.role === 'origin').box),
+    ).toBe(true);
+  });
+
   test('do not overlap when the endpoints almost coincide', () => {
     const {tags} = layOut({
       destination: {name: 'Annemasse', ...getPosition(304, 150)},

@@ -1,4 +1,4 @@
-import type {Point, Rect} from './geometry';
+import type {Point, Rect, Size} from './geometry';
 
 /** Square cells on a projection's plane. Cell (0, 0) starts at `origin`. */
 export interface TileGrid {
@@ -41,4 +41,18 @@ export function listGridCells(area: Rect, grid: TileGrid): GridCell[] {
     }
   }
   return cells;
+}
+
+/** The overlay cells of a plane that stands still, cropped so that no bitmap extends off screen. */
+export function listScreenCells({width, height}: Size): GridCell[] {
+  return listGridCells({x: 0, y: 0, width, height}, OVERLAY_TILE_GRID).map(
+    ({bounds, ...cell}) => ({
+      ...cell,
+      bounds: {
+        ...bounds,
+        width: Math.min(bounds.width, width - bounds.x),
+        height: Math.min(bounds.height, height - bounds.y),
+      },
+    }),
+  );
 }

@@ -6,13 +6,14 @@ import type {MapLabel} from '../labels/MapLabel';
 import {getLabelIcon} from './getLabelIcon';
 
 const ICON_RATIO = 0.42;
+const MIN_BADGE_SIZE_PT = 30;
 
 interface Props {
   label: MapLabel;
   size: number;
 }
 
-/** The nearby feature's icon on a badge with a halo. Fills a parent that is `size` wide and high. */
+/** A dot, or a badge with an icon, in a halo. Fills a parent that is `size` wide and high. */
 export function HighlightSymbol({label, size}: Props) {
   const Icon = getLabelIcon(label);
   return (
@@ -20,7 +21,9 @@ export function HighlightSymbol({label, size}: Props) {
       testID="highlight-symbol"
       className="flex-1 rounded-full border border-display-highlight/70 bg-display-highlight/25 p-[5px]">
       <View className="flex-1 items-center justify-center rounded-full border border-map-halo/70 bg-display-highlight">
-        <Icon size={Math.round(size * ICON_RATIO)} color={colors.map.halo} />
+        {size >= MIN_BADGE_SIZE_PT && (
+          <Icon size={Math.round(size * ICON_RATIO)} color={colors.map.halo} />
+        )}
       </View>
     </View>
   );

@@ -5,7 +5,7 @@ import {buildPathData} from '../basemap/buildPathData';
 import type {DisplayTile, Shape} from '../DisplayTile';
 import {expandRect, measureDistance, type Rect} from '../geometry';
 import type {GeometryPart} from '../pack/MapSource';
-import {listGridCells, OVERLAY_TILE_GRID} from '../tileGrid';
+import {listScreenCells} from '../tileGrid';
 import type {PaintRule} from '../tileSchema';
 import type {Disc} from './globeProjection';
 import {ATMOSPHERE_RADIUS_RATIO} from './globeStyle';
@@ -55,7 +55,7 @@ export async function buildGlobeTiles(
   {projection, area}: GlobeViewport,
 ): Promise<DisplayTile[]> {
   const tiles: DisplayTile[] = [];
-  for (const {key, bounds} of listGridCells(area, OVERLAY_TILE_GRID)) {
+  for (const {key, bounds} of listScreenCells(area)) {
     if (touchesAtmosphere(bounds, projection.disc)) {
       const viewBox = {
         x: bounds.x * PATH_UNITS_PER_POINT,

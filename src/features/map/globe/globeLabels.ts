@@ -10,8 +10,16 @@ import {listLabelledCrossings} from './globeGraticule';
 import type {GlobeProjection} from './globeProjection';
 import {convertFromGlobeUnits} from './globeTile';
 
+const MAJOR_KINDS: MapLabel['kind'][] = [
+  'ocean',
+  'sea',
+  'country',
+  'city',
+  'island',
+];
 /** Nearer to the limb, a label's text would reach into the sky. */
-const LIMB_CLEARANCE_PT = 48;
+const LIMB_CLEARANCE_PT = 20;
+const LIMB_CLEARANCE_PT_PER_CHARACTER = 3.6;
 /** Even the smallest globe names the oceans and the largest countries and cities. */
 const MIN_LABEL_ZOOM = 1.2;
 /** A sea is named only where its name fits between its coasts. */
@@ -33,7 +41,8 @@ function fitsGlobe(label: MapLabel, {disc, getDepth}: GlobeProjection) {
   const limbDistancePt = disc.radiusPt * (1 - Math.sqrt(1 - depth ** 2));
   return (
     depth > 0 &&
-    limbDistancePt >= LIMB_CLEARANCE_PT &&
+    limbDistancePt >=
+      LIMB_CLEARANCE_PT + LIMB_CLEARANCE_PT_PER_CHARACTER * label.name.length &&
     label.minZoom <= calculateLabelZoom(label, disc.radiusPt, depth)
   );
 }
@@ -49,7 +58,7 @@ export async function loadGlobeLabels(
     GLOBE_LAYERS.labels,
     ({properties, parts}) => {
       const label = parseLabel(properties);
-      if (label) {
+      if (label && MAJOR_KINDS.includes(label.kind)) {
         labels.push({
           ...label,
           position: convertFromGlobeUnits(parts[0].bounds),

@@ -25,7 +25,9 @@ import {selectGlobeCamera} from './selectGlobeCamera';
 
 const UNIT_DISC: Disc = {center: {x: 0, y: 0}, radiusPt: 1};
 const ROUTE_SAMPLE_STEP_NM = 200;
-/** The sky above the globe, as a share of the distance from the screen's top to the route's middle. */
+/** The sky starts at the screen's top, or this far above the fit area if a tall inset lies between. */
+const MAX_HEADROOM_PT = 190;
+/** The sky's height, as a share of the distance from its top to the route's middle. */
 const SKY_RATIO = 0.14;
 /** A route that would fill less of the free area under the sky is shown from closer by, without sky. */
 const MIN_ROUTE_FILL_RATIO = 0.25;
@@ -59,7 +61,9 @@ function fitDisc(unitBounds: Rect, fitArea: Rect): Disc {
     fitArea.width / unitBounds.width,
     fitArea.height / unitBounds.height,
   );
-  const skyRadiusPt = (fitCenter.y * (1 - SKY_RATIO)) / (1 + unitCenter.y);
+  const skyTop = Math.max(0, fitArea.y - MAX_HEADROOM_PT);
+  const skyRadiusPt =
+    ((fitCenter.y - skyTop) * (1 - SKY_RATIO)) / (1 + unitCenter.y);
   const radiusPt =
     skyRadiusPt >= fillingRadiusPt * MIN_ROUTE_FILL_RATIO
       ? Math.min(skyRadiusPt, fillingRadiusPt)

@@ -14,6 +14,8 @@ import {selectLeastCovered, type PlacementArea} from './placementArea';
 /** Diameters to keep free of text, as shares of the aircraft's size, for a symbol that the aircraft covers. */
 const STANDOFF_RATIOS = [0.7, 1.1];
 const AIRCRAFT_CLEARANCE_RATIO = 0.75;
+/** On a route view the symbol lies under or beside the aircraft, so it is only a dot. */
+const DOT_SIZE_PT = 20;
 
 interface HighlightOptions extends AnnotationSettings {
   /** The text avoids its panels. */
@@ -37,7 +39,10 @@ export function placeHighlight(
     return null;
   }
   const label = {...source, isHighlighted: true};
-  const style = getLabelStyle(label, options.scale);
+  const badgeStyle = getLabelStyle(label, options.scale);
+  const style = options.isPanning
+    ? badgeStyle
+    : {...badgeStyle, symbolSize: DOT_SIZE_PT};
   const symbolBox = createCenteredRect(point, style.symbolSize);
   const standoffs = STANDOFF_RATIOS.map(ratio => ratio * aircraftSizePt);
   const placements = [style.symbolSize, ...standoffs]

@@ -8,7 +8,7 @@ import {convertDistance} from '@/utils/units';
 
 import {locateSight} from './locateSight';
 import type {NearbyFeature} from './NearbyFeature';
-import type {Observation} from './Observation';
+import type {Observation} from './createObservation';
 
 /** English says "the North Sea" and "the Bay of Biscay", but "Hudson Bay" and "Long Island Sound". */
 const NAME_WITH_ARTICLE =

@@ -7,7 +7,7 @@ import {findSeaName} from './findSeaName';
 import type {Surroundings} from './loadSurroundings';
 import {getHeightNm} from './locateSight';
 import type {NearbyFeature} from './NearbyFeature';
-import type {Observation} from './Observation';
+import type {Observation} from './createObservation';
 import {scoreSight} from './scoreSight';
 
 /** A sight that scores less is not worth a look out of the window. */
@@ -34,7 +34,7 @@ function findSight(
     : null;
 }
 
-/** The town that looks largest, so that villages count at low level and cities at cruise. */
+/** The airport's own city, else the town that looks largest: a village at low level, a city at cruise. */
 function findTown(
   labels: readonly MapLabel[],
   observation: Observation,
@@ -47,11 +47,13 @@ function findTown(
       distanceNm: calculateDistanceNm(observation.position, label.position),
     }))
     .filter(town => town.distanceNm <= MAX_TOWN_DISTANCE_NM);
-  const best = greatest(
-    towns,
-    ({label, distanceNm}) =>
-      Math.sqrt(label.population) / (distanceNm + offsetNm),
-  );
+  const best =
+    towns.find(town => town.label.name === observation.airportCity) ??
+    greatest(
+      towns,
+      ({label, distanceNm}) =>
+        Math.sqrt(label.population) / (distanceNm + offsetNm),
+    );
   return best ? {kind: 'town', name: best.label.name, label: best.label} : null;
 }
 

@@ -14,7 +14,7 @@ import type {
   MapTile,
   TileFeature,
 } from '../pack/MapSource';
-import {visitFeatures} from '../pack/visitFeatures';
+import {loadFeatures} from '../pack/visitFeatures';
 import {GLOBE_LAYERS, MAX_TILE_ZOOM} from '../tileSchema';
 import {isPolar} from '../viewport/closeViewport';
 import {getProminence, MAX_SIGHT_RANGE_NM} from './getProminence';
@@ -53,17 +53,8 @@ function getBoxAround({lat, lon}: Position, radiusNm: number): BoundingBox {
 }
 
 async function loadSeas(source: MapSource, onError?: ErrorListener) {
-  const seas: TileFeature[] = [];
   const tile = await loadGlobeTile(source, onError);
-  if (tile) {
-    await visitFeatures(
-      tile,
-      GLOBE_LAYERS.seas,
-      sea => seas.push(sea),
-      onError,
-    );
-  }
-  return seas;
+  return tile ? loadFeatures(tile, GLOBE_LAYERS.seas, onError) : [];
 }
 
 export async function loadSurroundings(

@@ -6,7 +6,7 @@ import {
 } from '@/utils/geo';
 import {METERS_PER_FOOT, METERS_PER_NM} from '@/utils/units';
 
-import type {Observation} from './Observation';
+import type {Observation} from './createObservation';
 
 /** Cabin windows face sideways, so only narrow sectors count as ahead and behind. */
 const AHEAD_SECTOR_DEG = 6;
@@ -15,7 +15,7 @@ const BEHIND_SECTOR_DEG = 15;
 const BELOW_DISTANCE_RATIO = 0.25;
 const MIN_BELOW_DISTANCE_NM = 0.2;
 
-export type Side = 'left' | 'right' | 'ahead' | 'behind' | 'below';
+type Side = 'left' | 'right' | 'ahead' | 'behind' | 'below';
 
 export function getHeightNm({heightFt}: Observation): number {
   return (heightFt * METERS_PER_FOOT) / METERS_PER_NM;

@@ -4,7 +4,7 @@ import {METERS_PER_FOOT} from '@/utils/units';
 import type {MapLabel} from '../labels/MapLabel';
 import {getProminence, MAX_SIGHT_RANGE_NM} from './getProminence';
 import {getHeightNm, getRelativeBearingDeg} from './locateSight';
-import type {Observation} from './Observation';
+import type {Observation} from './createObservation';
 
 /** The horizon is 1.06 NM away per root foot of height. Haze hides most of that. */
 const VISIBLE_NM_PER_ROOT_FT = 0.35;

@@ -9,9 +9,9 @@ import {
   type Surroundings,
 } from './loadSurroundings';
 import type {NearbyFeature} from './NearbyFeature';
-import type {Observation} from './Observation';
+import type {Observation} from './createObservation';
 
-export const MIN_FEATURE_DURATION_MS = 20 * SECOND_MS;
+const MIN_FEATURE_DURATION_MS = 20 * SECOND_MS;
 /** No aircraft flies this far in the minimum duration. After such a jump the feature is out of sight. */
 const JUMP_DISTANCE_NM = 25;
 

@@ -11,7 +11,7 @@ import {
   convertToDirection,
   type Direction,
 } from '../sphere';
-import {listGridCells, OVERLAY_TILE_GRID} from '../tileGrid';
+import {listScreenCells} from '../tileGrid';
 import type {PaintRule} from '../tileSchema';
 import type {CityLight} from './loadCityLights';
 import type {RouteViewport} from './RouteViewport';
@@ -19,7 +19,7 @@ import type {RouteViewport} from './RouteViewport';
 /** Larger cities show earlier in the dusk, which softens the edge of the lit area. */
 // prettier-ignore
 const LIGHT_STYLES = [
-  {brightness: 1, maxSunAltitudeDeg: -8, widthPt: 1.1, opacity: 0.55},
+  {brightness: 1, maxSunAltitudeDeg: -8, widthPt: 1.1, opacity: 0.6},
   {brightness: 2, maxSunAltitudeDeg: -6, widthPt: 1.6, opacity: 0.8},
   {brightness: 3, maxSunAltitudeDeg: -4.5, widthPt: 2.4, opacity: 0.95},
   {brightness: 4, maxSunAltitudeDeg: -3, widthPt: 3.8, opacity: 1},
@@ -33,10 +33,10 @@ const GLOW_PASSES = [
   {widthRatio: 1, opacity: 1, color: colors.map.light},
 ];
 /** Lights have their `widthPt` at this map scale, and grow with its square root. */
-const REFERENCE_POINTS_PER_NM = 0.35;
+const REFERENCE_POINTS_PER_NM = 0.24;
 const MIN_WIDTH_SCALE = 0.5;
-const MAX_WIDTH_SCALE = 2;
-const MAX_GLOW_RADIUS_PT = 22;
+const MAX_WIDTH_SCALE = 2.4;
+const MAX_GLOW_RADIUS_PT = 26;
 
 /** The lights of one brightness in one cell. */
 interface LightGroup {
@@ -82,13 +82,13 @@ export async function buildLightCells(
     MAX_WIDTH_SCALE,
   );
   const cells: LightCell[] = [];
-  for (const {key, bounds} of listGridCells(area, OVERLAY_TILE_GRID)) {
+  for (const {key, bounds} of listScreenCells(area)) {
+    await yieldToEventLoop();
     const glowArea = expandRect(bounds, MAX_GLOW_RADIUS_PT);
     const cellLights = lights.filter(({point}) =>
       containsPoint(glowArea, point),
     );
     if (cellLights.length > 0) {
-      await yieldToEventLoop();
       cells.push({key, bounds, groups: groupLights(cellLights, widthScale)});
     }
   }

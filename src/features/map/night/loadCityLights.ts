@@ -1,4 +1,5 @@
 import type {Position} from '@/models/Position';
+import {yieldToEventLoop} from '@/utils/yieldToEventLoop';
 
 import {getBoundingBox} from '../basemap/loadScene';
 import {containsPoint, type Point} from '../geometry';
@@ -10,10 +11,12 @@ import type {
   TileFeature,
 } from '../pack/MapSource';
 import {convertFromTileUnits} from '../pack/tileAddress';
-import {visitFeatures} from '../pack/visitFeatures';
+import {loadFeatures} from '../pack/visitFeatures';
 import {convertToDirection, type Direction} from '../sphere';
 import {GLOBE_LAYERS, LIGHT_LAYER, type LightProperties} from '../tileSchema';
 import type {RouteViewport} from './RouteViewport';
+
+const LIGHTS_PER_TASK = 2000;
 
 export interface CityLight extends LightProperties {
   point: Point;
@@ -50,38 +53,41 @@ async function loadLightLayers(
   }));
 }
 
+async function projectLights(
+  {properties, parts}: TileFeature,
+  {getPosition}: LightLayer,
+  {projection, area}: RouteViewport,
+): Promise<CityLight[]> {
+  const brightness = Number(properties.brightness);
+  const lights: CityLight[] = [];
+  for (const {coordinates} of parts) {
+    for (let index = 0; index < coordinates.length; index += 2) {
+      if (index % (2 * LIGHTS_PER_TASK) === 0) {
+        await yieldToEventLoop();
+      }
+      const vertex = {x: coordinates[index], y: coordinates[index + 1]};
+      const position = getPosition(vertex);
+      const point = projection.project(position);
+      if (point && containsPoint(area, point)) {
+        const direction = convertToDirection(position);
+        lights.push({brightness, point, direction});
+      }
+    }
+  }
+  return lights;
+}
+
 /** The lights on screen, from the tiles that the basemap has already loaded. */
 export async function loadCityLights(
   source: MapSource,
   viewport: RouteViewport,
   onError?: ErrorListener,
 ): Promise<CityLight[]> {
-  const lights: CityLight[] = [];
-
-  function addLights({properties, parts}: TileFeature, layer: LightLayer) {
-    const brightness = Number(properties.brightness);
-    const {coordinates} = parts[0];
-    for (let index = 0; index < coordinates.length; index += 2) {
-      const vertex = {x: coordinates[index], y: coordinates[index + 1]};
-      const position = layer.getPosition(vertex);
-      const point = viewport.projection.project(position);
-      if (point && containsPoint(viewport.area, point)) {
-        lights.push({
-          brightness,
-          point,
-          direction: convertToDirection(position),
-        });
-      }
+  const lights: CityLight[][] = [];
+  for (const layer of await loadLightLayers(source, viewport, onError)) {
+    for (const feature of await loadFeatures(layer.tile, layer.name, onError)) {
+      lights.push(await projectLights(feature, layer, viewport));
     }
   }
-
-  for (const layer of await loadLightLayers(source, viewport, onError)) {
-    await visitFeatures(
-      layer.tile,
-      layer.name,
-      feature => addLights(feature, layer),
-      onError,
-    );
-  }
-  return lights;
+  return lights.flat();
 }

@@ -33,3 +33,18 @@ export async function visitFeatures(
     onError?.(error);
   }
 }
+
+export async function loadFeatures(
+  tile: MapTile,
+  layerName: string,
+  onError?: ErrorListener,
+): Promise<TileFeature[]> {
+  const features: TileFeature[] = [];
+  await visitFeatures(
+    tile,
+    layerName,
+    feature => features.push(feature),
+    onError,
+  );
+  return features;
+}

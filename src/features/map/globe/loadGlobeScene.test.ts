@@ -1,0 +1,105 @@
+import {range} from 'd3-array';
+
+import {
+  ATLANTIC_COLOR,
+  AUSTRALIA_COLOR,
+  createBoxFeature,
+  createGlobeLayers,
+  createGlobeViewport,
+} from '../../../../test/factories/globe';
+import {FakeMapSource} from '../../../../test/fakes/FakeMapSource';
+import {uniteRects} from '../geometry';
+import {GLOBE_LAYERS} from '../tileSchema';
+import {GLOBE_RULES} from './globeStyle';
+import {loadGlobeScene} from './loadGlobeScene';
+
+const SOURCE = new FakeMapSource({extraLayers: createGlobeLayers()});
+
+function loadAtlanticScene(source, onError?) {
+  return loadGlobeScene(
+    source,
+    createGlobeViewport('KTEB-EGLF'),
+    null,
+    onError,
+  );
+}
+
+function listRules({tiles}) {
+  return tiles.flatMap(tile => tile.shapes.map(shape => shape.rule));
+}
+
+it('draws the tints of the near side only', async () => {
+  const colors = listRules(await loadAtlanticScene(SOURCE)).map(
+    rule => rule.color,
+  );
+
+  expect(colors).toContain(ATLANTIC_COLOR);
+  expect(colors).not.toContain(AUSTRALIA_COLOR);
+});
+
+it('draws the borders', async () => {
+  expect(listRules(await loadAtlanticScene(SOURCE))).toContain(
+    GLOBE_RULES.borders,
+  );
+});
+
+it('joins the features of one tint in one path per tile', async () => {
+  const features = range(3).map(() =>
+    createBoxFeature([-41, 44, -40, 45], {color: ATLANTIC_COLOR, opacity: 1}),
+  );
+  const source = new FakeMapSource({
+    extraLayers: [{name: GLOBE_LAYERS.tints, features}],
+  });
+
+  const rules = listRules(await loadAtlanticScene(source));
+
+  expect(rules.filter(rule => rule.color === ATLANTIC_COLOR)).toHaveLength(1);
+});
+
+it('keeps only the major labels of the near side', async () => {
+  const {labels} = await loadAtlanticScene(SOURCE);
+
+  expect(labels.map(label => label.name)).toEqual(['Greenland']);
+});
+
+it('builds no tile where the screen shows only sky', async () => {
+  const viewport = createGlobeViewport('EGLF-YSSY');
+
+  const {tiles} = await loadGlobeScene(SOURCE, viewport, null);
+
+  expect(tiles.map(tile => tile.key)).toContain('2/1');
+  expect(tiles.map(tile => tile.key)).not.toContain('4/1');
+});
+
+it('crops its tiles to the screen', async () => {
+  const {tiles, viewport} = await loadAtlanticScene(SOURCE);
+
+  expect(tiles.map(tile => tile.bounds).reduce(uniteRects)).toEqual(
+    viewport.area,
+  );
+});
+
+it('draws a labelled grid without a pack', async () => {
+  const scene = await loadAtlanticScene(null);
+
+  expect(listRules(scene)).toContain(GLOBE_RULES.grid);
+  expect(scene.labels.map(label => label.name)).toContain('30°N 30°W');
+});
+
+it('reports a malformed layer and falls back to the grid', async () => {
+  const error = new Error('Malformed layer');
+  const tile = {
+    readFeatures() {
+      throw error;
+    },
+  };
+  const onError = jest.fn();
+
+  const scene = await loadAtlanticScene(
+    {getTiles: async () => [tile]},
+    onError,
+  );
+
+  expect(onError).toHaveBeenCalledWith(error);
+  expect(listRules(scene)).toContain(GLOBE_RULES.grid);
+});
