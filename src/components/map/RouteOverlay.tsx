@@ -2,7 +2,10 @@ import {PlannedRoute} from '@/features/map/components/PlannedRoute';
 import type {FlightMapProps} from '@/features/map/flightMapProps';
 import type {Rect} from '@/features/map/geometry';
 import type {MapLabel} from '@/features/map/labels/MapLabel';
-import {ROUTE_AIRCRAFT_SIZE_PT} from '@/features/map/markerSizes';
+import {
+  ENDPOINT_CLEARANCE_PT,
+  ROUTE_AIRCRAFT_SIZE_PT,
+} from '@/features/map/markerSizes';
 import type {Projection} from '@/features/map/viewport/projection';
 
 import {AircraftMarker} from './AircraftMarker';
@@ -45,7 +48,9 @@ export function RouteOverlay({flight, projection, screen, labels}: Props) {
         trail={trail}
         position={aircraft?.position ?? null}
         altUnit={units.altUnit}
-        aircraftSizePt={aircraftSizePt}
+        aircraftSizePt={
+          aircraft ? aircraftSizePt : ENDPOINT_CLEARANCE_PT * scale
+        }
         scale={scale}
       />
       {aircraftPoint && (

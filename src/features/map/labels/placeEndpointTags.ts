@@ -1,3 +1,5 @@
+import {clamp} from '@/utils/clamp';
+
 import type {MapEndpoint} from '../flightMapProps';
 import {
   createCenteredRect,
@@ -74,6 +76,15 @@ function listTagPlacements(
   });
 }
 
+/** Slides a tag above or below its endpoint into `view`, as far as its leader still meets it. */
+function slideIntoView(tag: EndpointTag, view: Rect): EndpointTag {
+  const {x, width, height} = tag.box;
+  const maxShift = (width - height) / 2;
+  const visibleX = clamp(x, view.x, view.x + view.width - width);
+  const box = {...tag.box, x: clamp(visibleX, x - maxShift, x + maxShift)};
+  return {...tag, box, bounds: expandRect(box, TAG_MARGIN_PT)};
+}
+
 /**
  * Puts each tag on the side of its endpoint that is clear of the panels, the
  * route and the other endpoint. A tag in `previousTags` moves only to a better side.
@@ -93,9 +104,12 @@ export function placeEndpointTags(
 
   const tags: EndpointTag[] = [];
   for (const {role, point} of endpoints) {
+    const sides = listTagPlacements(role, point, options);
+    const [above, below] = sides;
     const placements = [
       ...previousTags.filter(tag => tag.role === role),
-      ...listTagPlacements(role, point, options),
+      ...sides,
+      ...[above, below].map(tag => slideIntoView(tag, area.view)),
     ].filter(({box}) => !tags.some(tag => intersectsRect(tag.bounds, box)));
     const panels = [...area.panels, ...markers];
     tags.push(

@@ -13,6 +13,9 @@ import type {MapLayout} from './MapLayout';
 /** Room around the route for the aircraft and the tags, as a share of the free area's shorter side. */
 const PADDING_RATIO = 0.13;
 const MIN_PADDING_PT = 26;
+/** Even a small map leaves room for a tag above and below the route, up to a share of its height. */
+const TAG_ROOM_PT = 64;
+const MAX_TAG_ROOM_RATIO = 0.26;
 const MIN_FIT_SIZE_PT = 40;
 
 interface RouteFrame {
@@ -45,10 +48,14 @@ export function getFitAreas({size, insets}: MapLayout) {
     MIN_PADDING_PT,
     Math.min(freeArea.width, freeArea.height) * PADDING_RATIO,
   );
+  const verticalPaddingPt = Math.max(
+    paddingPt,
+    Math.min(TAG_ROOM_PT, freeArea.height * MAX_TAG_ROOM_RATIO),
+  );
   const fitArea = createCenteredRect(
     getCenter(freeArea),
     Math.max(MIN_FIT_SIZE_PT, freeArea.width - 2 * paddingPt),
-    Math.max(MIN_FIT_SIZE_PT, freeArea.height - 2 * paddingPt),
+    Math.max(MIN_FIT_SIZE_PT, freeArea.height - 2 * verticalPaddingPt),
   );
   return {fitArea, limits: expandRect(fitArea, paddingPt / 2)};
 }
