@@ -1,10 +1,11 @@
 import {once} from 'node:events';
 
-import type {Peak} from './labels/createPeakLabels';
 import type {Raster} from './raster/sampleRaster';
+import {readPeaks, type Peak} from './sources/readPeaks';
 import {readRasterSources} from './sources/readRasterSources';
 import {readVectorSources} from './sources/readVectorSources';
 import {startWorker} from './startWorker';
+import {measureSummits} from './terrain/raiseSummits';
 import type {TileSources} from './tiles/buildTiles';
 
 interface PreparedSources {
@@ -16,9 +17,10 @@ export async function prepareSources(
   elevationPatch: Raster | undefined,
   additionalPeaks: Peak[],
 ): Promise<PreparedSources> {
+  const peaks = readPeaks(additionalPeaks);
   const labelWorker = startWorker(
     require.resolve('./labels/labelWorker'),
-    additionalPeaks,
+    peaks,
   );
   const [[pointLayersByTileId], rasters, vectors] = await Promise.all([
     once(labelWorker, 'message'),
@@ -26,7 +28,11 @@ export async function prepareSources(
     readVectorSources(),
   ]);
   return {
-    sources: {rasters: {...rasters, elevationPatch}, vectors},
+    sources: {
+      rasters: {...rasters, elevationPatch},
+      vectors,
+      summits: measureSummits(peaks, rasters.elevation),
+    },
     pointLayersByTileId,
   };
 }

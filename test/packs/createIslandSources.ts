@@ -48,9 +48,11 @@ export function createIslandSources() {
       elevation: createWorldRaster(({lat, lon}) => [
         Math.max(0, 120 - 24 * Math.hypot(lat - 15, lon - 15)),
       ]),
+      meanElevation: createWorldRaster(() => [110]),
       depth: createWorldRaster(() => [150]),
       landCover: createWorldRaster(() => [80, 130, 60]),
     },
+    summits: [],
     vectors: [
       {
         layer: 'land',

@@ -1,8 +1,8 @@
 import {groups} from 'd3-array';
 
+import {convertToGlobeUnits} from '@/features/map/globe/globeTile';
 import {
   GLOBE_LAYERS,
-  GLOBE_UNITS_PER_DEGREE,
   MAX_GLOBE_FEATURE_VERTEX_COUNT,
 } from '@/features/map/tileSchema';
 import type {Position} from '@/models/Position';
@@ -14,11 +14,11 @@ import {clusterLights} from '../labels/buildLightLayers';
 import type {Label} from '../labels/label';
 import {readTopoJsonFile} from '../sources/dataFiles';
 import type {TileFeature, TileLayer} from '../tiles/encodeLayers';
-import {convertToGlobeUnits, generalizeGlobePath} from './globeCoordinates';
+import {generalizeGlobePath} from './generalizeGlobePath';
 
 const BORDER_TOLERANCE = 2.5;
 const MAX_LABEL_MIN_ZOOM = 3.6;
-const LIGHT_CLUSTER_SIZE_DEG = 0.75;
+const LIGHT_CLUSTER_SIZE_DEG = 0.5;
 
 function createPointPath(position: Position): number[] {
   const {x, y} = convertToGlobeUnits(position);

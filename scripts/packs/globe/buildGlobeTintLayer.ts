@@ -1,11 +1,11 @@
 import {cross, range} from 'd3-array';
 
+import {convertToGlobeUnits} from '@/features/map/globe/globeTile';
 import {GLOBE_LAYERS} from '@/features/map/tileSchema';
 
 import type {RasterSources} from '../sources/readRasterSources';
 import type {VectorSource} from '../sources/readVectorSources';
 import type {TileFeature, TileLayer} from '../tiles/encodeLayers';
-import {convertToGlobeUnits} from './globeCoordinates';
 import {COAST_LAND_FRACTION, GLOBE_TINTS} from './globeTints';
 import {rasterizeLandMask} from './rasterizeLandMask';
 import {CELL_SIZE_DEG, sampleGlobeCell} from './sampleGlobeCell';

@@ -1,9 +1,5 @@
-import {rgb} from 'd3-color';
-
-import {
-  SHALLOW_WATER_COLOR,
-  type GlobeTintProperties,
-} from '@/features/map/tileSchema';
+import {DEPTH_BANDS} from '@/features/map/terrainBands';
+import type {GlobeTintProperties} from '@/features/map/tileSchema';
 
 import {getSeaColor} from '../terrain/paintSeabed';
 import type {GlobeSample} from './sampleGlobeCell';
@@ -16,6 +12,8 @@ export interface GlobeTint extends GlobeTintProperties {
 
 export const COAST_LAND_FRACTION = 0.45;
 const MAX_SEABED_LAND_FRACTION = 0.2;
+/** Takes a tint's colour from inside its depth range, in root metres. */
+const DEPTH_COLOR_OFFSET = 3;
 /** Weighs the land fraction against colour and depth differences. */
 const LAND_FRACTION_GAIN = 100;
 
@@ -30,7 +28,7 @@ function createLandTint(
 function createDepthTint(minRootDepth: number): GlobeTint {
   return {
     surface: 'seabed',
-    color: rgb(getSeaColor(minRootDepth + 3)).formatHex(),
+    color: getSeaColor(minRootDepth + DEPTH_COLOR_OFFSET).formatHex(),
     opacity: 1,
     calculateValue: ({rootDepth, land}) =>
       Math.min(
@@ -64,7 +62,7 @@ export const GLOBE_TINTS: GlobeTint[] = [
   createLandTint('#0F1D2B', 0.18, ({illumination}) => -illumination - 0.38),
   {
     surface: 'ocean',
-    color: SHALLOW_WATER_COLOR,
+    color: DEPTH_BANDS.colors[3],
     opacity: 1,
     calculateValue: ({land}) => COAST_LAND_FRACTION - land,
   },

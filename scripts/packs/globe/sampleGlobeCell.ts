@@ -7,8 +7,10 @@ import {
   ROOT_METERS_PER_ELEVATION_VALUE,
   type RasterSources,
 } from '../sources/readRasterSources';
-import {calculateHillshade} from '../terrain/calculateHillshade';
-import {LAND_SLOPE_GAIN} from '../terrain/paintRelief';
+import {
+  calculateHillshade,
+  LAND_SLOPE_GAIN,
+} from '../terrain/calculateHillshade';
 import {clamp} from '@/utils/clamp';
 
 /** The globe is cut into square cells, which keeps each feature small. */

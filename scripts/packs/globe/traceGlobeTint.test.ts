@@ -1,12 +1,12 @@
 import {range, sum} from 'd3-array';
 import {geoContains} from 'd3-geo';
 
+import {convertToGlobeUnits} from '@/features/map/globe/globeTile';
 import {
   GLOBE_UNITS_PER_DEGREE,
   MAX_GLOBE_FEATURE_VERTEX_COUNT,
 } from '@/features/map/tileSchema';
 
-import {convertToGlobeUnits} from './globeCoordinates';
 import {CELL_SAMPLE_COUNT, SAMPLES_PER_DEGREE} from './sampleGlobeCell';
 import {traceGlobeTint} from './traceGlobeTint';
 

@@ -7,7 +7,7 @@ import {
 } from '@/features/map/tileSchema';
 
 import {calculateSignedArea, reversePath, type Path} from '../geometry/path';
-import {generalizeGlobePath} from './globeCoordinates';
+import {generalizeGlobePath} from './generalizeGlobePath';
 import type {Generalization} from '../tiles/generalizePaths';
 import type {GlobeTint} from './globeTints';
 import {

@@ -35,7 +35,9 @@ const RANK_OFFSET_BY_KIND: Partial<Record<LabelDetails['kind'], number>> = {
   peak: -40,
   lake: -30,
   river: -30,
-  airport: -50,
+  airport: -130,
+  sea: -30,
+  landmark: -20,
 };
 
 /** Gives drawable labels their tile properties and sorts them by rank. */

@@ -13,8 +13,8 @@ import type {Label} from './label';
 
 /** The population of a cluster at which each brightness starts. */
 const BRIGHTNESS_POPULATIONS = [0, 150_000, 700_000, 3_000_000];
-const CLUSTERS_PER_TILE_WIDTH = 48;
-const MIN_POPULATION_PER_CLUSTER_DEG = 40_000;
+const CLUSTERS_PER_TILE_WIDTH = 128;
+const MIN_POPULATION_PER_CLUSTER_DEG = 80_000;
 
 /** Merges the cities of each grid cell into one light, at the largest of them. */
 export function clusterLights(

@@ -2,6 +2,7 @@ import {rollup} from 'd3-array';
 
 import {readAirportDatabase} from '../../airports/readAirportDatabase';
 import {buildGlobeOverlays} from '../globe/buildGlobeOverlays';
+import type {Peak} from '../sources/readPeaks';
 import {encodeLayers} from '../tiles/encodeLayers';
 import {buildLabelLayers, rankLabels} from './buildLabelLayers';
 import {buildLightLayers} from './buildLightLayers';
@@ -9,13 +10,13 @@ import {createAirportLabels} from './createAirportLabels';
 import {createCityLabels} from './createCityLabels';
 import {createFeatureLabels} from './createFeatureLabels';
 import {createLandmarkLabels} from './createLandmarkLabels';
-import {createPeakLabels, type Peak} from './createPeakLabels';
+import {createPeakLabels} from './createPeakLabels';
 
 const ROOT_TILE_ID = 0;
 
 /** Encodes the labels and lights of the whole world, by PMTiles tile id. */
 export async function encodePointLayers(
-  additionalPeaks: Peak[],
+  peaks: Peak[],
 ): Promise<Map<number, Uint8Array>> {
   const {airports} = await readAirportDatabase();
   const cityLabels = createCityLabels();
@@ -24,7 +25,7 @@ export async function encodePointLayers(
     ...createFeatureLabels(),
     ...createLandmarkLabels(),
     ...createAirportLabels(airports),
-    ...createPeakLabels(additionalPeaks),
+    ...createPeakLabels(peaks),
   ]);
   const globeLayers = buildGlobeOverlays(labels, cityLabels).map(
     layer => [ROOT_TILE_ID, layer] as const,

@@ -9,6 +9,10 @@ import {
   ROOT_METERS_PER_ELEVATION_VALUE,
 } from '../sources/readRasterSources';
 import {readVectorSources} from '../sources/readVectorSources';
+import {
+  calculateHillshade,
+  LAND_SLOPE_GAIN,
+} from '../terrain/calculateHillshade';
 import {paintRelief} from '../terrain/paintRelief';
 import {paintSeabed} from '../terrain/paintSeabed';
 
@@ -43,7 +47,12 @@ export async function paintWorldTexture(): Promise<WorldTexture> {
     axes,
     -ROOT_METERS_PER_DEPTH_VALUE,
   );
-  const relief = paintRelief(landHeights, sampleRaster(landCover, axes), axes);
+  const relief = paintRelief(
+    landHeights,
+    calculateHillshade(landHeights, axes, LAND_SLOPE_GAIN),
+    sampleRaster(landCover, axes),
+    axes,
+  );
   const seabed = paintSeabed(
     seabedHeights,
     land.map(fraction => 1 - fraction),

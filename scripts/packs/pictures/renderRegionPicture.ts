@@ -13,7 +13,7 @@ export interface PictureView extends Position {
 const WIDTH_PX = 1440;
 const HEIGHT_PX = 960;
 const SUPERSAMPLING = 2;
-const JPEG_QUALITY = 78;
+const JPEG_QUALITY = 72;
 
 function projectTexture(
   texture: WorldTexture,

@@ -40,3 +40,21 @@ export function cropGrid(values: Float32Array, margin: number): Float32Array {
   }
   return cropped;
 }
+
+/** Averages each 2 x 2 block of a square grid. */
+export function halveGrid(values: Float32Array): Float32Array {
+  const size = Math.round(Math.sqrt(values.length));
+  const halved = new Float32Array(values.length / 4);
+  let halvedIndex = 0;
+  for (let row = 0; row < size; row += 2) {
+    for (let index = row * size; index < (row + 1) * size; index += 2) {
+      halved[halvedIndex++] =
+        (values[index] +
+          values[index + 1] +
+          values[index + size] +
+          values[index + size + 1]) /
+        4;
+    }
+  }
+  return halved;
+}

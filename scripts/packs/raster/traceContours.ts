@@ -34,7 +34,7 @@ function findSegmentsByBand(
   size: number,
   interval: number,
 ): Map<number, Segments> {
-  const bands = new Float32Array(values.length);
+  const bands = new Int16Array(values.length);
   for (let index = 0; index < values.length; index++) {
     bands[index] = Math.floor(values[index] / interval + 0.5);
   }
@@ -77,54 +77,62 @@ function findSegmentsByBand(
   return segmentsByBand;
 }
 
-/** Consumes `segments` and returns the edges that each contour crosses. */
+/** Consumes `segments` and returns the edges that each ring crosses. */
 function joinSegments(segments: Segments): number[][] {
-  const endEdges = new Set(segments.values());
-  const startEdges = [...segments.keys()];
-  const openStartEdges = startEdges.filter(edge => !endEdges.has(edge));
-  const contours: number[][] = [];
-  for (const startEdge of openStartEdges.concat(startEdges)) {
-    if (segments.has(startEdge)) {
-      const edges = [];
-      for (let edge: number | undefined = startEdge; edge !== undefined;) {
-        edges.push(edge);
-        const nextEdge = segments.get(edge);
-        segments.delete(edge);
-        edge = nextEdge;
-      }
-      contours.push(edges);
+  const rings: number[][] = [];
+  for (const startEdge of segments.keys()) {
+    const edges = [];
+    let edge: number | undefined = startEdge;
+    while (edge !== undefined) {
+      edges.push(edge);
+      const nextEdge = segments.get(edge);
+      segments.delete(edge);
+      edge = nextEdge;
     }
+    rings.push(edges);
   }
-  return contours;
+  return rings;
+}
+
+function interpolateRing(
+  edges: number[],
+  values: Float32Array,
+  size: number,
+  threshold: number,
+): number[] {
+  const ring: number[] = [];
+  for (const edge of edges) {
+    const index = Math.floor(edge / 2);
+    const isVertical = edge % 2 === 1;
+    const endValue = values[index + (isVertical ? size : 1)];
+    const fraction = (threshold - values[index]) / (endValue - values[index]);
+    ring.push(
+      (index % size) + (isVertical ? 0 : fraction),
+      Math.floor(index / size) + (isVertical ? fraction : 0),
+    );
+  }
+  return ring;
 }
 
 /**
- * Traces a square grid at every `(n - 0.5) * interval` in one pass, where
- * d3-contour takes one per threshold. Coordinates are in cells, and higher
- * values are on the right of each line. Lines end at cells with a NaN corner.
+ * Returns the rings at every `(n - 0.5) * interval`, by n, in one pass, where
+ * d3-contour takes one per threshold. The grid must be square with a constant
+ * border. Coordinates are in cells, and rings run clockwise around high values.
  */
 export function traceContours(
   values: Float32Array,
   interval: number,
-): number[][] {
+): Map<number, number[][]> {
   const size = Math.round(Math.sqrt(values.length));
-  return [...findSegmentsByBand(values, size, interval)].flatMap(
-    ([band, segments]) =>
-      joinSegments(segments).map(edges => {
-        const threshold = (band - 0.5) * interval;
-        const contour: number[] = [];
-        for (const edge of edges) {
-          const index = Math.floor(edge / 2);
-          const isVertical = edge % 2 === 1;
-          const endValue = values[index + (isVertical ? size : 1)];
-          const fraction =
-            (threshold - values[index]) / (endValue - values[index]);
-          contour.push(
-            (index % size) + (isVertical ? 0 : fraction),
-            Math.floor(index / size) + (isVertical ? fraction : 0),
-          );
-        }
-        return contour;
-      }),
-  );
+  const ringsByBand = new Map<number, number[][]>();
+  for (const [band, segments] of findSegmentsByBand(values, size, interval)) {
+    const threshold = (band - 0.5) * interval;
+    ringsByBand.set(
+      band,
+      joinSegments(segments).map(edges =>
+        interpolateRing(edges, values, size, threshold),
+      ),
+    );
+  }
+  return ringsByBand;
 }

@@ -1,5 +1,5 @@
-import {readFile} from 'node:fs/promises';
-import {fromArrayBuffer, type GeoTIFFImage} from 'geotiff';
+import {stat} from 'node:fs/promises';
+import {fromFile, type GeoTIFF, type GeoTIFFImage} from 'geotiff';
 
 import {createSharedArray} from '../createSharedArray';
 import {InputFileError} from '../InputFileError';
@@ -78,18 +78,43 @@ async function convertImage(image: GeoTIFFImage): Promise<Raster> {
   };
 }
 
+/** geotiff reads missing bytes as zeros, which would pass for sea level. */
+async function validateFileSize(
+  {isTiled, fileDirectory}: GeoTIFFImage,
+  sizeBytes: number,
+): Promise<void> {
+  const offsets = await fileDirectory.loadValue(
+    isTiled ? 'TileOffsets' : 'StripOffsets',
+  );
+  const byteCounts = await fileDirectory.loadValue(
+    isTiled ? 'TileByteCounts' : 'StripByteCounts',
+  );
+  if (
+    offsets?.some(
+      (offset, index) => offset + (byteCounts?.[index] ?? 0) > sizeBytes,
+    )
+  ) {
+    throw new Error(`the file is truncated at ${sizeBytes} bytes`);
+  }
+}
+
+function rejectUnreadableFile(cause: unknown): never {
+  throw new Error('not a readable GeoTIFF', {cause});
+}
+
 /** Reads an EPSG:4326 GeoTIFF of metres as a patch for the built-in grid. */
 export async function readElevationFile(filePath: string): Promise<Raster> {
+  let tiff: GeoTIFF | undefined;
   try {
-    const {buffer} = new Uint8Array(await readFile(filePath));
-    const image = await fromArrayBuffer(buffer)
-      .then(tiff => tiff.getImage())
-      .catch(cause => {
-        throw new Error('not a readable GeoTIFF', {cause});
-      });
+    const {size} = await stat(filePath);
+    tiff = await fromFile(filePath).catch(rejectUnreadableFile);
+    const image = await tiff.getImage().catch(rejectUnreadableFile);
     validateImage(image);
+    await validateFileSize(image, size);
     return await convertImage(image);
   } catch (error) {
     throw new InputFileError('--elevation-file', filePath, error);
+  } finally {
+    await tiff?.close();
   }
 }

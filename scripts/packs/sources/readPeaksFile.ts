@@ -5,7 +5,7 @@ import {positionSchema} from '@/models/Position';
 
 import {InputFileError} from '../InputFileError';
 import {normalizeLabelName} from '../labels/normalizeLabelName';
-import type {Peak} from '../labels/createPeakLabels';
+import type {Peak} from './readPeaks';
 
 const MAX_PEAK_ELEVATION_M = 8900;
 /** "3798", "3798,5" or "3798 m", but not "3.798", whose separator is ambiguous. */

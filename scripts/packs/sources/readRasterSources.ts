@@ -13,6 +13,8 @@ export const PATCH_VALUE_SCALE = 256;
 
 export interface RasterSources {
   elevation: Raster;
+  /** The mean over about 60 km. */
+  meanElevation: Raster;
   depth: Raster;
   landCover: Raster;
   /** From --elevation-file. */
@@ -42,10 +44,11 @@ async function readWorldRaster(
 }
 
 export async function readRasterSources(): Promise<RasterSources> {
-  const [elevation, depth, landCover] = await Promise.all([
+  const [elevation, meanElevation, depth, landCover] = await Promise.all([
     readWorldRaster('land-elevation.png', 'b-w'),
+    readWorldRaster('mean-elevation.png', 'b-w'),
     readWorldRaster('sea-depth.png', 'b-w'),
     readWorldRaster('land-cover.jpg', 'srgb'),
   ]);
-  return {elevation, depth, landCover};
+  return {elevation, meanElevation, depth, landCover};
 }

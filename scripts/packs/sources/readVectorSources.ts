@@ -2,10 +2,7 @@ import {groups} from 'd3-array';
 
 import {MAX_TILE_ZOOM} from '@/features/map/tileSchema';
 
-import {
-  readAirportDatabase,
-  type RunwayRow,
-} from '../../airports/readAirportDatabase';
+import {readRunways, type RunwayRow} from '../../airports/readAirportDatabase';
 import {convertGeometry} from '../geometry/convertGeometry';
 import type {PathType} from '../geometry/path';
 import {createPathStore, type PathStore} from '../geometry/pathStore';
@@ -78,7 +75,7 @@ function createRunwaySource(runways: RunwayRow[]): VectorSource {
 }
 
 export async function readVectorSources(): Promise<VectorSource[]> {
-  const {runways} = await readAirportDatabase();
+  const runways = await readRunways();
   return [
     {
       layer: 'land',

@@ -1,90 +1,106 @@
-import {IMAGE_BUFFER} from '@/features/map/tileSchema';
+import type {TileAddress} from '@/features/map/pack/tileAddress';
+import {MAX_TILE_ZOOM, TILE_EXTENT} from '@/features/map/tileSchema';
 
+import {simplifyPath} from '../geometry/simplifyPath';
+import {halveGrid} from '../raster/gridFilters';
 import {sampleRaster} from '../raster/sampleRaster';
 import {
   ROOT_METERS_PER_ELEVATION_VALUE,
   type RasterSources,
 } from '../sources/readRasterSources';
+import type {TileSources} from '../tiles/buildTiles';
 import type {TileGeometry} from '../tiles/buildVectorLayers';
 import type {TileLayer} from '../tiles/encodeLayers';
-import type {TileAddress} from '@/features/map/pack/tileAddress';
-import {buildBandEdges, type BandStyle} from './buildBandEdges';
-import {buildImageLayer} from './buildImageLayer';
+import {addAmbientOcclusion} from './addAmbientOcclusion';
+import {buildElevationBands} from './buildElevationBands';
+import {buildImageLayer, buildTintLayer} from './buildImageLayer';
+import {calculateHillshade, LAND_SLOPE_GAIN} from './calculateHillshade';
+import {castBandShadows} from './castBandShadows';
 import {paintRelief} from './paintRelief';
-import {
-  applyPatch,
-  hasPatchCoverage,
-  lowerShores,
-  lowerValleys,
-} from './refineHeights';
-import {createTileGrid, SOURCE_BUFFER} from './tileGrid';
+import {MIN_BANDED_ZOOM, sampleTerrain} from './sampleTerrain';
+import {createTileGrid, type TileGrid} from './tileGrid';
+import {createPolygonLayer, traceBands} from './traceBands';
 
-interface ReliefDetail {
-  resolution: number;
-  /** The resolution where an elevation file has coverage. */
-  patchResolution?: number;
-  quality: number;
-  bands?: BandStyle;
+const IMAGE_QUALITY = 84;
+const MAGNIFIED_IMAGE_QUALITY = 92;
+/** Sparse shadows that sharpen a magnified hillshade. */
+const SPARSE_BANDS = {intervalRootMeters: 3.5, tolerance: 3, shadowOffset: 6};
+
+async function buildHillshadeLayers(
+  zoom: number,
+  grid: TileGrid,
+  heights: Float32Array,
+  {landCover}: RasterSources,
+): Promise<TileLayer[]> {
+  const pixels = paintRelief(
+    heights,
+    calculateHillshade(heights, grid, LAND_SLOPE_GAIN),
+    sampleRaster(landCover, grid),
+    grid,
+  );
+  if (zoom < MIN_BANDED_ZOOM) {
+    return [await buildImageLayer('relief', pixels, grid, IMAGE_QUALITY)];
+  }
+  const {intervalRootMeters, tolerance, shadowOffset} = SPARSE_BANDS;
+  const rings = traceBands(heights, grid, intervalRootMeters)
+    .slice(1)
+    .flatMap(band => band.rings)
+    .map(ring => simplifyPath(ring, tolerance));
+  return [
+    await buildImageLayer('relief', pixels, grid, MAGNIFIED_IMAGE_QUALITY),
+    createPolygonLayer('bandShadows', castBandShadows(rings, shadowOffset)),
+  ];
 }
 
-const OVERVIEW_DETAIL: ReliefDetail = {resolution: 512, quality: 82};
-const DETAIL_BY_ZOOM: Partial<Record<number, ReliefDetail>> = {
-  5: {resolution: 448, patchResolution: 512, quality: 82},
-  6: {resolution: 256, patchResolution: 512, quality: 84},
-  7: {
-    resolution: 128,
-    patchResolution: 384,
-    quality: 86,
-    bands: {interval: 4, shadowOffset: 9, tolerance: 3},
-  },
-  8: {
-    resolution: 128,
-    patchResolution: 384,
-    quality: 90,
-    bands: {interval: 2, shadowOffset: 10, tolerance: 1.5},
-  },
-};
-
-export async function buildReliefLayers(
+/** The bands carry the detail, so their tint needs only half the resolution. */
+async function buildBandedLayers(
   tile: TileAddress,
-  geometry: TileGeometry,
-  {elevation, elevationPatch, landCover}: RasterSources,
+  grid: TileGrid,
+  heights: Float32Array,
+  {landCover, meanElevation}: RasterSources,
 ): Promise<TileLayer[]> {
-  const {
-    resolution,
-    patchResolution = resolution,
-    quality,
-    bands,
-  } = DETAIL_BY_ZOOM[tile.zoom] ?? OVERVIEW_DETAIL;
-  const buffer = bands ? SOURCE_BUFFER : 2 * IMAGE_BUFFER;
-  const defaultGrid = createTileGrid(tile, resolution, buffer);
-  const isPatched =
-    elevationPatch && hasPatchCoverage(elevationPatch, defaultGrid);
-  const grid = isPatched
-    ? createTileGrid(tile, patchResolution, buffer)
-    : defaultGrid;
-
-  const [heights] = sampleRaster(
-    elevation,
-    grid,
+  const tintGrid = createTileGrid(
+    tile,
+    TILE_EXTENT / grid.cellSize / 2,
+    grid.buffer,
+  );
+  const tintHeights = halveGrid(heights);
+  const illuminations = calculateHillshade(
+    tintHeights,
+    tintGrid,
+    LAND_SLOPE_GAIN,
+  );
+  const [meanHeights] = sampleRaster(
+    meanElevation,
+    tintGrid,
     ROOT_METERS_PER_ELEVATION_VALUE,
   );
-  if (bands) {
-    lowerShores(heights, grid, geometry);
-    lowerValleys(heights, grid, geometry);
-  }
-  if (isPatched) {
-    applyPatch(heights, grid, elevationPatch);
-  }
+  addAmbientOcclusion(
+    illuminations,
+    tintHeights,
+    meanHeights,
+    tintGrid.cellSize,
+  );
+  const pixels = paintRelief(
+    tintHeights,
+    illuminations,
+    sampleRaster(landCover, tintGrid),
+    tintGrid,
+  );
+  const {layers, underlay} = buildElevationBands(heights, grid, {
+    pixels,
+    heights: tintHeights,
+  });
+  return [await buildTintLayer('relief', underlay, tintGrid), ...layers];
+}
 
-  const pixels = paintRelief(heights, sampleRaster(landCover, grid), grid);
-  const layers = [await buildImageLayer('relief', pixels, grid, quality)];
-  if (bands) {
-    const {shadows, highlights} = buildBandEdges(heights, grid, bands);
-    layers.push(
-      {name: 'bandShadows', features: [shadows]},
-      {name: 'bandHighlights', features: [highlights]},
-    );
-  }
-  return layers;
+export function buildReliefLayers(
+  tile: TileAddress,
+  geometry: TileGeometry,
+  sources: TileSources,
+): Promise<TileLayer[]> {
+  const {grid, heights} = sampleTerrain(tile, geometry, sources);
+  return tile.zoom === MAX_TILE_ZOOM
+    ? buildBandedLayers(tile, grid, heights, sources.rasters)
+    : buildHillshadeLayers(tile.zoom, grid, heights, sources.rasters);
 }

@@ -1,3 +1,8 @@
+import {range} from 'd3-array';
+
+import type {TileAddress} from '@/features/map/pack/tileAddress';
+import {DEPTH_BANDS} from '@/features/map/terrainBands';
+
 import {blurGrid, mapSmoothstep} from '../raster/gridFilters';
 import {sampleRaster} from '../raster/sampleRaster';
 import {
@@ -6,47 +11,92 @@ import {
 } from '../sources/readRasterSources';
 import type {TileGeometry} from '../tiles/buildVectorLayers';
 import type {TileLayer} from '../tiles/encodeLayers';
-import type {TileAddress} from '@/features/map/pack/tileAddress';
-import {buildBandEdges, type BandStyle} from './buildBandEdges';
 import {buildImageLayer} from './buildImageLayer';
-import {paintSeabed} from './paintSeabed';
-import {createTileGrid, rasterizeLayers, SOURCE_BUFFER} from './tileGrid';
+import {getDepthBandIndex, MAX_ROOT_DEPTH, paintSeabed} from './paintSeabed';
+import {
+  createTileGrid,
+  rasterizeLayers,
+  SOURCE_BUFFER,
+  type TileGrid,
+} from './tileGrid';
+import {createPolygonLayer, traceBands} from './traceBands';
 
 interface SeabedDetail {
   resolution: number;
-  /** Finer, so that the image fades out close to the shore. */
+  /** Finer, so that the seabed comes close to the shore. */
   coastalResolution: number;
-  quality: number;
-  bands?: BandStyle;
+  shoreBlurCells: number;
+  /** Without it, the zoom has vector bands in place of an image. */
+  imageQuality?: number;
 }
 
 const OVERVIEW_DETAIL: SeabedDetail = {
   resolution: 320,
-  coastalResolution: 320,
-  quality: 82,
+  coastalResolution: 384,
+  shoreBlurCells: 0.3,
+  imageQuality: 86,
 };
+// prettier-ignore
 const DETAIL_BY_ZOOM: Partial<Record<number, SeabedDetail>> = {
-  5: {resolution: 192, coastalResolution: 256, quality: 88},
-  6: {resolution: 128, coastalResolution: 192, quality: 90},
-  7: {resolution: 64, coastalResolution: 128, quality: 94},
-  8: {
-    resolution: 64,
-    coastalResolution: 128,
-    quality: 94,
-    bands: {interval: 2, shadowOffset: 10, tolerance: 1.5},
-  },
+  5: {resolution: 192, coastalResolution: 320, shoreBlurCells: 0.4, imageQuality: 90},
+  6: {resolution: 128, coastalResolution: 192, shoreBlurCells: 0.6, imageQuality: 95},
+  7: {resolution: 64, coastalResolution: 128, shoreBlurCells: 1, imageQuality: 97},
+  8: {resolution: 64, coastalResolution: 128, shoreBlurCells: 2.2},
 };
-const SHORE_BLUR_RADIUS_CELLS = 0.6;
-/** The image is transparent where the blurred land mask exceeds this. */
-const TRANSPARENT_LAND_FRACTION = 0.35;
-const MIN_BANDED_OPACITY = 0.9;
+/** The seabed ends where the blurred land mask exceeds this. */
+const MAX_LAND_FRACTION = 0.4;
+
+const LOOKUP_STEPS_PER_ROOT_METER = 200;
+const BAND_INDEX_LOOKUP = range(
+  0,
+  MAX_ROOT_DEPTH,
+  1 / LOOKUP_STEPS_PER_ROOT_METER,
+).map(getDepthBandIndex);
+
+function buildDepthBands(
+  heights: Float32Array,
+  offshore: Float32Array,
+  grid: TileGrid,
+): TileLayer[] {
+  const indexes = new Float32Array(heights.length);
+  for (let cell = 0; cell < heights.length; cell++) {
+    const rootDepth = Math.abs(heights[cell]) * offshore[cell];
+    indexes[cell] =
+      BAND_INDEX_LOOKUP[Math.floor(rootDepth * LOOKUP_STEPS_PER_ROOT_METER)];
+  }
+  return traceBands(indexes, grid, 1)
+    .filter(({index}) => index > DEPTH_BANDS.shoreIndex)
+    .map(({index, rings}) =>
+      createPolygonLayer(DEPTH_BANDS.getLayer(index), rings),
+    );
+}
+
+/** Returns 0 on land, however small, rising to 1 away from the shore. */
+function createOffshoreMask(
+  grid: TileGrid,
+  geometry: TileGeometry,
+  blurRadiusCells: number,
+): Float32Array {
+  const land = rasterizeLayers(grid, geometry, ['land']);
+  const offshore = mapSmoothstep(
+    blurGrid(land.slice(), blurRadiusCells),
+    MAX_LAND_FRACTION,
+    0,
+  );
+  for (let cell = 0; cell < land.length; cell++) {
+    if (land[cell] > 0) {
+      offshore[cell] = 0;
+    }
+  }
+  return offshore;
+}
 
 export async function buildSeabedLayers(
   tile: TileAddress,
   geometry: TileGeometry,
   {depth}: RasterSources,
 ): Promise<TileLayer[]> {
-  const {resolution, coastalResolution, quality, bands} =
+  const {resolution, coastalResolution, shoreBlurCells, imageQuality} =
     DETAIL_BY_ZOOM[tile.zoom] ?? OVERVIEW_DETAIL;
   const isCoastal = Boolean(geometry.get('land')?.paths.length);
   const grid = createTileGrid(
@@ -55,30 +105,12 @@ export async function buildSeabedLayers(
     SOURCE_BUFFER,
   );
   const [heights] = sampleRaster(depth, grid, -ROOT_METERS_PER_DEPTH_VALUE);
-  const land = rasterizeLayers(grid, geometry, ['land']);
-  const opacities = mapSmoothstep(
-    isCoastal ? blurGrid(land, SHORE_BLUR_RADIUS_CELLS) : land,
-    TRANSPARENT_LAND_FRACTION,
-    0,
-  );
-
-  const layers = [
-    await buildImageLayer(
-      'seabed',
-      paintSeabed(heights, opacities, grid),
-      grid,
-      quality,
-    ),
-  ];
-  if (bands) {
-    const offshoreHeights = heights.map((height, index) =>
-      opacities[index] > MIN_BANDED_OPACITY ? height : NaN,
-    );
-    const {shadows, highlights} = buildBandEdges(offshoreHeights, grid, bands);
-    layers.push(
-      {name: 'depthShadows', features: [shadows]},
-      {name: 'depthHighlights', features: [highlights]},
-    );
+  const offshore = isCoastal
+    ? createOffshoreMask(grid, geometry, shoreBlurCells)
+    : new Float32Array(heights.length).fill(1);
+  if (imageQuality === undefined) {
+    return buildDepthBands(heights, offshore, grid);
   }
-  return layers;
+  const pixels = paintSeabed(heights, offshore, grid);
+  return [await buildImageLayer('seabed', pixels, grid, imageQuality)];
 }

@@ -8,6 +8,9 @@ export interface SlopeGain {
   perRootMeter: number;
 }
 
+/** Square roots understate high slopes, so the gain rises with height. */
+export const LAND_SLOPE_GAIN: SlopeGain = {base: 0.05, perRootMeter: 0.0015};
+
 /** Coarser grids flatten slopes; this exponent restores most of their contrast. */
 const CELL_SIZE_EXPONENT = 0.5;
 const REFERENCE_CELL_SIZE_DEG = 1 / 30;

@@ -3,35 +3,43 @@ import {scaleLinear} from 'd3-scale';
 
 import {mapSmoothstep} from '../raster/gridFilters';
 import type {SampleAxes} from '../raster/sampleRaster';
-import {calculateHillshade, type SlopeGain} from './calculateHillshade';
 
-const ROCK = rgb('#9C9488');
+const ROCK = rgb('#98948C');
 const SNOW = rgb('#DDE5EC');
 const SUNLIGHT = rgb('#FFF6D6');
-const SHADOW = rgb('#0E2030');
+const SHADOW = rgb('#04121E');
 const ROCK_OPACITY = 0.65;
 const SUNLIGHT_OPACITY = 0.27;
-const SHADOW_OPACITY = 0.52;
+const SHADOW_OPACITY = 0.48;
 
 const getSnowLineM = scaleLinear(
   [0, 25, 32, 36, 40, 43, 46, 55, 62, 70, 90],
-  [4800, 5500, 5750, 5400, 4100, 3300, 2650, 2200, 1650, 1300, 600],
+  [4800, 5400, 6000, 5750, 3900, 3350, 2950, 2400, 1950, 1650, 900],
 );
-const ROCK_ZONE_HEIGHT_M = 950;
-const SNOW_TRANSITION_M = 420;
+/** Coarse cells average snowy summits away, except on the subtropical plateaus. */
+const getCoarsenessByCellSizeDeg = scaleLinear([0.022, 0.04], [0, 1]).clamp(
+  true,
+);
+const getCoarseSnowLineDropM = scaleLinear(
+  [0, 28, 33, 38, 44, 90],
+  [400, 400, 100, 100, 600, 400],
+);
+const ROCK_ZONE_HEIGHT_M = 1200;
+const SNOW_TRANSITION_M = 680;
 /** Only ice is this blue in the land cover, and rock must not replace it. */
 const ICE_BLUE_RANGE = [150, 200] as const;
-
-/** Square roots understate high slopes, so the gain rises with height. */
-export const LAND_SLOPE_GAIN: SlopeGain = {base: 0.05, perRootMeter: 0.0013};
 
 function subtractSnowLine(
   heights: Float32Array,
   {lons, lats}: SampleAxes,
 ): Float32Array {
+  const coarseness = getCoarsenessByCellSizeDeg(lons[1] - lons[0]);
   const differencesM = new Float32Array(heights.length);
   for (let row = 0; row < lats.length; row++) {
-    const snowLineM = getSnowLineM(Math.abs(lats[row]));
+    const absoluteLat = Math.abs(lats[row]);
+    const snowLineM =
+      getSnowLineM(absoluteLat) -
+      coarseness * getCoarseSnowLineDropM(absoluteLat);
     for (
       let index = row * lons.length;
       index < (row + 1) * lons.length;
@@ -46,10 +54,10 @@ function subtractSnowLine(
 /** Returns RGB pixels of land cover under bare rock, snow and a hillshade. */
 export function paintRelief(
   heights: Float32Array,
+  illuminations: Float32Array,
   [reds, greens, blues]: Float32Array[],
   axes: SampleAxes,
 ): Uint8ClampedArray {
-  const illuminations = calculateHillshade(heights, axes, LAND_SLOPE_GAIN);
   const aboveSnowLineM = subtractSnowLine(heights, axes);
   const snowMask = mapSmoothstep(
     aboveSnowLineM,

@@ -2,31 +2,33 @@ import {range} from 'd3-array';
 import {rgb} from 'd3-color';
 import {scaleLinear} from 'd3-scale';
 
-import {SHALLOW_WATER_COLOR} from '@/features/map/tileSchema';
+import {DEPTH_BANDS} from '@/features/map/terrainBands';
 
 import type {SampleAxes} from '../raster/sampleRaster';
 import {calculateHillshade, type SlopeGain} from './calculateHillshade';
 
-const MAX_ROOT_DEPTH = 110;
+export const MAX_ROOT_DEPTH = 110;
 
-/** By the square root of the depth in metres. Only reef banks are under 25 m. */
-export const getSeaColor = scaleLinear(
-  [0, 5, 12, 24, 45, 62, 76, MAX_ROOT_DEPTH],
-  [
-    '#41A9B8',
-    SHALLOW_WATER_COLOR,
-    '#236795',
-    '#1D5786',
-    '#164472',
-    '#10335E',
-    '#0C264B',
-    '#071733',
-  ],
+/**
+ * Bands are closest on the deep floor, where slopes are gentle. No boundary
+ * equals a value of the grid, since a flat area would then trace rounding noise.
+ */
+export const getDepthBandIndex = scaleLinear(
+  [0, 10.1, 40.1, 56.1, 80.1, 92.1],
+  [0, 4, 12, 24, 51, DEPTH_BANDS.colors.length - 1],
+).clamp(true);
+const getBandColor = scaleLinear(
+  range(DEPTH_BANDS.colors.length),
+  DEPTH_BANDS.colors,
 );
+
+export function getSeaColor(rootDepth: number) {
+  return rgb(getBandColor(getDepthBandIndex(rootDepth)));
+}
 
 const PALETTE_STEPS_PER_ROOT_METER = 8;
 const PALETTE = range(0, MAX_ROOT_DEPTH, 1 / PALETTE_STEPS_PER_ROOT_METER).map(
-  rootDepth => rgb(getSeaColor(rootDepth)),
+  getSeaColor,
 );
 const SLOPE_GAIN: SlopeGain = {base: 0.2, perRootMeter: 0};
 /** Shading fades in with depth, since the shelves hold mostly source noise. */

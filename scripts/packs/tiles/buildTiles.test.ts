@@ -18,7 +18,7 @@ import {PATCH_VALUE_SCALE} from '../sources/readRasterSources';
 import {buildTiles} from './buildTiles';
 import {encodeLayers} from './encodeLayers';
 
-const {rasters, vectors} = createIslandSources();
+const sources = createIslandSources();
 const SUMMIT = {lat: 15, lon: 15};
 const EAST_COAST = {lat: 15, lon: 20};
 const OPEN_OCEAN = {lat: 15, lon: 60};
@@ -41,8 +41,8 @@ async function buildLayers(
 ) {
   const [tile] = listTileAddresses([lon, lat, lon, lat], zoom);
   const [data] = await buildTiles([{tile, pointLayers}], {
-    rasters: {...rasters, elevationPatch},
-    vectors,
+    ...sources,
+    rasters: {...sources.rasters, elevationPatch},
   });
   return new VectorTile(new PbfReader(gunzipSync(data))).layers;
 }
@@ -66,7 +66,7 @@ async function readMiddleRowPixel(layer, widthFraction) {
 test('an open-ocean tile has only water layers', async () => {
   expect(Object.keys(await buildLayers(OPEN_OCEAN))).toEqual([
     'ocean',
-    'seabed',
+    expect.stringMatching(/^depth/),
   ]);
 });
 
@@ -84,17 +84,15 @@ test('land is a hole in the ocean that ends at the coast', async () => {
 });
 
 test('the seabed image is transparent on land and opaque offshore', async () => {
-  const {seabed} = await buildLayers(EAST_COAST);
+  const {seabed} = await buildLayers(EAST_COAST, {zoom: 6});
 
-  expect((await readMiddleRowPixel(seabed, 0.2)).alpha).toBe(0);
-  expect((await readMiddleRowPixel(seabed, 0.3)).alpha).toBe(255);
+  expect((await readMiddleRowPixel(seabed, 0.54)).alpha).toBe(0);
+  expect((await readMiddleRowPixel(seabed, 0.6)).alpha).toBe(255);
 });
 
 test('every layer of a tile has a paint rule', async () => {
   expect(PAINT_RULES.map(({layer}) => layer)).toEqual(
-    expect.arrayContaining(
-      Object.keys(await buildLayers(EAST_COAST, {zoom: 7})),
-    ),
+    expect.arrayContaining(Object.keys(await buildLayers(EAST_COAST))),
   );
 });
 
@@ -110,11 +108,13 @@ test.each(['bandShadows', 'majorRoads'])(
   },
 );
 
-test('a north-west slope has lit band edges and no shadows', async () => {
-  expect(Object.keys(await buildLayers({lat: 17, lon: 13}))).toEqual([
-    'relief',
-    'bandHighlights',
-  ]);
+test('no depth band reaches the land', async () => {
+  const {ocean, ...layers} = await buildLayers(EAST_COAST);
+  const [, land] = ocean.feature(0).loadGeometry();
+
+  const [bandWest] = layers.depth2.feature(0).bbox();
+
+  expect(bandWest).toBeGreaterThan(Math.max(...land.map(({x}) => x)));
 });
 
 test('an elevation file above the snow line turns the green summit white', async () => {

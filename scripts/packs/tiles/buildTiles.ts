@@ -1,6 +1,6 @@
 import {constants, gzipSync} from 'node:zlib';
 
-import {TILE_EXTENT} from '@/features/map/tileSchema';
+import {OCEAN_LAYER, TILE_EXTENT} from '@/features/map/tileSchema';
 
 import {clipPaths} from '../geometry/clipPaths';
 import {calculateBounds, transformPath, type Path} from '../geometry/path';
@@ -10,6 +10,7 @@ import type {RasterSources} from '../sources/readRasterSources';
 import type {VectorSource} from '../sources/readVectorSources';
 import {buildReliefLayers} from '../terrain/buildReliefLayers';
 import {buildSeabedLayers} from '../terrain/buildSeabedLayers';
+import type {Summit} from '../terrain/raiseSummits';
 import {SOURCE_BUFFER} from '../terrain/tileGrid';
 import {buildVectorLayers, type TileGeometry} from './buildVectorLayers';
 import {encodeLayers} from './encodeLayers';
@@ -19,6 +20,7 @@ import {getWorldBounds} from './getWorldBounds';
 export interface TileSources {
   rasters: RasterSources;
   vectors: VectorSource[];
+  summits: Summit[];
 }
 
 export interface TileRequest {
@@ -33,7 +35,7 @@ type QueriedSource = VectorSource & {paths: Path[]};
  * Lower zooms are mostly image data, and a view reads many of their tiles.
  * Stored gzip blocks spare the phone from inflating them in JavaScript.
  */
-const MIN_DEFLATED_ZOOM = 7;
+const MIN_DEFLATED_ZOOM = 6;
 
 function extractTileGeometry(
   sources: QueriedSource[],
@@ -63,17 +65,17 @@ function extractTileGeometry(
 async function buildTile(
   {tile, pointLayers = new Uint8Array()}: TileRequest,
   geometry: TileGeometry,
-  {rasters, vectors}: TileSources,
+  sources: TileSources,
 ): Promise<Uint8Array> {
   const layers = buildVectorLayers(geometry, tile.zoom);
-  if (layers.some(({name}) => name === 'ocean')) {
-    layers.push(...(await buildSeabedLayers(tile, geometry, rasters)));
+  if (layers.some(({name}) => name === OCEAN_LAYER)) {
+    layers.push(...(await buildSeabedLayers(tile, geometry, sources.rasters)));
   }
   if (geometry.get('land')?.paths.length) {
-    layers.push(...(await buildReliefLayers(tile, geometry, rasters)));
+    layers.push(...(await buildReliefLayers(tile, geometry, sources)));
   }
   if (tile.zoom === 0) {
-    layers.push(buildGlobeTintLayer(rasters, vectors));
+    layers.push(buildGlobeTintLayer(sources.rasters, sources.vectors));
   }
   const compressed = gzipSync(
     Buffer.concat([encodeLayers(layers), pointLayers]),

@@ -1,6 +1,6 @@
 import {sum} from 'd3-array';
 
-import {MAX_TILE_ZOOM} from '@/features/map/tileSchema';
+import {MAX_TILE_ZOOM, OCEAN_LAYER} from '@/features/map/tileSchema';
 
 import {
   calculateSignedArea,
@@ -67,7 +67,7 @@ export function buildVectorLayers(
     );
     const [name, paths] =
       sourceName === 'land'
-        ? ['ocean', invertLand(generalized)]
+        ? [OCEAN_LAYER, invertLand(generalized)]
         : [sourceName, generalized];
     return paths.length > 0 ? [{name, features: [{type, paths}]}] : [];
   });

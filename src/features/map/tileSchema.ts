@@ -3,6 +3,8 @@
  * v3 archive of gzipped Mapbox Vector Tiles in Web Mercator.
  */
 
+import {BAND_FILLS, DEPTH_BANDS, ELEVATION_BAND_COUNT} from './terrainBands';
+
 export const TILE_EXTENT = 4096;
 /** Geometry continues this many tile units past each tile edge. */
 export const TILE_BUFFER = 32;
@@ -19,8 +21,6 @@ export const MAX_WORLDWIDE_ZOOM = 3;
 export const IMAGE_BUFFER = 64;
 /** The property of an image layer's only feature that holds its data URI. */
 export const IMAGE_PROPERTY = 'image';
-
-export const SHALLOW_WATER_COLOR = '#2B76A3';
 
 /**
  * How to draw one tile layer. Each layer has a single feature, so a rule is one
@@ -39,28 +39,52 @@ export type PaintRule = {layer: string} & (
     }
 );
 
+const LAND_RIM = {
+  type: 'line',
+  color: '#10201C',
+  opacity: 0.15,
+  widthPt: 0.8,
+} as const;
+const SEABED_RIM = {...LAND_RIM, color: '#86C8F8', opacity: 0.2};
+
+const ELEVATION_BAND_RULES = Object.values(BAND_FILLS).flatMap(
+  ({name, color, opacity}) =>
+    Array.from({length: ELEVATION_BAND_COUNT}, (_, index): PaintRule[] => [
+      {layer: `${name}${index}`, type: 'fill', color, opacity},
+      {layer: `${name}${index}`, ...LAND_RIM},
+    ]).flat(),
+);
+
+const DEPTH_BAND_RULES = DEPTH_BANDS.colors.flatMap(
+  (color, index): PaintRule[] => [
+    {layer: DEPTH_BANDS.getLayer(index), type: 'fill', color, opacity: 1},
+    {layer: DEPTH_BANDS.getLayer(index), ...SEABED_RIM},
+  ],
+);
+
 /** In draw order. A tile omits the layers that would be empty. */
 // prettier-ignore
 export const PAINT_RULES: readonly PaintRule[] = [
   {layer: 'relief', type: 'image'},
-  {layer: 'glaciers', type: 'fill', color: '#F2F8FC', opacity: 0.45},
-  {layer: 'urbanAreas', type: 'fill', color: '#E8DCC4', opacity: 0.2},
-  {layer: 'bandShadows', type: 'fill', color: '#101A18', opacity: 0.2},
-  {layer: 'bandHighlights', type: 'line', color: '#FFFBE8', opacity: 0.2, widthPt: 1},
-  {layer: 'minorRoads', type: 'line', color: '#F3E3B8', opacity: 0.22, widthPt: 0.8},
-  {layer: 'majorRoads', type: 'line', color: '#F3E3B8', opacity: 0.36, widthPt: 1.2},
-  {layer: 'streams', type: 'line', color: '#3A86B4', opacity: 0.8, widthPt: 0.9},
-  {layer: 'rivers', type: 'line', color: '#3381B0', opacity: 1, widthPt: 1.8},
-  {layer: 'ocean', type: 'fill', color: SHALLOW_WATER_COLOR, opacity: 1},
+  ...ELEVATION_BAND_RULES,
+  {layer: 'unfilledBands', ...LAND_RIM},
+  {layer: 'glaciers', type: 'fill', color: '#D2ECFF', opacity: 0.24},
+  {layer: 'urbanAreas', type: 'fill', color: '#E8DCCC', opacity: 0.15},
+  {layer: 'bandShadows', type: 'fill', color: '#081410', opacity: 0.25},
+  {layer: 'minorRoads', type: 'line', color: '#FFE3A0', opacity: 0.28, widthPt: 0.8},
+  {layer: 'majorRoads', type: 'line', color: '#FFDD98', opacity: 0.44, widthPt: 1.3},
+  {layer: 'streams', type: 'line', color: '#4096C8', opacity: 0.85, widthPt: 1},
+  {layer: 'rivers', type: 'line', color: '#388FC0', opacity: 1, widthPt: 2.2},
+  {layer: 'lakes', type: 'line', color: '#CFE9F0', opacity: 0.3, widthPt: 1.4},
+  {layer: 'lakes', type: 'fill', color: '#2B7EAA', opacity: 1},
+  {layer: 'ocean', type: 'fill', color: DEPTH_BANDS.colors[DEPTH_BANDS.shoreIndex], opacity: 1},
   {layer: 'seabed', type: 'image'},
-  {layer: 'depthShadows', type: 'fill', color: '#020A1C', opacity: 0.2},
-  {layer: 'depthHighlights', type: 'line', color: '#9CD2FF', opacity: 0.14, widthPt: 1},
-  {layer: 'lakes', type: 'fill', color: SHALLOW_WATER_COLOR, opacity: 1},
-  {layer: 'ocean', type: 'line', color: '#CFE9F0', opacity: 0.4, widthPt: 0.8},
-  {layer: 'stateBorders', type: 'line', color: '#FFFFFF', opacity: 0.3, widthPt: 0.8},
+  ...DEPTH_BAND_RULES,
+  {layer: 'ocean', type: 'line', color: '#DDF1F2', opacity: 0.45, widthPt: 0.8},
+  {layer: 'stateBorders', type: 'line', color: '#FFFFFF', opacity: 0.32, widthPt: 0.8},
   {layer: 'countryBorders', type: 'line', color: '#FFFFFF', opacity: 0.62, widthPt: 1.1},
-  {layer: 'runways', type: 'line', color: '#1B2430', opacity: 0.7, widthPt: 4},
-  {layer: 'runways', type: 'line', color: '#F4F6FA', opacity: 0.95, widthPt: 2},
+  {layer: 'runways', type: 'line', color: '#2A323C', opacity: 0.75, widthPt: 3.6},
+  {layer: 'runways', type: 'line', color: '#C9D0D8', opacity: 0.7, widthPt: 0.9},
 ];
 
 /** Polygons of salt water. */

@@ -1,18 +1,10 @@
 import {GLOBE_UNITS_PER_DEGREE} from '@/features/map/tileSchema';
-import type {Position} from '@/models/Position';
 
 import {densifyPath, roundPath, type Path} from '../geometry/path';
 import {simplifyPath} from '../geometry/simplifyPath';
 
 /** d3-geo joins vertices by great circles, which would leave a long parallel. */
 const MAX_SEGMENT_LENGTH = 4 * GLOBE_UNITS_PER_DEGREE;
-
-export function convertToGlobeUnits({lat, lon}: Position) {
-  return {
-    x: (lon + 180) * GLOBE_UNITS_PER_DEGREE,
-    y: (90 - lat) * GLOBE_UNITS_PER_DEGREE,
-  };
-}
 
 export function generalizeGlobePath(path: Path, tolerance: number): Path {
   return roundPath(

@@ -1,0 +1,27 @@
+/** A grid with cells of this many tile units would keep its whole hillshade. */
+const SHARP_CELL_SIZE = 19;
+const OCCLUSION_PER_ROOT_METER = 0.07;
+const BASE_EXPOSURE = 0.15;
+/** Keeps valley floors, where the towns are, from turning dark. */
+const VALLEY_SHADE_FACTOR = 0.65;
+
+/**
+ * Trades most of the hillshade for bright ridges and dark valleys. Magnified,
+ * a hillshade looks blurred, whereas this shading changes only across bands.
+ */
+export function addAmbientOcclusion(
+  illuminations: Float32Array,
+  heights: Float32Array,
+  meanHeights: Float32Array,
+  cellSize: number,
+): void {
+  for (let index = 0; index < heights.length; index++) {
+    const exposure =
+      illuminations[index] * (SHARP_CELL_SIZE / cellSize) +
+      (heights[index] - meanHeights[index]) * OCCLUSION_PER_ROOT_METER +
+      BASE_EXPOSURE;
+    illuminations[index] =
+      ((exposure < 0 ? VALLEY_SHADE_FACTOR : 1) * exposure) /
+      Math.sqrt(1 + exposure * exposure);
+  }
+}

@@ -1,0 +1,76 @@
+import {sort} from 'd3-array';
+
+import {IMAGE_BUFFER, TILE_EXTENT} from '@/features/map/tileSchema';
+
+import {
+  calculateSignedArea,
+  createRectangleRing,
+  roundPath,
+  transformPath,
+  type Path,
+} from '../geometry/path';
+import {simplifyPath} from '../geometry/simplifyPath';
+import {smoothPath} from '../geometry/smoothPath';
+import {cropGrid} from '../raster/gridFilters';
+import {traceContours} from '../raster/traceContours';
+import type {TileLayer} from '../tiles/encodeLayers';
+import {SOURCE_BUFFER, type TileGrid} from './tileGrid';
+
+/** The area where a grid is at least `(index - 0.5) * interval`. */
+export interface Band {
+  index: number;
+  rings: Path[];
+}
+
+/** Encloses the tile, far enough out that its outline is never drawn. */
+export const OUTER_RING = createRectangleRing({
+  minX: -SOURCE_BUFFER,
+  minY: -SOURCE_BUFFER,
+  maxX: TILE_EXTENT + SOURCE_BUFFER,
+  maxY: TILE_EXTENT + SOURCE_BUFFER,
+});
+
+// In tile units.
+const TOLERANCE = 1.7;
+const MIN_RING_AREA = 1500;
+
+/** Lowers the outermost cells to the grid's minimum, which closes every contour. */
+function lowerBorder(values: Float32Array): void {
+  const size = Math.sqrt(values.length);
+  const minValue = values.reduce((min, value) => Math.min(min, value));
+  values.fill(minValue, 0, size).fill(minValue, -size);
+  for (let index = size; index < values.length; index += size) {
+    values.fill(minValue, index - 1, index + 1);
+  }
+}
+
+/** Returns nested bands in tile units. The first one covers the whole tile. */
+export function traceBands(
+  values: Float32Array,
+  {cellSize, imageMargin}: TileGrid,
+  interval: number,
+): Band[] {
+  const bordered = cropGrid(values, imageMargin - 1);
+  lowerBorder(bordered);
+  const origin = -IMAGE_BUFFER - cellSize / 2;
+  const bands = [...traceContours(bordered, interval)].map(
+    ([index, contours]) => ({
+      index,
+      rings: contours
+        .map(contour => transformPath(contour, cellSize, origin, origin))
+        .filter(ring => Math.abs(calculateSignedArea(ring)) >= MIN_RING_AREA)
+        .map(ring =>
+          roundPath(simplifyPath(smoothPath(ring, cellSize), TOLERANCE)),
+        ),
+    }),
+  );
+  const baseBand = {
+    index: Math.round(bordered[0] / interval),
+    rings: [OUTER_RING],
+  };
+  return [baseBand, ...sort(bands, ({index}) => index)];
+}
+
+export function createPolygonLayer(name: string, rings: Path[]): TileLayer {
+  return {name, features: [{type: 'polygon', paths: rings}]};
+}
