@@ -13,6 +13,8 @@ export async function layOutMaps(size = {width: 750, height: 1334}) {
     await fireEventAsync(map, 'layout', {nativeEvent: {layout: size}});
   }
   await advanceTime(TILE_LOAD_DURATION_MS);
+  // A live route view then loads its night layer.
+  await advanceTime(TILE_LOAD_DURATION_MS);
 }
 
 function findMapElements(type) {

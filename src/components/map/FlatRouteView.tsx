@@ -1,3 +1,4 @@
+import {NightLayer} from '@/features/map/components/NightLayer';
 import {TileLayer} from '@/features/map/components/TileLayer';
 import type {FlightMapProps} from '@/features/map/flightMapProps';
 import type {MapLayout} from '@/features/map/viewport/MapLayout';
@@ -6,10 +7,10 @@ import {
   type RouteFit,
 } from '@/features/map/viewport/routeViewport';
 
-import {NightLayer} from './NightLayer';
 import {RouteOverlay} from './RouteOverlay';
 import {useIncrementalValue} from './useIncrementalValue';
 import {useScene} from './useScene';
+import {useSceneWithNight} from './useSceneWithNight';
 
 interface Props {
   flight: FlightMapProps;
@@ -22,7 +23,8 @@ export function FlatRouteView({flight, layout}: Props) {
   const fit = useIncrementalValue<RouteFit>(previous =>
     updateRouteFit(previous, {layout, origin, destination, trail, position}),
   );
-  const scene = useScene(fit.viewport, isActive);
+  const latestScene = useScene(fit.viewport, isActive);
+  const {scene, night} = useSceneWithNight(latestScene, sunTimeMs, isActive);
   if (!scene) {
     return null;
   }
@@ -30,13 +32,7 @@ export function FlatRouteView({flight, layout}: Props) {
   return (
     <>
       <TileLayer tiles={scene.tiles} />
-      {sunTimeMs !== undefined && (
-        <NightLayer
-          viewport={scene.viewport}
-          timeMs={sunTimeMs}
-          isActive={isActive}
-        />
-      )}
+      {night && <NightLayer scene={night} />}
       <RouteOverlay
         flight={flight}
         projection={scene.viewport.projection}

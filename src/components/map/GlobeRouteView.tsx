@@ -1,6 +1,7 @@
 import {View} from 'react-native';
 
 import {GlobeLayer} from '@/features/map/components/GlobeLayer';
+import {NightLayer} from '@/features/map/components/NightLayer';
 import type {FlightMapProps} from '@/features/map/flightMapProps';
 import {
   updateGlobeFit,
@@ -9,10 +10,10 @@ import {
 import {loadGlobeScene} from '@/features/map/globe/loadGlobeScene';
 import type {MapLayout} from '@/features/map/viewport/MapLayout';
 
-import {NightLayer} from './NightLayer';
 import {RouteOverlay} from './RouteOverlay';
 import {useIncrementalValue} from './useIncrementalValue';
 import {useSceneLoader} from './useScene';
+import {useSceneWithNight} from './useSceneWithNight';
 
 interface Props {
   flight: FlightMapProps;
@@ -25,7 +26,8 @@ export function GlobeRouteView({flight, layout}: Props) {
   const fit = useIncrementalValue<GlobeFit>(previous =>
     updateGlobeFit(previous, {layout, origin, destination, trail, position}),
   );
-  const scene = useSceneLoader(loadGlobeScene, fit.viewport, isActive);
+  const latestScene = useSceneLoader(loadGlobeScene, fit.viewport, isActive);
+  const {scene, night} = useSceneWithNight(latestScene, sunTimeMs, isActive);
   if (!scene) {
     return <View className="flex-1 bg-map-sky" />;
   }
@@ -33,13 +35,7 @@ export function GlobeRouteView({flight, layout}: Props) {
   return (
     <>
       <GlobeLayer scene={scene} />
-      {sunTimeMs !== undefined && (
-        <NightLayer
-          viewport={scene.viewport}
-          timeMs={sunTimeMs}
-          isActive={isActive}
-        />
-      )}
+      {night && <NightLayer scene={night} />}
       <RouteOverlay
         flight={flight}
         projection={scene.viewport.projection}

@@ -24,7 +24,7 @@ type SceneLoader<V, S> = (
 export function useSceneLoader<
   V,
   S extends {viewport: V; source: MapSource | null},
->(load: SceneLoader<V, S>, viewport: V, isActive: boolean): S | null {
+>(load: SceneLoader<V, S>, viewport: V | null, isActive: boolean): S | null {
   const source = useAtomValue(mapSourceAtom);
   const logError = useSetAtom(logErrorAtom);
   const [scene, setScene] = useState<S | null>(null);
@@ -36,7 +36,7 @@ export function useSceneLoader<
 
   useEffect(() => {
     const isLoaded = scene?.source === source && scene.viewport === viewport;
-    if (!isActive || isLoaded || isLoading.current) {
+    if (!isActive || viewport === null || isLoaded || isLoading.current) {
       return;
     }
     isLoading.current = true;

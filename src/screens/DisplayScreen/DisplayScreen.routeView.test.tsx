@@ -1,4 +1,4 @@
-import {screen} from '@testing-library/react-native';
+import {fireEventAsync, screen} from '@testing-library/react-native';
 
 import {SECOND_MS} from '@/constants/time';
 
@@ -14,6 +14,7 @@ import {seedInstalledRegion} from '../../../test/factories/regions';
 import {createFakeServices} from '../../../test/fakes/createFakeServices';
 import {
   layOutMaps,
+  listMapImageUris,
   listMapTexts,
   TILE_LOAD_DURATION_MS,
 } from '../../../test/mapQueries';
@@ -28,19 +29,22 @@ const TETERBORO = {
 };
 const MIDNIGHT_MS = Date.parse('2027-01-09T00:00Z');
 
-async function showMap(planOverrides, fixOptions?) {
+function createServicesWithPack() {
   const services = createFakeServices();
   services.device.isTablet = true;
   seedInstalledRegion(services, {
     bytes: createPackBytes({extraLayers: createGlobeLayers()}),
   });
+  return services;
+}
+
+async function showMap(planOverrides, fixOptions?) {
+  const services = createServicesWithPack();
   await renderDisplay({pageLock: 'far', ...planOverrides}, services);
   if (fixOptions) {
     await emitFix(services, fixOptions);
   }
   await layOutMaps();
-  // The night layer loads after the basemap.
-  await advanceTime(TILE_LOAD_DURATION_MS);
 }
 
 function listShadePaths() {
@@ -102,4 +106,18 @@ it('moves the terminator once a minute', async () => {
   await advanceTime(10 * SECOND_MS);
   await advanceTime(TILE_LOAD_DURATION_MS);
   expect(listShadePaths()).not.toEqual(firstPaths);
+});
+
+it('never draws the map in daylight while its night loads', async () => {
+  jest.setSystemTime(MIDNIGHT_MS);
+  await renderDisplay({pageLock: 'far'}, createServicesWithPack());
+  await fireEventAsync(screen.getByLabelText(/^Map of the route/), 'layout', {
+    nativeEvent: {layout: {width: 750, height: 1334}},
+  });
+
+  while (listMapImageUris().length === 0) {
+    await advanceTime(1);
+  }
+
+  expect(screen.getByTestId('night-shade')).toBeOnTheScreen();
 });

@@ -12,8 +12,8 @@ import type {MapLabel} from './MapLabel';
 import {selectLeastCovered, type PlacementArea} from './placementArea';
 
 /** Diameters to keep free of text, as shares of the aircraft's size, for a symbol that the aircraft covers. */
-const STANDOFF_RATIOS = [0.7, 1.1];
-const AIRCRAFT_CLEARANCE_RATIO = 0.75;
+const STANDOFF_RATIOS = [0.7, 1.1, 1.4];
+const AIRCRAFT_CLEARANCE_RATIO = 0.9;
 /** On a route view the symbol lies under or beside the aircraft, so it is only a dot. */
 const DOT_SIZE_PT = 20;
 

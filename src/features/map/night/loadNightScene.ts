@@ -8,16 +8,17 @@ import {buildLightCells, buildLightTiles, type LightCell} from './lightTiles';
 import {loadCityLights} from './loadCityLights';
 import type {RouteViewport} from './RouteViewport';
 
-interface NightViewport extends RouteViewport {
+export interface NightViewport extends RouteViewport {
   timeMs: number;
 }
 
 /** Everything that the night layer draws for one viewport and time. */
-export interface NightScene {
-  viewport: NightViewport;
+export interface NightScene<V extends NightViewport = NightViewport> {
+  viewport: V;
   source: MapSource | null;
   twilightPaths: readonly string[];
-  lightCells: readonly LightCell[];
+  /** Null while the whole view is in daylight. */
+  lightCells: readonly LightCell[] | null;
   lightTiles: readonly DisplayTile[];
 }
 
@@ -31,19 +32,23 @@ async function loadLightCells(
 }
 
 /** Reads and projects the lights only when the source or the projection differs from `previous`. */
-export async function loadNightScene(
+export async function loadNightScene<V extends NightViewport>(
   source: MapSource | null,
-  viewport: NightViewport,
+  viewport: V,
   previous: NightScene | null,
   onError?: ErrorListener,
-): Promise<NightScene> {
-  const lightCells =
-    previous?.source === source &&
-    previous.viewport.projection === viewport.projection
-      ? previous.lightCells
-      : await loadLightCells(source, viewport, onError);
+): Promise<NightScene<V>> {
   const subsolarPoint = calculateSubsolarPoint(viewport.timeMs);
   const twilightPaths = await buildTwilightPaths(viewport, subsolarPoint);
+  if (twilightPaths.length === 0) {
+    return {viewport, source, twilightPaths, lightCells: null, lightTiles: []};
+  }
+  const isReusable =
+    previous?.source === source &&
+    previous.viewport.projection === viewport.projection;
+  const lightCells =
+    (isReusable ? previous.lightCells : null) ??
+    (await loadLightCells(source, viewport, onError));
   await yieldToEventLoop();
   const lightTiles = buildLightTiles(lightCells, subsolarPoint);
   return {viewport, source, twilightPaths, lightCells, lightTiles};
