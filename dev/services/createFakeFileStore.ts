@@ -79,10 +79,6 @@ export async function createFakeFileStore(): Promise<FileStore> {
     },
     copyIntoFile: async (sourcePath, targetPath, offset) =>
       writeFile(targetPath, await readFile(sourcePath), offset),
-    async moveFile(sourcePath, targetPath) {
-      await writeFile(targetPath, await readFile(sourcePath));
-      await removeFile(sourcePath);
-    },
     removeFile,
     async importImage(sourceUri, targetPath) {
       const response = await fetch(sourceUri);

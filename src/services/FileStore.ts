@@ -25,8 +25,6 @@ export interface FileStore {
     targetPath: string,
     offset: number,
   ): Promise<void>;
-  /** Replaces an existing target. */
-  moveFile(sourcePath: string, targetPath: string): Promise<void>;
   /** Resolves when the file does not exist. */
   removeFile(path: string): Promise<void>;
   /** Copies a temporary file from the image picker or the camera. */

@@ -53,11 +53,6 @@ export class FakeFileStore implements FileStore {
     this.files.set(targetPath, target);
   }
 
-  async moveFile(sourcePath: string, targetPath: string) {
-    this.files.set(targetPath, this.getFile(sourcePath));
-    this.files.delete(sourcePath);
-  }
-
   async removeFile(path: string) {
     this.files.delete(path);
   }

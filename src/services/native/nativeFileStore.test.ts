@@ -84,15 +84,6 @@ describe.each(PLATFORMS)('on %s', platform => {
     expect(await fileStore.readBytes('packs/a', 0, 0)).toHaveLength(0);
   });
 
-  test('moves a file onto an existing one', async () => {
-    writeText('packs/source', 'new');
-    writeText('packs/target', 'old');
-
-    await fileStore.moveFile('packs/source', 'packs/target');
-
-    expect(readText('packs/target')).toBe('new');
-  });
-
   test('overwrites a partly written chunk at its offset', async () => {
     writeText('packs/partial', 'aaaab');
     writeText('packs/chunk', 'bbbb');
@@ -125,7 +116,10 @@ test.each([
 ])('creates %s/ with iOS backup exclusion %s', async (directory, expected) => {
   writeText('source', 'contents');
 
-  await fileStore.moveFile('source', `${directory}/target`);
+  await fileStore.importImage(
+    'file:///documents/source',
+    `${directory}/target`,
+  );
 
   expect(fs.directories.get(`/documents/${directory}`)).toEqual({
     NSURLIsExcludedFromBackupKey: expected,
@@ -145,7 +139,7 @@ describe('downloadFile', () => {
   });
 
   test.each(PLATFORMS)(
-    'replaces the target with a 206 body on %s',
+    'moves a 206 body onto an existing file on %s',
     async platform => {
       setPlatform(platform);
       writeText('packs/chunk', 'old');

@@ -93,11 +93,6 @@ export const nativeFileStore: FileStore = {
     await fs.write(resolvePath(targetPath), contents, offset, 'base64');
   },
 
-  async moveFile(sourcePath, targetPath) {
-    await prepareTarget(targetPath);
-    await fs.moveFile(resolvePath(sourcePath), resolvePath(targetPath));
-  },
-
   removeFile: path => unlinkIfExists(resolvePath(path)),
 
   async importImage(sourceUri, targetPath) {
