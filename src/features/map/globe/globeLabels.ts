@@ -17,9 +17,14 @@ const MAJOR_KINDS: MapLabel['kind'][] = [
   'city',
   'island',
 ];
-/** Nearer to the limb, a label's text would reach into the sky. */
-const LIMB_CLEARANCE_PT = 20;
-const LIMB_CLEARANCE_PT_PER_CHARACTER = 3.6;
+/** Nearer to the limb, the ground is too foreshortened to label. */
+const MIN_LABEL_DEPTH = 0.5;
+/** About how far a label's text reaches from its position. */
+const TEXT_REACH_PT = 20;
+const TEXT_REACH_PT_PER_CHARACTER = 3.6;
+/** An ocean outside the polar regions has a second anchor, this much nearer to the equator. */
+const SECOND_ANCHOR_OFFSET_DEG = 12;
+const MAX_SECOND_ANCHOR_LAT = 50;
 /** Even the smallest globe names the oceans and the largest countries and cities. */
 const MIN_LABEL_ZOOM = 1.2;
 /** A sea is named only where its name fits between its coasts. */
@@ -36,15 +41,35 @@ function calculateLabelZoom(label: MapLabel, radiusPt: number, depth: number) {
   return zoom + Math.log2(cosLat) - SEA_ZOOM_MARGIN;
 }
 
-function fitsGlobe(label: MapLabel, {disc, getDepth}: GlobeProjection) {
+function fitsGlobe(
+  label: MapLabel,
+  {disc, getDepth, project}: GlobeProjection,
+) {
   const depth = getDepth(label.position);
-  const limbDistancePt = disc.radiusPt * (1 - Math.sqrt(1 - depth ** 2));
+  const point = depth >= MIN_LABEL_DEPTH ? project(label.position) : null;
+  if (!point) {
+    return false;
+  }
+  const textReachPt = Math.hypot(
+    Math.abs(point.x - disc.center.x) +
+      TEXT_REACH_PT +
+      TEXT_REACH_PT_PER_CHARACTER * label.name.length,
+    Math.abs(point.y - disc.center.y) + TEXT_REACH_PT,
+  );
   return (
-    depth > 0 &&
-    limbDistancePt >=
-      LIMB_CLEARANCE_PT + LIMB_CLEARANCE_PT_PER_CHARACTER * label.name.length &&
+    textReachPt <= disc.radiusPt &&
     label.minZoom <= calculateLabelZoom(label, disc.radiusPt, depth)
   );
+}
+
+/** On a small globe, an endpoint's tag may cover an ocean's only anchor. */
+function listAnchors(label: MapLabel): MapLabel[] {
+  const {lat, lon} = label.position;
+  if (label.kind !== 'ocean' || Math.abs(lat) > MAX_SECOND_ANCHOR_LAT) {
+    return [label];
+  }
+  const position = {lat: lat - Math.sign(lat) * SECOND_ANCHOR_OFFSET_DEG, lon};
+  return [label, {...label, position, rank: label.rank + 1}];
 }
 
 export async function loadGlobeLabels(
@@ -67,7 +92,9 @@ export async function loadGlobeLabels(
     },
     onError,
   );
-  return labels.filter(label => fitsGlobe(label, projection));
+  return labels
+    .flatMap(listAnchors)
+    .filter(label => fitsGlobe(label, projection));
 }
 
 export function listGridLabels(projection: GlobeProjection): MapLabel[] {

@@ -4,7 +4,7 @@ import {containsPoint, type Point} from '../geometry';
 import {convertToGlobeUnits} from '../globe/globeTile';
 import type {GeometryPart, MapTile, TileFeature} from '../pack/MapSource';
 import {convertToTileUnits} from '../pack/tileAddress';
-import {OCEAN_LAYER, TILE_EXTENT} from '../tileSchema';
+import {OCEAN_LAYER, TILE_EXTENT, type SeaProperties} from '../tileSchema';
 import type {Surroundings} from './loadSurroundings';
 
 const TILE_BOUNDS = {x: 0, y: 0, width: TILE_EXTENT, height: TILE_EXTENT};
@@ -49,7 +49,7 @@ function isKnownLand(tiles: readonly MapTile[], position: Position): boolean {
 export function findSeaName(
   {detailTiles, seas}: Pick<Surroundings, 'detailTiles' | 'seas'>,
   position: Position,
-): string | null {
+): SeaProperties['name'] | null {
   if (isKnownLand(detailTiles, position)) {
     return null;
   }
