@@ -93,6 +93,25 @@ export class PreviewApp {
     await expect(sheet).toBeHidden();
   }
 
+  /** Ends in Display Mode, after the gesture hint has cleared. */
+  async startPausedFlight(originIdent, destinationIdent) {
+    await this.setDevice({playbackRate: 0});
+    await this.pressButton('Start Flight');
+    await this.chooseRoute(originIdent, destinationIdent);
+    await this.pressButton('Start');
+    await this.waitForText(/^Touch and hold/);
+    await expect(this.page.getByText(/^Touch and hold/)).toBeHidden();
+  }
+
+  async setTime(isoTime) {
+    await this.page.clock.setSystemTime(isoTime);
+  }
+
+  async enterPin(pin) {
+    await this.page.getByLabel('PIN digit').first().click();
+    await this.page.keyboard.type(pin);
+  }
+
   async longPressDisplay() {
     await this.page.mouse.click(160, 200, {delay: LONG_PRESS_DURATION_MS});
   }
