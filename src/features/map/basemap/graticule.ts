@@ -1,3 +1,4 @@
+import type {Position} from '@/models/Position';
 import {RADIANS_PER_DEGREE, wrapAngleDeg} from '@/utils/geo';
 
 import {getCenter, type Rect} from '../geometry';
@@ -6,7 +7,7 @@ import type {FlatProjection} from '../viewport/projection';
 export const MINUTES_PER_DEGREE = 60;
 const MAX_STEP_MINUTES = 1800;
 const STEPS_MINUTES = [1, 2, 5, 10, 15, 20, 30, 60, 120, 300, 600, 900];
-const MIN_LINE_SPACING_PT = 110;
+const MIN_LINE_SPACING_PT = 130;
 /** Parallels are curves on the polar projection. */
 const MAX_PARALLEL_SEGMENT_MINUTES = 150;
 const SAMPLE_FRACTIONS = [0, 0.25, 0.5, 0.75, 1];
@@ -29,7 +30,7 @@ function listStepsDeg(samplesDeg: number[], stepMinutes: number): number[] {
   );
 }
 
-/** The round latitudes and longitudes that enclose `area`. Longitudes are not wrapped. */
+/** The round latitudes and longitudes that enclose `area`. `lons` is not wrapped. */
 export function selectGraticule(projection: FlatProjection, area: Rect) {
   const center = projection.unproject(getCenter(area));
   const samples = SAMPLE_FRACTIONS.flatMap(xFraction =>
@@ -45,9 +46,10 @@ export function selectGraticule(projection: FlatProjection, area: Rect) {
   const lonStepMinutes = selectStepMinutes(
     projection.pointsPerNm * Math.cos(scaleLat * RADIANS_PER_DEGREE),
   );
+  const latStepMinutes = selectStepMinutes(projection.pointsPerNm);
   const lats = listStepsDeg(
     samples.map(({lat}) => lat),
-    selectStepMinutes(projection.pointsPerNm),
+    latStepMinutes,
   );
   const lons = listStepsDeg(
     samples.map(({lon}) => center.lon + wrapAngleDeg(lon - center.lon)),
@@ -57,5 +59,15 @@ export function selectGraticule(projection: FlatProjection, area: Rect) {
     lons,
     Math.min(lonStepMinutes, MAX_PARALLEL_SEGMENT_MINUTES),
   );
-  return {lats, lons, parallelVertexLons};
+  const getIndexSum = ({lat, lon}: Position) =>
+    Math.round(
+      (lat / latStepMinutes + lon / lonStepMinutes) * MINUTES_PER_DEGREE,
+    );
+  const alternateCrossings = lats
+    .flatMap(lat => lons.map(lon => ({lat, lon: wrapAngleDeg(lon)})))
+    .filter(
+      crossing =>
+        Math.abs(crossing.lat) < 90 && getIndexSum(crossing) % 2 === 0,
+    );
+  return {lats, lons, parallelVertexLons, alternateCrossings};
 }

@@ -36,13 +36,13 @@ export function createCoordinateLabel(position: Position): MapLabel {
   };
 }
 
-/** Labels the graticule's crossings that are far from all `placeLabels`, as over open sea. */
+/** Labels every other crossing of the graticule that is far from all `placeLabels`, as over open sea. */
 export function listCoordinateLabels(
   projection: FlatProjection,
   area: Rect,
   placeLabels: readonly MapLabel[],
 ): MapLabel[] {
-  const {lats, lons} = selectGraticule(projection, area);
+  const {alternateCrossings} = selectGraticule(projection, area);
   const placePoints = placeLabels.map(label =>
     projection.project(label.position),
   );
@@ -52,9 +52,5 @@ export function listCoordinateLabels(
       place => measureDistance(place, point) >= MIN_DISTANCE_FROM_PLACES_PT,
     );
   };
-  return lats
-    .filter(lat => Math.abs(lat) < 90)
-    .flatMap(lat => lons.map(lon => ({lat, lon: wrapAngleDeg(lon)})))
-    .filter(isRemote)
-    .map(createCoordinateLabel);
+  return alternateCrossings.filter(isRemote).map(createCoordinateLabel);
 }

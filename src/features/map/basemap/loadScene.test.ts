@@ -119,7 +119,7 @@ test('labels a coordinate grid without a pack', async () => {
   const viewport = createViewport({center: {lat: -33.4, lon: -70.8}});
 
   expect(listNames(await loadScene(null, viewport, null))).toContain(
-    '33°30′S 71°W',
+    '33°40′S 71°W',
   );
 });
 

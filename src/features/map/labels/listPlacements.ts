@@ -105,8 +105,8 @@ function listTextSlots(
     createSlot(-diagonalOffset, offsetY, 'end'),
   ]);
   if (label.kind === 'coordinate') {
-    // A single slot keeps the grid regular.
-    return [diagonal[0]];
+    // The other slots lie on a grid line.
+    return diagonal;
   }
   return label.kind === 'peak'
     ? [...stacked, ...beside, ...diagonal]
