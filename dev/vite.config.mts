@@ -22,7 +22,7 @@ const EXTENSIONS = [
 
 /** Packages that ship JSX or worklets. */
 const UNTRANSPILED_PACKAGES =
-  /node_modules\/react-native-(css-interop|draggable-flatlist|gesture-handler|keyboard-controller|otp-textinput|reanimated|root-siblings|root-toast|worklets)\//;
+  /node_modules\/react-native-(css-interop|gesture-handler|keyboard-controller|otp-textinput|reanimated|worklets)\//;
 
 const reactNativeBabel: Plugin = {
   name: 'react-native-babel',
