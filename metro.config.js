@@ -5,6 +5,8 @@ const defaultConfig = getDefaultConfig(__dirname);
 const {assetExts, sourceExts} = defaultConfig.resolver;
 
 const config = mergeConfig(defaultConfig, {
+  // Metro's cache is shared by all checkouts, but a cached import() holds an absolute path.
+  cacheVersion: __dirname,
   transformer: {
     babelTransformerPath:
       require.resolve('react-native-svg-transformer/react-native'),
