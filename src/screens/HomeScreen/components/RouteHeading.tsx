@@ -5,15 +5,14 @@ import {twJoin} from 'tailwind-merge';
 
 import {Text} from '@/components/Text';
 import {colors} from '@/constants/colors';
-import {getDisplayCity} from '@/features/airports/getDisplayCity';
+import {getRouteNames} from '@/features/airports/getDisplayCity';
 import {useWindowLayout} from '@/hooks/useWindowLayout';
 import type {FlightPlan} from '@/models/Flight';
 
 export function RouteHeading({plan}: {plan: FlightPlan}) {
   const {t} = useTranslation();
   const {isLarge} = useWindowLayout();
-  const origin = getDisplayCity(plan.origin);
-  const destination = getDisplayCity(plan.destination);
+  const {origin, destination} = getRouteNames(plan);
   const cityClasses = twJoin(
     'shrink font-bold',
     isLarge ? 'text-2xl' : 'text-xl',
