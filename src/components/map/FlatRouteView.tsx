@@ -1,3 +1,6 @@
+import {View} from 'react-native';
+
+import {getRectStyle} from '@/features/map/components/getRectStyle';
 import {NightLayer} from '@/features/map/components/NightLayer';
 import {TileLayer} from '@/features/map/components/TileLayer';
 import type {FlightMapProps} from '@/features/map/flightMapProps';
@@ -29,9 +32,13 @@ export function FlatRouteView({flight, layout}: Props) {
     return null;
   }
 
+  // Tiles past the area fill a map that has just grown, but the night shade does not reach them.
+  const overflow = night?.twilightPaths.length ? 'hidden' : 'visible';
   return (
     <>
-      <TileLayer tiles={scene.tiles} />
+      <View style={[getRectStyle(scene.viewport.area), {overflow}]}>
+        <TileLayer tiles={scene.tiles} />
+      </View>
       {night && <NightLayer scene={night} />}
       <RouteOverlay
         flight={flight}

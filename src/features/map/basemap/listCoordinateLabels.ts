@@ -1,6 +1,5 @@
 import {i18n} from '@/i18n';
 import type {Position} from '@/models/Position';
-import {wrapAngleDeg} from '@/utils/geo';
 
 import {measureDistance, type Rect} from '../geometry';
 import type {MapLabel} from '../labels/MapLabel';
