@@ -11,8 +11,10 @@ const MAX_FUTURE_OFFSET_MS = 30 * MINUTE_MS;
 
 const HEADER_PATTERN = /^[A-Z][A-Z\d]{3} (\d\d)([01]\d|2[0-3])([0-5]\d)Z /;
 const REPORT_SEPARATOR_PATTERN = / (?=[A-Z][A-Z\d]{3} \d{6}Z)/;
-const FORECAST_OR_REMARK_PATTERN = / (BECMG|INTER|RMK|TAF|TEMPO)\b.*/;
-const MISSING_DEW_POINT_PATTERN = / (M?\d\d)\/(\/\/|XX|M)?(?= |$)/;
+/** The pressure, a trend or remarks, and all that follows. */
+const TRAILING_TEXT_PATTERN = / ([AQ]\d{4}|BECMG|INTER|RMK|TAF|TEMPO)\b.*/;
+/** The temperature follows the wind and the sky. The dew point may be missing. */
+const TEMPERATURE_TO_END_PATTERN = / (M?\d\d)\/(M?\d\d|\/\/|XX|M)?( .*|$)/;
 
 const KNOTS_PER_UNIT = {
   [SpeedUnit.Knot]: 1,
@@ -32,6 +34,7 @@ export function parseObservations(text: string, nowMs: number): Observation[] {
   return text
     .toUpperCase()
     .replace(/[^A-Z\d/+-]+/g, ' ')
+    .replaceAll(' COR ', ' ')
     .split(REPORT_SEPARATOR_PATTERN)
     .flatMap(reportText => parseObservation(reportText, nowMs) ?? []);
 }
@@ -68,10 +71,11 @@ function resolveObservationTime(
 }
 
 function parseWeather(text: string): Weather | null {
+  // The parser lets any later text replace the observed groups, drops a
+  // temperature without a dew point, and reads KMH as knots.
   const observedText = text
-    .replace(FORECAST_OR_REMARK_PATTERN, '')
-    // The parser drops a temperature without a dew point, and reads KMH as knots.
-    .replace(MISSING_DEW_POINT_PATTERN, ' $1/$1')
+    .replace(TRAILING_TEXT_PATTERN, '')
+    .replace(TEMPERATURE_TO_END_PATTERN, ' $1/$1')
     .replace(/(\d)KMH/, '$1KM/H');
   try {
     const metar = parseMetar(observedText);

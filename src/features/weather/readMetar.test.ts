@@ -38,6 +38,10 @@ describe('readMetar', () => {
     ['quotation marks', `“${METAR}”`],
     ['a date line', `2027/06/15 09:50\n${METAR}`],
     ['a trend', `${METAR} TEMPO 31030KT TSRA BKN010CB`],
+    ['an FM trend', `${METAR} FM1100 32030KT 3000 RA OVC010`],
+    ['a military forecast', `${METAR} BLU 30025KT 5000 RA BKN008`],
+    ['a note that resembles a temperature', `${METAR}=\nRWY 15/33 closed`],
+    ['COR after the station', METAR.replace('LIRA', 'LIRA COR')],
     ['remarks', `${METAR} RMK AO2 CLR NW`],
     ['a TAF after it', `${METAR}\nTAF LIRA 150955Z 1510/1610 05020KT OVC004`],
     ['another station first', `EGLF 150950Z 09004KT OVC004 11/10\n${METAR}`],
@@ -78,6 +82,9 @@ describe('readMetar', () => {
     ['2000 +TSRA OVC010CB', 'thunderstorm'],
     ['1 1/2SM -SN BR OVC008', 'snow'],
     ['0200 R15/0400N FZFG VV001', 'fog'],
+    ['9999 MIFG NSC', 'clear'],
+    ['9999 DRSN SCT040', 'partly_cloudy'],
+    ['10SM -PL OVC010', 'sleet'],
     ['9999 //////', 'unknown'],
   ])('describes the sky %s as %s', (groups, sky) => {
     expect(readGroups(`23012KT ${groups} 04/02`).sky).toBe(sky);
@@ -128,6 +135,7 @@ describe('readMetar', () => {
     ['LIRA 450950Z 23012KT CAVOK 24/14', 'unreadable'],
     ['LIRA 152950Z 23012KT CAVOK 24/14', 'unreadable'],
     ['LIRA 150950Z /////KT CAVOK 24/14', 'incomplete'],
+    ['LIRA 150950Z 23012KT CAVOK Q1015 RWY 15/33', 'incomplete'],
     ['TAF LIRA 150500Z 1506/1606 23012KT CAVOK', 'incomplete'],
   ])('refuses "%s" as %s', (text, status) => {
     expect(readText(text)).toEqual({status});

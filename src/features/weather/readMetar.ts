@@ -1,3 +1,5 @@
+import {greatest} from 'd3-array';
+
 import type {Airport} from '@/models/Airport';
 import type {WeatherReport} from '@/models/WeatherReport';
 
@@ -32,12 +34,10 @@ export function readMetar(
   if (airportObservations.length === 0) {
     return {status: 'other_station', station: observations[0].station};
   }
-  const report = airportObservations
-    .flatMap(({weather, observedAt}) =>
-      weather ? {...weather, airportId: airport.id, fetchedAt: observedAt} : [],
-    )
-    .sort((first, second) => first.fetchedAt - second.fetchedAt)
-    .at(-1);
+  const reports = airportObservations.flatMap(({weather, observedAt}) =>
+    weather ? {...weather, airportId: airport.id, fetchedAt: observedAt} : [],
+  );
+  const report = greatest(reports, ({fetchedAt}) => fetchedAt);
   if (report === undefined) {
     return {status: 'incomplete'};
   }

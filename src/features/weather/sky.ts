@@ -6,6 +6,7 @@ export const skySchema = z
   .enum([
     'thunderstorm',
     'hail',
+    'sleet',
     'snow',
     'rain',
     'drizzle',
@@ -26,7 +27,8 @@ export type Sky = z.infer<typeof skySchema>;
 /** METAR codes, from the most to the least significant for a passenger. */
 const SKY_CODES: [Sky, string[]][] = [
   ['thunderstorm', ['TS']],
-  ['hail', ['GR', 'GS', 'PL']],
+  ['hail', ['GR', 'GS']],
+  ['sleet', ['PL']],
   ['snow', ['SN', 'SG']],
   ['rain', ['RA']],
   ['drizzle', ['DZ']],
@@ -44,10 +46,17 @@ const SKY_CODES: [Sky, string[]][] = [
 /** Sky groups that the parser leaves out of `clouds`. */
 const OTHER_SKY_CODE_PATTERN = /\b(CAVOK|CLR|NCD)\b|\bVV(?=[\d/]{3})/g;
 
+/** Weather in the vicinity, and shallow or drifting weather below eye level. */
+const IGNORED_QUALIFIERS: (string | undefined)[] = ['VC', 'MI', 'DR'];
+
 export function classifySky(metar: IMetar): Sky {
   const reportedCodes: (string | undefined)[] = [
     ...metar.weatherConditions
-      .filter(({intensity}) => intensity !== 'VC')
+      .filter(
+        ({intensity, descriptive}) =>
+          !IGNORED_QUALIFIERS.includes(intensity) &&
+          !IGNORED_QUALIFIERS.includes(descriptive),
+      )
       .flatMap(({descriptive, phenomenons}) => [descriptive, ...phenomenons]),
     ...metar.clouds.map(({quantity}) => quantity),
     ...(metar.message.match(OTHER_SKY_CODE_PATTERN) ?? []),
