@@ -4,7 +4,7 @@ function chooseFile(): Promise<File | undefined> {
   return new Promise(resolve => {
     const input = document.createElement('input');
     input.type = 'file';
-    input.accept = 'image/png,image/jpeg,image/webp';
+    input.accept = 'image/*';
     input.onchange = () => resolve(input.files?.[0]);
     input.oncancel = () => resolve(undefined);
     input.click();
@@ -26,6 +26,7 @@ export const fakeImagePicker: ImagePicker = {
     canvas
       .getContext('2d')
       ?.drawImage(image, 0, 0, canvas.width, canvas.height);
-    return URL.createObjectURL(await canvas.convertToBlob({type: file.type}));
+    const type = file.type === 'image/jpeg' ? file.type : 'image/png';
+    return URL.createObjectURL(await canvas.convertToBlob({type}));
   },
 };

@@ -2,7 +2,7 @@ import {launchImageLibrary} from 'react-native-image-picker';
 
 import type {ImagePicker} from '../ImagePicker';
 
-/** Below 1, iOS also re-encodes a HEIC photo that needs no resizing. PNG keeps its transparency. */
+/** Below 1, the library also re-encodes an image that needs no resizing. Its patch keeps transparency. */
 const JPEG_QUALITY = 0.9;
 
 /** The system photo picker needs no permission. */
