@@ -3,8 +3,8 @@ import {brandingAtom} from '@/atoms/branding';
 import {saveCrewMemberAtom} from '@/atoms/crew';
 import {createAppStore} from '@/atoms/services';
 import {importImage, removeUnusedImages} from '@/features/images/imageFiles';
+import {importLogo} from '@/features/images/importLogo';
 import type {Airport} from '@/models/Airport';
-import {importLogo} from '@/screens/BrandingScreen/importLogo';
 import type {Services} from '@/services/Services';
 
 import {loadSampleFlights} from './loadSampleFlights';

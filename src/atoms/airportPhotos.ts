@@ -1,6 +1,7 @@
 import {atom} from 'jotai';
 import {z} from 'zod';
 
+import {isCityPictureId} from '@/constants/cityPictures';
 import {
   IMAGE_RECORD_KEYS,
   importImage,
@@ -27,7 +28,8 @@ export const hasArrivalPictureAtom = atom(get => {
     get(servicesAtom).device.isTablet && get(settingsAtom).cityPictureEnabled;
   const photoPaths = get(photoPathsByAirportIdAtom);
   return (airport: Airport) =>
-    isEnabled && (photoPaths.has(airport.id) || airport.cityPictureId !== null);
+    isEnabled &&
+    (photoPaths.has(airport.id) || isCityPictureId(airport.cityPictureId));
 });
 
 export const saveAirportPhotoAtom = atom(

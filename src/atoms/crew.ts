@@ -1,6 +1,7 @@
+import {sort} from 'd3-array';
 import {atom} from 'jotai';
 
-import {moveCrewMember, sortCrew} from '@/features/crew/crewOrder';
+import {moveCrewMember} from '@/features/crew/moveCrewMember';
 import {IMAGE_RECORD_KEYS} from '@/features/images/imageFiles';
 import {crewMemberSchema, type CrewProfile} from '@/models/CrewMember';
 import {createId} from '@/utils/createId';
@@ -14,7 +15,9 @@ const crew = createCollectionAtoms(
   crewMemberSchema,
 );
 
-export const crewMembersAtom = atom(get => sortCrew(get(crew.itemsAtom)));
+export const crewMembersAtom = atom(get =>
+  sort(get(crew.itemsAtom), member => member.sortOrder),
+);
 
 export const flightCrewAtom = atom(get =>
   get(crewMembersAtom).filter(member => member.isOnFlight),

@@ -5,6 +5,8 @@ import {useServices} from '@/services/ServicesContext';
 
 import {useGuardedAction} from './useGuardedAction';
 
+export type ImagePickerState = ReturnType<typeof useImagePicker>;
+
 /** `onPick` receives a temporary file. `isPicking` stays true until it has finished. */
 export function useImagePicker(
   maxSizePx: number,

@@ -5,14 +5,13 @@ import {refreshWeatherAtom, weatherReportsAtom} from '@/atoms/weather';
 import {MINUTE_MS} from '@/constants/time';
 import {isReportCurrent} from '@/features/weather/reportAge';
 import type {Airport} from '@/models/Airport';
-import type {WeatherReport} from '@/models/WeatherReport';
 
 import {useCurrentTimeMs} from './useCurrentTimeMs';
 
 const CHECK_INTERVAL_MS = MINUTE_MS;
 
-/** Returns the current cached report. While there is none, it asks the source at every check. */
-export function useWeatherReport(airport: Airport): WeatherReport | undefined {
+/** Returns the cached report that is current at `nowMs`. While there is none, it asks the source at every check. */
+export function useWeatherReport(airport: Airport) {
   const nowMs = useCurrentTimeMs(CHECK_INTERVAL_MS);
   const refreshWeather = useSetAtom(refreshWeatherAtom);
   const report = useAtomValue(weatherReportsAtom).find(
@@ -26,5 +25,5 @@ export function useWeatherReport(airport: Airport): WeatherReport | undefined {
     }
   }, [airport, nowMs, refreshWeather, report]);
 
-  return report;
+  return {report, nowMs};
 }

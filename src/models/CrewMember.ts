@@ -1,5 +1,7 @@
 import {z} from 'zod';
 
+export const MAX_CREW_PHOTO_SIZE_PX = 1024;
+
 export const crewMemberSchema = z.object({
   id: z.string().min(1),
   name: z.string().min(1),

@@ -1,31 +1,53 @@
 import {defineScenario} from './fixtures';
 
-defineScenario('crew and branding', ['tablet'], async (app, captureState) => {
+const LONGEST_WELCOME_TEXT =
+  'Welcome on board. Make yourself comfortable, and enjoy the view across the Alps.';
+const LONGEST_NAME = 'Sample Crew Member With The Longest Name';
+
+defineScenario('crew', ['tablet'], async (app, captureState) => {
   await app.downloadRegion('Europe');
-  await app.pressButton('Back');
-  await app.pressButton(/^Branding/);
-  await captureState('branding-default');
   await app.pressButton('Back');
   await app.pressButton(/^Crew/);
   await captureState('crew-empty');
   await app.pressButton('Add crew member');
   await app.pressButton('Save');
   await captureState('crew_form-errors');
-  for (const camera of ['granted', 'denied', 'blocked', 'no_hardware']) {
+
+  await app.enterText('Name', LONGEST_NAME);
+  for (const camera of ['denied', 'blocked', 'no_hardware', 'granted']) {
     await app.setDevice({camera});
     await app.pressButton('Take photo');
     await captureState(`camera-${camera}`);
-    await app.pressButton(/^Close/);
   }
+  await app.pressButton('Capture photo');
+  await captureState('camera-review');
+  await app.pressButton('Close camera');
+  await app.pressButton('Save');
 
   await app.loadSampleData();
-  await app.pressButton(/^Branding/);
-  await captureState('branding-logo');
-  await app.pressButton('Back');
   await app.pressButton(/^Crew/);
   await captureState('crew-list');
-  await app.pressButton(/^Edit /);
+  await app.pressButton('Reorder');
+  await captureState('crew-reorder');
+  await app.pressButton(/^Edit Sample Captain/);
   await captureState('crew_form-edit');
+  await app.pressButton('Delete crew member');
+  await captureState('crew_form-delete');
+});
+
+defineScenario('branding', ['tablet'], async (app, captureState) => {
+  await app.downloadRegion('Europe');
+  await app.setDevice({network: 'offline'});
+  await app.pressButton('Back');
+  await app.pressButton(/^Branding/);
+  await captureState('branding-default');
+
+  await app.loadSampleData();
+  await app.setDevice({network: 'online'});
+  await app.pressButton(/^Branding/);
+  await captureState('branding-logo');
+  await app.enterText('Welcome text', LONGEST_WELCOME_TEXT);
+  await captureState('branding-longest_text');
 });
 
 defineScenario(

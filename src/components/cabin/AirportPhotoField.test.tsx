@@ -17,6 +17,12 @@ async function renderField({isTablet = true} = {}) {
   return services;
 }
 
+async function addAndRemovePhoto() {
+  await pressButton('Choose photo');
+  await pressButton('Remove photo');
+  await pressButton('Remove');
+}
+
 describe('AirportPhotoField', () => {
   it('renders nothing on a phone', async () => {
     await renderField({isTablet: false});
@@ -36,13 +42,18 @@ describe('AirportPhotoField', () => {
   });
 
   it('returns to the poster when the photo is removed', async () => {
-    const services = await renderField();
-    await pressButton('Choose photo');
+    await renderField();
 
-    await pressButton('Remove photo');
-    await pressButton('Remove');
+    await addAndRemovePhoto();
 
     expect(await screen.findByLabelText('Poster of Rome')).toBeOnTheScreen();
+  });
+
+  it('deletes the file of a removed photo', async () => {
+    const services = await renderField();
+
+    await addAndRemovePhoto();
+
     expect(listImagePaths(services)).toEqual([]);
   });
 

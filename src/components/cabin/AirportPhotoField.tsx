@@ -1,6 +1,5 @@
 import {useAtomValue, useSetAtom} from 'jotai';
 import ImagePlus from 'lucide-react-native/icons/image-plus';
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
@@ -15,7 +14,7 @@ import type {Airport} from '@/models/Airport';
 import {useServices} from '@/services/ServicesContext';
 
 import {Button} from '../Button';
-import {ConfirmSheet} from '../ConfirmSheet';
+import {DestructiveButton} from '../DestructiveButton';
 import {Section} from '../Section';
 import {AirportPicture} from './AirportPicture';
 
@@ -31,7 +30,6 @@ export function AirportPhotoField({airport}: {airport: Airport}) {
   const {pickImage, isPicking} = useImagePicker(MAX_PHOTO_SIZE_PX, sourceUri =>
     savePhoto(airport.id, sourceUri),
   );
-  const [isConfirming, setIsConfirming] = useState(false);
 
   if (!device.isTablet) {
     return null;
@@ -59,27 +57,20 @@ export function AirportPhotoField({airport}: {airport: Airport}) {
           onPress={pickImage}
         />
         {hasPhoto && (
-          <Button
+          <DestructiveButton
             label={t('cabin.airportPhoto.remove')}
-            variant="destructiveTinted"
-            size="small"
             isDisabled={isPicking}
-            onPress={() => setIsConfirming(true)}
+            confirmation={{
+              title: t('cabin.airportPhoto.removeTitle'),
+              message: t('cabin.airportPhoto.removeMessage'),
+              confirmLabel: t('cabin.airportPhoto.removeConfirm'),
+            }}
+            onConfirm={() =>
+              runAction('airportPhoto.remove', () => removePhoto(airport.id))
+            }
           />
         )}
       </View>
-      <ConfirmSheet
-        isVisible={isConfirming}
-        isDestructive
-        title={t('cabin.airportPhoto.removeTitle')}
-        message={t('cabin.airportPhoto.removeMessage')}
-        confirmLabel={t('cabin.airportPhoto.removeConfirm')}
-        onCancel={() => setIsConfirming(false)}
-        onConfirm={() => {
-          setIsConfirming(false);
-          runAction('airportPhoto.remove', () => removePhoto(airport.id));
-        }}
-      />
     </Section>
   );
 }

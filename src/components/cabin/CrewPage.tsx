@@ -19,7 +19,7 @@ export function CrewPage() {
   const members = useAtomValue(flightCrewAtom);
   const {contentWidth, contentHeight, isLarge, onLayout} = usePageLayout();
   const title = isLarge ? LARGE_TITLE : COMPACT_TITLE;
-  const {grid, groupCount, groupSize} = calculateCrewGrid(members.length, {
+  const {grid, groupCount, groupSize} = calculateCrewGrid(members, {
     width: contentWidth,
     height: contentHeight - title.height,
   });

@@ -1,6 +1,7 @@
 import Clock from 'lucide-react-native/icons/clock';
 import Route from 'lucide-react-native/icons/route';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 import {twJoin} from 'tailwind-merge';
 
 import {getDisplayCity} from '@/features/airports/getDisplayCity';
@@ -14,41 +15,47 @@ import {Readout} from '../display/Readout';
 import {WeatherReadouts} from './WeatherReadouts';
 import type {WelcomePlan} from './WelcomePlan';
 
+/** In points. A narrower window needs compact readouts for two columns. */
+const MIN_WIDTH_FOR_DEFAULT_SIZE = 360;
+
 export function DestinationPanel({plan}: {plan: WelcomePlan}) {
   const {origin, destination, units} = plan;
   const {t} = useTranslation();
-  const {isLandscape, isLarge, isWide} = useWindowLayout();
-  const isSingleRow = isWide && isLandscape;
+  const {width, isLandscape, isLarge, isWide} = useWindowLayout();
   const localTime = useLocalTime(destination.timeZone);
   const distanceNm = calculateDistanceNm(origin, destination);
-  const readoutClassName = isSingleRow ? undefined : 'min-w-[46%]';
+  const size = width < MIN_WIDTH_FOR_DEFAULT_SIZE ? 'compact' : undefined;
+  const groupClasses = twJoin(
+    'grow',
+    isWide && isLandscape ? 'flex-row justify-around gap-6' : 'gap-4',
+  );
 
   return (
     <DisplayPanel
       className={twJoin(
         'flex-row',
-        isLarge ? 'px-8 py-6' : 'p-4',
-        isSingleRow ? 'justify-between gap-6' : 'flex-wrap gap-4',
+        isLarge ? 'gap-6 px-8 py-6' : 'gap-2 p-3.5',
       )}>
-      <Readout
-        icon={Clock}
-        label={t('cabin.welcome.localTime', {
-          city: getDisplayCity(destination),
-        })}
-        quantity={{value: localTime, unit: ''}}
-        className={twJoin('shrink', readoutClassName)}
-      />
-      <WeatherReadouts
-        airport={destination}
-        units={units}
-        readoutClassName={readoutClassName}
-      />
-      <Readout
-        icon={Route}
-        label={t('cabin.welcome.distance')}
-        quantity={formatDistance(distanceNm, units.distanceUnit)}
-        className={readoutClassName}
-      />
+      <View className={twJoin('shrink', groupClasses)}>
+        <Readout
+          icon={Clock}
+          label={t('cabin.welcome.localTime', {
+            city: getDisplayCity(destination),
+          })}
+          quantity={{value: localTime, unit: ''}}
+          size={size}
+          className="shrink"
+        />
+        <Readout
+          icon={Route}
+          label={t('cabin.welcome.distance')}
+          quantity={formatDistance(distanceNm, units.distanceUnit)}
+          size={size}
+        />
+      </View>
+      <View className={groupClasses}>
+        <WeatherReadouts airport={destination} units={units} size={size} />
+      </View>
     </DisplayPanel>
   );
 }

@@ -1,5 +1,6 @@
+import {fitText, type TextLimits} from '@/features/text/fitText';
+
 import {DisplayText} from '../display/DisplayText';
-import {calculateFontSize, type TextLimits} from './calculateFontSize';
 
 const LINE_HEIGHT_RATIO = 1.15;
 const LETTER_SPACING_RATIO = -0.025;
@@ -10,7 +11,7 @@ interface Props extends TextLimits {
 
 /** The title of a cabin page, as large as its limits allow. */
 export function Headline({text, ...limits}: Props) {
-  const fontSize = calculateFontSize(text, limits);
+  const {fontSize} = fitText(text, limits);
   return (
     <DisplayText
       role="heading"

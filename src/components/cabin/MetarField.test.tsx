@@ -28,6 +28,11 @@ describe('MetarField', () => {
     expect(
       screen.getByText('Clear: 24 °C · Variable wind: 3 kt'),
     ).toBeOnTheScreen();
+  });
+
+  it('shows when the report expires', async () => {
+    await renderField('LIRA 010950Z 23012KT CAVOK 24/14');
+
     expect(
       screen.getByText('Observed at 09:50 UTC. Shown until 12:50 UTC.'),
     ).toBeOnTheScreen();

@@ -8,9 +8,9 @@ import {HOUR_MS, MINUTE_MS, SECOND_MS} from '@/constants/time';
 import {getCurrentPageName} from '../../../test/displayActions';
 import {emitFix} from '../../../test/emitFixes';
 import {ROME_CIAMPINO} from '../../../test/factories/airports';
-import {seedActiveFlight} from '../../../test/factories/flights';
 import {createFakeServices} from '../../../test/fakes/createFakeServices';
-import {advanceTime, renderApp, restartApp} from '../../../test/renderApp';
+import {advanceTime, restartApp} from '../../../test/renderApp';
+import {renderDisplay} from '../../../test/renderDisplay';
 
 const WEATHER = {tempC: 18, sky: 'clear', windDirDeg: 270, windKt: 8};
 
@@ -21,8 +21,7 @@ beforeEach(() => {
 });
 
 async function showWelcome(planOverrides = {}) {
-  seedActiveFlight(services, {welcomeEnabled: true, ...planOverrides});
-  await renderApp(services);
+  await renderDisplay({welcomeEnabled: true, ...planOverrides}, services);
 }
 
 async function emitFixes(fixCount, speedKt) {
@@ -95,7 +94,7 @@ describe('weather', () => {
     expect(screen.getByText('Weather unavailable')).toBeOnTheScreen();
   });
 
-  it('accepts an answer within 10 s', async () => {
+  it('accepts a response within 10 s', async () => {
     delayWeather(9 * SECOND_MS);
     await showWelcome();
 
@@ -104,7 +103,7 @@ describe('weather', () => {
     expect(screen.getByLabelText('Clear: 18 °C')).toBeOnTheScreen();
   });
 
-  it('treats an answer after 10 s as a refusal', async () => {
+  it('ignores a response after the 10 s timeout', async () => {
     delayWeather(11 * SECOND_MS);
     await showWelcome();
 
@@ -113,7 +112,7 @@ describe('weather', () => {
     expect(screen.getByText('Weather unavailable')).toBeOnTheScreen();
   });
 
-  it('asks again a minute after a refusal', async () => {
+  it('retries a minute after an empty response', async () => {
     await showWelcome();
     services.weatherSource.getReport.mockResolvedValue(WEATHER);
 

@@ -1,49 +1,56 @@
 import fc from 'fast-check';
 
-import {
-  calculateCrewGrid,
-  CARD_GAP,
-  LINE_HEIGHT_RATIO,
-  MAX_TEXT_LINE_COUNT,
-} from './calculateCrewGrid';
+import {calculateCardLayout} from './calculateCardLayout';
+import {calculateCrewGrid, CARD_GAP} from './calculateCrewGrid';
 
 const LANDSCAPE_AREA = {width: 1066, height: 626};
+const SHORT_TEXT = {name: 'Member', position: 'Captain'};
+const LONGEST_TEXT = {name: 'W'.repeat(40), position: 'W'.repeat(30)};
+
+function calculateGrid(memberCount, area, cardText = SHORT_TEXT) {
+  return calculateCrewGrid(Array(memberCount).fill(cardText), area);
+}
 
 describe('calculateCrewGrid', () => {
   it.each([1, 2, 5, 9])('shows %i members at once on a tablet', memberCount => {
-    expect(calculateCrewGrid(memberCount, LANDSCAPE_AREA).groupCount).toBe(1);
+    expect(calculateGrid(memberCount, LANDSCAPE_AREA).groupCount).toBe(1);
   });
 
   it('divides 30 members into equal groups', () => {
-    expect(calculateCrewGrid(30, LANDSCAPE_AREA)).toMatchObject({
+    expect(calculateGrid(30, LANDSCAPE_AREA)).toMatchObject({
       groupCount: 2,
       groupSize: 15,
     });
   });
 
-  it('fits the area with the longest text on every card', () => {
+  it('fits any area with the whole text on every card', () => {
+    const memberCounts = fc.integer({min: 1, max: 30});
     const areas = fc.record({
       width: fc.integer({min: 280, max: 1300}),
       height: fc.integer({min: 300, max: 1300}),
     });
+    const cardTexts = fc.constantFrom(SHORT_TEXT, LONGEST_TEXT);
 
     fc.assert(
-      fc.property(fc.integer({min: 1, max: 30}), areas, (memberCount, area) => {
-        const {grid, groupSize} = calculateCrewGrid(memberCount, area);
-        const rowCount = Math.ceil(groupSize / grid.columnCount);
-        const textHeight =
-          (grid.nameFontSize + grid.positionFontSize) *
-          LINE_HEIGHT_RATIO *
-          MAX_TEXT_LINE_COUNT;
-        const cardHeight = grid.photoSize + textHeight + 3 * grid.padding;
+      fc.property(
+        memberCounts,
+        areas,
+        cardTexts,
+        (memberCount, area, cardText) => {
+          const {grid, groupSize} = calculateGrid(memberCount, area, cardText);
+          const rowCount = Math.ceil(groupSize / grid.columnCount);
+          const cardHeight =
+            grid.photoSize +
+            calculateCardLayout(cardText, grid.cardWidth).heightWithoutPhoto;
 
-        expect(
-          grid.columnCount * (grid.cardWidth + CARD_GAP) - CARD_GAP,
-        ).toBeLessThanOrEqual(area.width);
-        expect(
-          rowCount * (cardHeight + CARD_GAP) - CARD_GAP,
-        ).toBeLessThanOrEqual(area.height);
-      }),
+          expect(
+            grid.columnCount * (grid.cardWidth + CARD_GAP) - CARD_GAP,
+          ).toBeLessThanOrEqual(area.width);
+          expect(
+            rowCount * (cardHeight + CARD_GAP) - CARD_GAP,
+          ).toBeLessThanOrEqual(area.height);
+        },
+      ),
       {seed: 1},
     );
   });

@@ -2,7 +2,7 @@ import {z} from 'zod';
 
 import {i18n} from '@/i18n';
 import type {CrewProfile} from '@/models/CrewMember';
-import {collapseWhitespace} from '@/utils/collapseWhitespace';
+import {createTextSchema} from '@/utils/createTextSchema';
 
 const MAX_NAME_LENGTH = 40;
 const MAX_POSITION_LENGTH = 30;
@@ -10,16 +10,11 @@ const MAX_POSITION_LENGTH = 30;
 const STANDARD_POSITIONS = ['captain', 'first_officer', 'cabin_crew'] as const;
 export const POSITION_OPTIONS = [...STANDARD_POSITIONS, 'other'] as const;
 
-function createTextSchema(requiredMessage: string, limit: number) {
-  return z
-    .string()
-    .overwrite(collapseWhitespace)
-    .min(1, requiredMessage)
-    .max(limit, i18n.t('crew.form.tooLong', {limit}));
-}
-
 const commonFields = {
-  name: createTextSchema(i18n.t('crew.form.nameRequired'), MAX_NAME_LENGTH),
+  name: createTextSchema(MAX_NAME_LENGTH).min(
+    1,
+    i18n.t('crew.form.nameRequired'),
+  ),
   photoPath: z.string().nullable(),
 };
 
@@ -33,9 +28,9 @@ export const crewFormSchema = z
     z.object({
       ...commonFields,
       positionOption: z.literal('other'),
-      otherPosition: createTextSchema(
+      otherPosition: createTextSchema(MAX_POSITION_LENGTH).min(
+        1,
         i18n.t('crew.form.positionRequired'),
-        MAX_POSITION_LENGTH,
       ),
     }),
   ])
@@ -64,7 +59,7 @@ export function createFormValues({
     : {name, photoPath, positionOption: 'other', otherPosition: position};
 }
 
-/** Suggests the first pilot's position that nobody holds, and then cabin crew. */
+/** The position is the first standard one that no member has, or else cabin crew. */
 export function createEmptyProfile(crew: readonly CrewProfile[]): CrewProfile {
   const vacantPosition = STANDARD_POSITIONS.map(option =>
     i18n.t(`crew.position.${option}`),

@@ -73,6 +73,14 @@ describe('analyzeLogo', () => {
     expect(analyzeLogo(fileBytes, SIZE_PX).tone).toBe('opaque');
   });
 
+  it('refuses a format that the picker did not convert', () => {
+    const fileBytes = new TextEncoder().encode('GIF89a');
+
+    expect(() => analyzeLogo(fileBytes, SIZE_PX)).toThrow(
+      'neither a PNG nor a JPEG',
+    );
+  });
+
   it('refuses a fully transparent image', () => {
     expect(() => analyzeRectangles()).toThrow('No pixel has alpha');
   });

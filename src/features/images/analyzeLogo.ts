@@ -13,7 +13,7 @@ const MIN_DARK_OUTLINE_RATIO = 0.15;
 
 type LogoAppearance = Pick<Logo, 'boundsPx' | 'tone'>;
 
-/** Finds the part of an image file that holds the logo, and its tone. */
+/** Finds the part of a PNG or JPEG file that holds the logo, and its tone. */
 export function analyzeLogo(
   fileBytes: Uint8Array,
   sizePx: Logo['sizePx'],
@@ -23,11 +23,10 @@ export function analyzeLogo(
     const pixels = new Uint8Array(UPNG.toRGBA8(image)[0]);
     return analyzePixels(pixels, image.width, image.height);
   }
-  // GIF and WebP are not decoded. They can be transparent, and most logos are dark.
-  return {
-    boundsPx: {x: 0, y: 0, ...sizePx},
-    tone: hasSignature(fileBytes, JPEG_SIGNATURE) ? 'opaque' : 'dark',
-  };
+  if (hasSignature(fileBytes, JPEG_SIGNATURE)) {
+    return {boundsPx: {x: 0, y: 0, ...sizePx}, tone: 'opaque'};
+  }
+  throw new Error('fileBytes has neither a PNG nor a JPEG signature');
 }
 
 function hasSignature(fileBytes: Uint8Array, signature: number[]): boolean {

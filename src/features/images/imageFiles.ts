@@ -18,7 +18,7 @@ export async function importImage(
   fileStore: FileStore,
   sourceUri: string,
 ): Promise<string> {
-  const extension = /\.(gif|png|webp)$/i.exec(sourceUri)?.[1] ?? 'jpg';
+  const extension = sourceUri.endsWith('.png') ? 'png' : 'jpg';
   const path = `${IMAGE_DIRECTORY}/${createId()}.${extension}`;
   await fileStore.importImage(sourceUri, path);
   return path;

@@ -1,4 +1,4 @@
-import {screen, within} from '@testing-library/react-native';
+import {fireEvent, screen, within} from '@testing-library/react-native';
 import {Image} from 'react-native';
 
 import {brandingAtom} from '@/atoms/branding';
@@ -10,10 +10,15 @@ import {createFakeServices} from '../../../test/fakes/createFakeServices';
 import {listImagePaths} from '../../../test/listImagePaths';
 import {enterText, pressButton, renderApp} from '../../../test/renderApp';
 
+const JPEG_BYTES = Uint8Array.of(0xff, 0xd8, 0xff, 0xe0);
+
 let services;
 
 beforeEach(async () => {
   services = createFakeServices({isTablet: true});
+  services.fileStore.importImage = async (_sourceUri, targetPath) => {
+    services.fileStore.files.set(targetPath, JPEG_BYTES);
+  };
   seedInstalledRegion(services);
   seedPastFlight(services);
   await renderApp(services);
@@ -101,7 +106,15 @@ describe('the logo', () => {
     expect(listImagePaths(services)).toEqual([logo.path]);
   });
 
-  it('is refused when the file is no readable image', async () => {
+  it('disables Save until it has been imported', async () => {
+    services.imagePicker.pickImage.mockReturnValue(new Promise(() => {}));
+
+    fireEvent.press(screen.getByRole('button', {name: 'Choose logo'}));
+
+    expect(screen.getByRole('button', {name: 'Save'})).toBeDisabled();
+  });
+
+  it('is refused when the file is not a readable image', async () => {
     jest
       .spyOn(Image, 'getSize')
       .mockImplementationOnce((_uri, _onSuccess, onFailure) =>

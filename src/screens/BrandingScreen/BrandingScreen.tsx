@@ -17,7 +17,8 @@ import {useBrandingForm} from './useBrandingForm';
 export function BrandingScreen() {
   const {t} = useTranslation();
   const {isWide, isLandscape} = useWindowLayout();
-  const {control, isDirty, isFinished, submitForm} = useBrandingForm();
+  const {control, logoPicker, isDirty, isFinished, submitForm} =
+    useBrandingForm();
   const isSideBySide = isWide && isLandscape;
 
   const textSection = (
@@ -38,12 +39,18 @@ export function BrandingScreen() {
   return (
     <Screen
       title={t('branding.title')}
-      footer={<Button label={t('common.save')} onPress={submitForm} />}>
+      footer={
+        <Button
+          label={t('common.save')}
+          isDisabled={logoPicker.isPicking}
+          onPress={submitForm}
+        />
+      }>
       <View className={isSideBySide ? 'grow flex-row gap-10' : 'grow gap-6'}>
         <View className={isSideBySide ? 'flex-1' : undefined}>
           <Columns
             start={textSection}
-            end={<LogoField control={control} />}
+            end={<LogoField control={control} picker={logoPicker} />}
             isStacked={isSideBySide}
           />
         </View>

@@ -21,8 +21,9 @@ async function openBriefings(services = createFakeServices()) {
   return services;
 }
 
-const readSavedBriefings = services =>
-  createAppStore(services).get(briefingsAtom);
+function readSavedBriefings(services) {
+  return createAppStore(services).get(briefingsAtom);
+}
 
 it('saves the text, switch and voice of a slot', async () => {
   const services = await openBriefings();

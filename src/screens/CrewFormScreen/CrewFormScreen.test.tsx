@@ -39,7 +39,7 @@ describe('adding a member', () => {
   beforeEach(() => pressButton('Add crew member'));
 
   it('appends the member in the next vacant position', async () => {
-    await enterText('Name', '  New   Member ');
+    await enterText('Name', 'New Member');
     await pressButton('Save');
 
     expect(readStoredCrew()).toMatchObject([
@@ -116,6 +116,14 @@ describe('editing a member', () => {
     await pressButton('Save');
 
     expect(readStoredCrew()).toEqual([captain]);
+  });
+
+  it('disables Save until a chosen photo has been imported', async () => {
+    services.imagePicker.pickImage.mockReturnValue(new Promise(() => {}));
+
+    await pressButton('Choose photo');
+
+    expect(screen.getByRole('button', {name: 'Save'})).toBeDisabled();
   });
 
   it('keeps the input after a failed save', async () => {

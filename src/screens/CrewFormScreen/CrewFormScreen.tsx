@@ -1,43 +1,25 @@
+import Trash2 from 'lucide-react-native/icons/trash-2';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {twJoin} from 'tailwind-merge';
 
 import {Button} from '@/components/Button';
-import {Columns} from '@/components/Columns';
+import {DestructiveButton} from '@/components/DestructiveButton';
 import {FormTextField} from '@/components/FormTextField';
 import {Screen} from '@/components/Screen';
 import {UnsavedChangesGuard} from '@/components/UnsavedChangesGuard';
 import {useWindowLayout} from '@/hooks/useWindowLayout';
 import type {RouteProps} from '@/navigation/routeParams';
 
-import {DeleteMemberButton} from './components/DeleteMemberButton';
 import {PhotoField} from './components/PhotoField';
 import {PositionField} from './components/PositionField';
 import {useCrewForm} from './useCrewForm';
 
 export function CrewFormScreen({route}: RouteProps<'CrewForm'>) {
   const {t} = useTranslation();
-  const {isLandscape} = useWindowLayout();
+  const {isWide, isLandscape} = useWindowLayout();
+  const isSideBySide = isWide && isLandscape;
   const {control, member, ...form} = useCrewForm(route.params?.crewMemberId);
-
-  const photoField = <PhotoField control={control} />;
-  const textFields = (
-    <>
-      <FormTextField
-        control={control}
-        name="name"
-        label={t('crew.form.name')}
-        caption={t('crew.form.nameCaption')}
-        autoCapitalize="words"
-        autoCorrect={false}
-      />
-      <PositionField control={control} />
-      {member && (
-        <DeleteMemberButton
-          name={member.name}
-          onDelete={() => form.deleteMember(member.id)}
-        />
-      )}
-    </>
-  );
 
   return (
     <Screen
@@ -45,11 +27,43 @@ export function CrewFormScreen({route}: RouteProps<'CrewForm'>) {
       footer={
         <Button
           label={t('common.save')}
-          isDisabled={form.isSubmitting || form.isFinished}
+          isDisabled={!form.canSave}
           onPress={form.submitForm}
         />
       }>
-      <Columns start={photoField} end={textFields} isStacked={!isLandscape} />
+      <View className={isSideBySide ? 'grow flex-row gap-10' : 'gap-6'}>
+        <View className={twJoin(isSideBySide && 'flex-1')}>
+          <PhotoField
+            control={control}
+            picker={form.photoPicker}
+            onCapture={form.importPhoto}
+          />
+        </View>
+        <View className={twJoin('gap-6', isSideBySide && 'flex-1')}>
+          <FormTextField
+            control={control}
+            name="name"
+            label={t('crew.form.name')}
+            caption={t('crew.form.nameCaption')}
+            autoCapitalize="words"
+            autoCorrect={false}
+          />
+          <PositionField control={control} />
+          {member && (
+            <DestructiveButton
+              label={t('crew.form.delete')}
+              icon={Trash2}
+              confirmation={{
+                title: t('crew.form.deleteTitle', {name: member.name}),
+                message: t('crew.form.deleteMessage'),
+                confirmLabel: t('common.delete'),
+              }}
+              onConfirm={() => form.deleteMember(member.id)}
+              className="self-start"
+            />
+          )}
+        </View>
+      </View>
       <UnsavedChangesGuard
         isDirty={form.isDirty}
         isFinished={form.isFinished}

@@ -15,13 +15,17 @@ import {
   crewFormSchema,
   type CrewFormValues,
 } from '@/features/crew/crewForm';
+import {importImage} from '@/features/images/imageFiles';
 import {useGuardedAction} from '@/hooks/useGuardedAction';
 import {useImageCleanup} from '@/hooks/useImageCleanup';
-import type {CrewProfile} from '@/models/CrewMember';
+import {useImagePicker} from '@/hooks/useImagePicker';
+import {MAX_CREW_PHOTO_SIZE_PX, type CrewProfile} from '@/models/CrewMember';
+import {useServices} from '@/services/ServicesContext';
 
 export type CrewFormControl = ReturnType<typeof useCrewForm>['control'];
 
 export function useCrewForm(crewMemberId: string | undefined) {
+  const {fileStore} = useServices();
   const crew = useAtomValue(crewMembersAtom);
   const addMember = useSetAtom(addCrewMemberAtom);
   const saveMember = useSetAtom(saveCrewMemberAtom);
@@ -30,7 +34,7 @@ export function useCrewForm(crewMemberId: string | undefined) {
   // State keeps a deleted member on screen until the closing transition ends.
   const [member] = useState(() => crew.find(({id}) => id === crewMemberId));
   const [isFinished, setIsFinished] = useState(false);
-  const {control, formState, handleSubmit} = useForm<
+  const {control, formState, handleSubmit, setValue} = useForm<
     CrewFormValues,
     unknown,
     CrewProfile
@@ -38,7 +42,13 @@ export function useCrewForm(crewMemberId: string | undefined) {
     resolver: zodResolver(crewFormSchema),
     defaultValues: createFormValues(member ?? createEmptyProfile(crew)),
   });
+  const photoPicker = useImagePicker(MAX_CREW_PHOTO_SIZE_PX, importPhoto);
   useImageCleanup();
+
+  async function importPhoto(sourceUri: string) {
+    const photoPath = await importImage(fileStore, sourceUri);
+    setValue('photoPath', photoPath, {shouldDirty: true});
+  }
 
   const submitForm = handleSubmit(async profile =>
     setIsFinished(
@@ -56,8 +66,10 @@ export function useCrewForm(crewMemberId: string | undefined) {
     control,
     member,
     isDirty: formState.isDirty,
-    isSubmitting: formState.isSubmitting,
     isFinished,
+    canSave: !formState.isSubmitting && !photoPicker.isPicking && !isFinished,
+    photoPicker,
+    importPhoto,
     submitForm,
     deleteMember,
   };

@@ -42,9 +42,11 @@ function listMemberNumbers() {
 
 async function dragFirstRow(rowCount, finalState = State.END) {
   const translationY = rowCount * ROW_HEIGHT;
-  await fireEventAsync(getRows()[0], 'layout', {
-    nativeEvent: {layout: {height: ROW_HEIGHT}},
-  });
+  for (const row of getRows()) {
+    await fireEventAsync(row, 'layout', {
+      nativeEvent: {layout: {height: ROW_HEIGHT}},
+    });
+  }
   await advanceTime(0);
   await act(async () =>
     fireGestureHandler(getByGestureTestId('drag-row-0'), [

@@ -56,6 +56,12 @@ it('groups flights by the month at their origin, newest first', async () => {
   ]);
 });
 
+it('totals the distance of all flights', async () => {
+  await openFlights([OUTBOUND, INBOUND]);
+
+  expect(screen.getByLabelText('Total distance: 1,624 NM')).toBeOnTheScreen();
+});
+
 it('marks a flight that never took off', async () => {
   await openFlights([{arrivedAt: null, flownDistanceNm: 0}]);
 

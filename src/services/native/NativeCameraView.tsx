@@ -7,9 +7,10 @@ import {
   type CameraPhotoOutput,
 } from 'react-native-vision-camera';
 
+import {MAX_CREW_PHOTO_SIZE_PX} from '@/models/CrewMember';
+
 import type {CameraViewProps} from '../CameraView';
 
-const MAX_PHOTO_SIZE_PX = 1024;
 const JPEG_QUALITY_PERCENT = 85;
 
 /** A camera may exceed `targetResolution`. Re-encoding also applies the rotation and drops EXIF data. */
@@ -19,7 +20,7 @@ async function captureSmallPhoto(output: CameraPhotoOutput): Promise<string> {
     const image = await photo.toImageAsync();
     const scale = Math.min(
       1,
-      MAX_PHOTO_SIZE_PX / Math.max(image.width, image.height),
+      MAX_CREW_PHOTO_SIZE_PX / Math.max(image.width, image.height),
     );
     const resizedImage = await image.resizeAsync(
       Math.round(image.width * scale),

@@ -6,22 +6,18 @@ import {View} from 'react-native';
 import {Button} from '@/components/Button';
 import {OperatorLogo} from '@/components/cabin/OperatorLogo';
 import {Section} from '@/components/Section';
-import {useImagePicker} from '@/hooks/useImagePicker';
-import {useServices} from '@/services/ServicesContext';
+import type {ImagePickerState} from '@/hooks/useImagePicker';
 
-import {importLogo} from '../importLogo';
 import type {BrandingFormControl} from '../useBrandingForm';
 
-const MAX_LOGO_SIZE_PX = 720;
+interface Props {
+  control: BrandingFormControl;
+  picker: ImagePickerState;
+}
 
-export function LogoField({control}: {control: BrandingFormControl}) {
+export function LogoField({control, picker: {pickImage, isPicking}}: Props) {
   const {t} = useTranslation();
-  const {fileStore} = useServices();
   const {field} = useController({control, name: 'logo'});
-  const {pickImage, isPicking} = useImagePicker(
-    MAX_LOGO_SIZE_PX,
-    async sourceUri => field.onChange(await importLogo(fileStore, sourceUri)),
-  );
 
   return (
     <Section

@@ -15,11 +15,11 @@ import {collapseWhitespace} from '@/utils/collapseWhitespace';
 import {EXAMPLE_ROUTE} from '../exampleRoute';
 import type {BrandingFormControl} from '../useBrandingForm';
 
-const MAX_PREVIEW_HEIGHT_RATIO = 0.54;
+const MAX_HEIGHT_RATIOS = {landscape: 0.56, portrait: 0.46};
 
 export function WelcomePreview({control}: {control: BrandingFormControl}) {
   const {t} = useTranslation();
-  const {height} = useWindowLayout();
+  const {height, isLandscape} = useWindowLayout();
   const {settings} = useSettings();
   const lastFlight = useAtomValue(lastFlightAtom);
   const [logo, text] = useWatch({control, name: ['logo', 'welcomeText']});
@@ -33,7 +33,9 @@ export function WelcomePreview({control}: {control: BrandingFormControl}) {
     <View className="grow justify-center gap-3 rounded-xl bg-gray-50 p-5">
       <PagePreview
         label={t('branding.preview.label')}
-        maxHeight={height * MAX_PREVIEW_HEIGHT_RATIO}>
+        maxHeight={
+          height * MAX_HEIGHT_RATIOS[isLandscape ? 'landscape' : 'portrait']
+        }>
         <WelcomeLayout
           plan={{origin, destination, units: settings.units}}
           branding={{logo, welcomeText}}

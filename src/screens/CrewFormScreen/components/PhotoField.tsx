@@ -8,45 +8,55 @@ import {twJoin} from 'tailwind-merge';
 import {Button} from '@/components/Button';
 import {CrewPhoto} from '@/components/cabin/CrewPhoto';
 import {Text} from '@/components/Text';
-import {importImage} from '@/features/images/imageFiles';
 import {useGuardedAction} from '@/hooks/useGuardedAction';
-import {useImagePicker} from '@/hooks/useImagePicker';
+import type {ImagePickerState} from '@/hooks/useImagePicker';
 import {useWindowLayout} from '@/hooks/useWindowLayout';
-import {useServices} from '@/services/ServicesContext';
 
 import {useCameraAccess} from '../useCameraAccess';
 import type {CrewFormControl} from '../useCrewForm';
 import {CameraErrorNotice} from './CameraErrorNotice';
 import {CameraModal} from './CameraModal';
 
-const MAX_PHOTO_SIZE_PX = 1024;
+interface Props {
+  control: CrewFormControl;
+  picker: ImagePickerState;
+  onCapture: (sourceUri: string) => Promise<void>;
+}
 
-export function PhotoField({control}: {control: CrewFormControl}) {
+export function PhotoField({
+  control,
+  picker: {pickImage, isPicking},
+  onCapture,
+}: Props) {
   const {t} = useTranslation();
-  const {fileStore} = useServices();
   const {isLarge} = useWindowLayout();
   const runAction = useGuardedAction();
   const name = useWatch({control, name: 'name'});
   const {field} = useController({control, name: 'photoPath'});
   const camera = useCameraAccess();
-  const {pickImage, isPicking} = useImagePicker(MAX_PHOTO_SIZE_PX, importPhoto);
 
-  async function importPhoto(sourceUri: string) {
-    field.onChange(await importImage(fileStore, sourceUri));
+  async function acceptCapture(sourceUri: string) {
+    await onCapture(sourceUri);
     camera.closeCamera();
   }
 
+  function choosePhoto() {
+    // Closing the camera also clears its error notice.
+    camera.closeCamera();
+    pickImage();
+  }
+
   return (
-    <View className="gap-3">
+    <View className="grow gap-3">
       <View
         className={twJoin(
-          'items-center gap-2 rounded-xl bg-gray-50 px-3',
-          isLarge ? 'pb-6 pt-12' : 'pb-2 pt-5',
+          'grow items-center justify-center gap-2 rounded-xl bg-gray-50 px-3',
+          isLarge ? 'pb-3 pt-8' : 'pb-2 pt-5',
         )}>
         <CrewPhoto
           name={name}
           photoPath={field.value}
-          size={isLarge ? 300 : 128}
+          size={isLarge ? 280 : 128}
         />
         <View className="flex-row flex-wrap justify-center gap-3 pt-5">
           <Button
@@ -63,7 +73,7 @@ export function PhotoField({control}: {control: CrewFormControl}) {
             variant="tinted"
             size="small"
             isBusy={isPicking}
-            onPress={pickImage}
+            onPress={choosePhoto}
           />
         </View>
         {field.value === null ? (
@@ -85,7 +95,7 @@ export function PhotoField({control}: {control: CrewFormControl}) {
       {camera.isOpen && (
         <CameraModal
           onAccept={sourceUri =>
-            runAction('camera.import', () => importPhoto(sourceUri))
+            runAction('camera.import', () => acceptCapture(sourceUri))
           }
           onUnavailable={camera.reportUnavailable}
           onClose={camera.closeCamera}

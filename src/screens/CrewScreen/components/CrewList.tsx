@@ -1,14 +1,13 @@
 import {useAtomValue, useSetAtom} from 'jotai';
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {AccessibilityInfo, ScrollView, View} from 'react-native';
+import {AccessibilityInfo, View} from 'react-native';
 
 import {crewMembersAtom, moveCrewMemberAtom} from '@/atoms/crew';
 import {Text} from '@/components/Text';
 import {useGuardedAction} from '@/hooks/useGuardedAction';
 
 import {CrewMemberButton} from './CrewMemberButton';
-import {DraggableRow, type RowDrag} from './DraggableRow';
+import {DraggableList} from './DraggableList';
 import {MoveButtons} from './MoveButtons';
 import {OnFlightSwitch} from './OnFlightSwitch';
 
@@ -17,7 +16,6 @@ export function CrewList({hasMoveButtons}: {hasMoveButtons: boolean}) {
   const members = useAtomValue(crewMembersAtom);
   const moveCrewMember = useSetAtom(moveCrewMemberAtom);
   const runAction = useGuardedAction();
-  const [drag, setDrag] = useState<RowDrag | null>(null);
 
   function moveMember(fromIndex: number, toIndex: number) {
     runAction('crew.move', () => {
@@ -32,6 +30,25 @@ export function CrewList({hasMoveButtons}: {hasMoveButtons: boolean}) {
     });
   }
 
+  const rows = members.map((member, index) => ({
+    id: member.id,
+    content: (
+      <>
+        <CrewMemberButton member={member} />
+        {hasMoveButtons ? (
+          <MoveButtons
+            name={member.name}
+            index={index}
+            memberCount={members.length}
+            onMove={moveMember}
+          />
+        ) : (
+          <OnFlightSwitch member={member} />
+        )}
+      </>
+    ),
+  }));
+
   return (
     <View className="flex-1">
       <View className="flex-row items-baseline justify-between gap-3 px-5 py-2">
@@ -44,29 +61,7 @@ export function CrewList({hasMoveButtons}: {hasMoveButtons: boolean}) {
           </Text>
         )}
       </View>
-      <ScrollView>
-        {members.map((member, index) => (
-          <DraggableRow
-            key={member.id}
-            index={index}
-            rowCount={members.length}
-            drag={drag}
-            onDragChange={setDrag}
-            onMove={moveMember}>
-            <CrewMemberButton member={member} />
-            {hasMoveButtons ? (
-              <MoveButtons
-                name={member.name}
-                index={index}
-                memberCount={members.length}
-                onMove={moveMember}
-              />
-            ) : (
-              <OnFlightSwitch member={member} />
-            )}
-          </DraggableRow>
-        ))}
-      </ScrollView>
+      <DraggableList rows={rows} onMove={moveMember} />
     </View>
   );
 }

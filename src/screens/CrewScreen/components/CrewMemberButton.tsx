@@ -21,12 +21,8 @@ export function CrewMemberButton({member}: {member: CrewMember}) {
       className="flex-1 flex-row items-center gap-3 py-2.5 pr-2">
       <CrewPhoto name={name} photoPath={photoPath} size={isLarge ? 64 : 36} />
       <View className="flex-1">
-        <Text numberOfLines={1} className="font-semibold">
-          {name}
-        </Text>
-        <Text numberOfLines={1} className="text-sm text-gray-600">
-          {position}
-        </Text>
+        <Text className="font-semibold">{name}</Text>
+        <Text className="text-sm text-gray-600">{position}</Text>
       </View>
     </Touchable>
   );

@@ -1,3 +1,4 @@
+import {sum} from 'd3-array';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
@@ -10,23 +11,21 @@ import {formatNumber} from '@/utils/formatQuantity';
 export function FlightTotals({flights}: {flights: PastFlight[]}) {
   const {t} = useTranslation();
   const {units} = useSettings().settings;
-  const sumField = (field: 'durationMs' | 'flownDistanceNm') =>
-    flights.reduce((sum, flight) => sum + (flight[field] ?? 0), 0);
   const {duration, distance} = formatSummary(
     {
-      durationMs: sumField('durationMs'),
-      flownDistanceNm: sumField('flownDistanceNm'),
+      durationMs: sum(flights, flight => flight.durationMs),
+      flownDistanceNm: sum(flights, flight => flight.flownDistanceNm),
       peakAltFt: null,
     },
     units,
   );
-  const count = {value: formatNumber(flights.length), unit: ''};
+  const flightCount = {value: formatNumber(flights.length), unit: ''};
 
   return (
     <View className="px-5 pt-2">
       <FigureRow
         figures={[
-          {label: t('flights.totals.count'), quantity: count},
+          {label: t('flights.totals.count'), quantity: flightCount},
           {label: t('flights.totals.duration'), quantity: duration},
           {label: t('flights.totals.distance'), quantity: distance},
         ]}

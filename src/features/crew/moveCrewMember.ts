@@ -1,11 +1,5 @@
 import type {CrewMember} from '@/models/CrewMember';
 
-export function sortCrew(members: readonly CrewMember[]): CrewMember[] {
-  return [...members].sort(
-    (first, second) => first.sortOrder - second.sortOrder,
-  );
-}
-
 /** Returns the members whose `sortOrder` the move changes, with their new value. */
 export function moveCrewMember(
   sortedMembers: readonly CrewMember[],

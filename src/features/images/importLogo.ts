@@ -1,9 +1,10 @@
 import {Image} from 'react-native';
 
-import {analyzeLogo} from '@/features/images/analyzeLogo';
-import {importImage} from '@/features/images/imageFiles';
 import type {Logo} from '@/models/Branding';
 import type {FileStore} from '@/services/FileStore';
+
+import {analyzeLogo} from './analyzeLogo';
+import {importImage} from './imageFiles';
 
 export async function importLogo(
   fileStore: FileStore,

@@ -1,0 +1,39 @@
+import {sum} from 'd3-array';
+
+import {clamp} from '@/utils/clamp';
+
+export interface RowDrag {
+  fromIndex: number;
+  toIndex: number;
+  /** The vertical offset of each row, in points. */
+  offsets: number[];
+}
+
+/** A row moves into the gap once the dragged row covers half of it. */
+export function calculateRowDrag(
+  rowHeights: number[],
+  fromIndex: number,
+  translationY: number,
+): RowDrag {
+  const dragOffset = clamp(
+    translationY,
+    -sum(rowHeights.slice(0, fromIndex)),
+    sum(rowHeights.slice(fromIndex + 1)),
+  );
+  const direction = dragOffset < 0 ? -1 : 1;
+  const lastIndex = dragOffset < 0 ? 0 : rowHeights.length - 1;
+  const offsets = rowHeights.map(() => 0);
+  offsets[fromIndex] = dragOffset;
+
+  let toIndex = fromIndex;
+  let remainingDistance = Math.abs(dragOffset);
+  while (
+    toIndex !== lastIndex &&
+    remainingDistance > rowHeights[toIndex + direction] / 2
+  ) {
+    toIndex += direction;
+    remainingDistance -= rowHeights[toIndex];
+    offsets[toIndex] = -direction * rowHeights[fromIndex];
+  }
+  return {fromIndex, toIndex, offsets};
+}
