@@ -1,7 +1,7 @@
 import {View} from 'react-native';
 
 import {colors} from '@/constants/colors';
-import {getDisplayCity} from '@/features/airports/getDisplayCity';
+import {getRouteNames} from '@/features/airports/getDisplayCity';
 import type {Insets} from '@/features/map/geometry';
 import {useWindowLayout} from '@/hooks/useWindowLayout';
 import type {Position} from '@/models/Position';
@@ -36,6 +36,7 @@ interface Props {
 /** The route map behind the welcome page. It fades out under the text. */
 export function WelcomeMap({plan, height, freeInsets}: Props) {
   const {origin, destination, units} = plan;
+  const names = getRouteNames(plan);
   const {width, isLandscape} = useWindowLayout();
   const textSide = isLandscape ? 'left' : 'top';
   const textEdge = freeInsets[textSide];
@@ -53,8 +54,8 @@ export function WelcomeMap({plan, height, freeInsets}: Props) {
   return (
     <View aria-hidden className="absolute inset-0">
       <RouteMap
-        origin={{...origin, name: getDisplayCity(origin)}}
-        destination={{...destination, name: getDisplayCity(destination)}}
+        origin={{...origin, name: names.origin}}
+        destination={{...destination, name: names.destination}}
         trail={EMPTY_TRAIL}
         aircraft={null}
         units={units}

@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {twJoin} from 'tailwind-merge';
 
-import {getDisplayCity} from '@/features/airports/getDisplayCity';
+import {getRouteNames} from '@/features/airports/getDisplayCity';
 import {useWindowLayout} from '@/hooks/useWindowLayout';
 
 import {DisplayText} from '../display/DisplayText';
@@ -53,7 +53,7 @@ export function WelcomeMessage({welcomeText, plan, width}: Props) {
               'font-medium text-display-highlight',
               destinationSize,
             )}>
-            {getDisplayCity(plan.destination)}
+            {getRouteNames(plan).destination}
           </DisplayText>
         </DisplayText>
         <DisplayText

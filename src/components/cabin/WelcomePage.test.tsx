@@ -7,7 +7,7 @@ import {HOUR_MS, MINUTE_MS, SECOND_MS} from '@/constants/time';
 
 import {getCurrentPageName} from '../../../test/displayActions';
 import {emitFix} from '../../../test/emitFixes';
-import {ROME_CIAMPINO} from '../../../test/factories/airports';
+import {CUSTOM_AIRFIELD, ROME_CIAMPINO} from '../../../test/factories/airports';
 import {createFakeServices} from '../../../test/fakes/createFakeServices';
 import {advanceTime, restartApp} from '../../../test/renderApp';
 import {renderDisplay} from '../../../test/renderDisplay';
@@ -47,6 +47,12 @@ describe('content', () => {
     await showWelcome();
 
     expect(screen.getByText('Your flight to Rome')).toBeOnTheScreen();
+  });
+
+  it('names the airport on a flight within one city', async () => {
+    await showWelcome({origin: {...CUSTOM_AIRFIELD, city: 'Rome'}});
+
+    expect(screen.getByText('Your flight to Rome Ciampino')).toBeOnTheScreen();
   });
 
   it('shows the local time at the destination', async () => {

@@ -26,7 +26,7 @@ export function FlightFacts({flight}: {flight: PastFlight}) {
 
   return (
     <View className="gap-3">
-      <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
         <Text role="heading" className="font-bold text-lg">
           {formatFlightDate(flight, 'dddd D MMMM YYYY')}
         </Text>

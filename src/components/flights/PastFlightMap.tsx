@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {RouteMap} from '@/components/map/RouteMap';
-import {getRouteCities} from '@/features/flight/describePastFlight';
+import {getRouteNames} from '@/features/airports/getDisplayCity';
 import {readTrail} from '@/features/flight/trailStorage';
 import {useSettings} from '@/hooks/useSettings';
 import type {PastFlight} from '@/models/Flight';
@@ -19,7 +19,7 @@ export function PastFlightMap({flight}: {flight: PastFlight}) {
     () => readTrail(keyValueStore, flight.id),
     [flight.id, keyValueStore],
   );
-  const cities = getRouteCities(flight);
+  const names = getRouteNames(flight);
 
   return (
     <View
@@ -28,8 +28,8 @@ export function PastFlightMap({flight}: {flight: PastFlight}) {
       aria-label={t('flights.mapLabel')}
       className="min-h-[240px] flex-1 overflow-hidden rounded-xl bg-display-background">
       <RouteMap
-        origin={{...flight.origin, name: cities.origin}}
-        destination={{...flight.destination, name: cities.destination}}
+        origin={{...flight.origin, name: names.origin}}
+        destination={{...flight.destination, name: names.destination}}
         trail={trail}
         aircraft={null}
         units={units}

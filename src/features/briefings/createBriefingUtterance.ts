@@ -1,4 +1,4 @@
-import {getDisplayCity} from '@/features/airports/getDisplayCity';
+import {getRouteNames} from '@/features/airports/getDisplayCity';
 import {calculateMetrics} from '@/features/flight/calculateMetrics';
 import type {FlightState} from '@/features/flight/flightState';
 import type {Briefing, BriefingSlot} from '@/models/Briefing';
@@ -13,11 +13,10 @@ export function createBriefingUtterance(
   state: FlightState,
   nowMs: number,
 ): Utterance | null {
-  const {origin, destination, units} = state.flight;
+  const {destination, units} = state.flight;
   const {timeLeftMs, altitudeFt} = calculateMetrics(state);
   const text = renderBriefingText(slot, briefing.text, {
-    origin: getDisplayCity(origin),
-    destination: getDisplayCity(destination),
+    ...getRouteNames(state.flight),
     destinationTimeZone: destination.timeZone,
     nowMs,
     timeLeftMs,

@@ -1,4 +1,3 @@
-import {getDisplayCity} from '@/features/airports/getDisplayCity';
 import type {PastFlight} from '@/models/Flight';
 import {formatLocalTime} from '@/utils/formatTime';
 
@@ -7,13 +6,6 @@ export function getFlightOutcome({arrivedAt, flownDistanceNm}: PastFlight) {
     return 'arrived';
   }
   return flownDistanceNm > 0 ? 'ended_early' : 'not_flown';
-}
-
-export function getRouteCities({origin, destination}: PastFlight) {
-  return {
-    origin: getDisplayCity(origin),
-    destination: getDisplayCity(destination),
-  };
 }
 
 /** The date at the origin. `template` is a dayjs format string. */

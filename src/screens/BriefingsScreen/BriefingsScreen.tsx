@@ -6,6 +6,7 @@ import {twJoin} from 'tailwind-merge';
 import {Button} from '@/components/Button';
 import {Notice} from '@/components/Notice';
 import {Screen} from '@/components/Screen';
+import {Text} from '@/components/Text';
 import {UnsavedChangesGuard} from '@/components/UnsavedChangesGuard';
 import {useWindowLayout} from '@/hooks/useWindowLayout';
 import {BRIEFING_SLOTS} from '@/models/Briefing';
@@ -29,8 +30,7 @@ export function BriefingsScreen() {
       <Notice
         tone="info"
         icon={SpeakerIcon}
-        title={t('briefings.output.title')}
-        message={t('briefings.output.message')}
+        message={t('briefings.outputHint')}
       />
       <View className={twJoin('gap-4', hasColumns && 'grow flex-row')}>
         {BRIEFING_SLOTS.map(slot => (
@@ -42,6 +42,9 @@ export function BriefingsScreen() {
           />
         ))}
       </View>
+      <Text className="-mt-3 text-xs text-gray-600">
+        {t('briefings.footnote')}
+      </Text>
       <UnsavedChangesGuard isDirty={isDirty} isFinished={isSaved} />
     </Screen>
   );

@@ -7,7 +7,7 @@ import {pastFlightsAtom} from '@/atoms/flightHistory';
 import {FlightDetails} from '@/components/flights/FlightDetails';
 import {Screen} from '@/components/Screen';
 import {StateMessage} from '@/components/StateMessage';
-import {getRouteCities} from '@/features/flight/describePastFlight';
+import {getRouteNames} from '@/features/airports/getDisplayCity';
 import type {RouteProps} from '@/navigation/routeParams';
 
 export function FlightDetailScreen({
@@ -33,7 +33,7 @@ export function FlightDetailScreen({
     );
   }
   return (
-    <Screen title={t('flights.route', getRouteCities(flight))}>
+    <Screen title={t('flights.route', getRouteNames(flight))}>
       <FlightDetails flight={flight} onDeleted={navigation.goBack} />
     </Screen>
   );

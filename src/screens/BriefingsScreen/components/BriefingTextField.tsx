@@ -16,7 +16,7 @@ import {
 import {useBriefingText} from '../useBriefingText';
 
 /** In points. Each fits a default text at its card's width. */
-const MIN_INPUT_HEIGHTS = {column: 256, narrowRow: 160, wideRow: 64};
+const MIN_INPUT_HEIGHTS = {column: 216, narrowRow: 160, wideRow: 64};
 
 interface Props {
   slot: BriefingSlot;

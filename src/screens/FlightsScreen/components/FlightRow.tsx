@@ -6,10 +6,10 @@ import {twJoin} from 'tailwind-merge';
 import {Text} from '@/components/Text';
 import {Touchable} from '@/components/Touchable';
 import {colors} from '@/constants/colors';
+import {getRouteNames} from '@/features/airports/getDisplayCity';
 import {
   formatFlightDate,
   getFlightOutcome,
-  getRouteCities,
 } from '@/features/flight/describePastFlight';
 import {formatSummary} from '@/features/flight/formatMetrics';
 import {useSettings} from '@/hooks/useSettings';
@@ -25,7 +25,7 @@ interface Props {
 export function FlightRow({flight, isSelected, onPress}: Props) {
   const {t} = useTranslation();
   const {units} = useSettings().settings;
-  const cities = getRouteCities(flight);
+  const names = getRouteNames(flight);
   const caption =
     getFlightOutcome(flight) === 'not_flown'
       ? t('flights.outcome.not_flown')
@@ -33,7 +33,7 @@ export function FlightRow({flight, isSelected, onPress}: Props) {
           .map(joinQuantity)
           .join(' · ');
   const label = [
-    t('flights.spokenRoute', cities),
+    t('flights.spokenRoute', names),
     formatFlightDate(flight, 'D MMMM YYYY'),
     caption,
   ].join(', ');
@@ -60,7 +60,7 @@ export function FlightRow({flight, isSelected, onPress}: Props) {
       </View>
       <View className="flex-1">
         <Text numberOfLines={2} className="font-semibold">
-          {t('flights.route', cities)}
+          {t('flights.route', names)}
         </Text>
         <Text className="text-xs text-gray-600">{caption}</Text>
       </View>
