@@ -1,3 +1,5 @@
+import {collapseWhitespace} from '@/utils/collapseWhitespace';
+
 const TRAILING_REMARK = /\s+(\([^()]*\)|\[.*\]|["“„].*["”“])\s*$/;
 /** Kept before "Heliport", where it names the airport that the heliport belongs to. */
 const GENERIC_WORDS =
@@ -6,13 +8,9 @@ const GENERIC_WORDS =
 const SECOND_NAME =
   /(\s+\/\s+|(?<=airport|regional|municipal)\s*\/)(?![^(]*\)).*/i;
 
-function collapseSpaces(text: string): string {
-  return text.replace(/\s+/g, ' ').trim();
-}
-
 /** Drops the district, county or second town: "Dubai(Jebel Ali)" becomes "Dubai". */
 export function cleanCity(city: string | null): string {
-  return collapseSpaces((city ?? '').split(/[,/(]/)[0]);
+  return collapseWhitespace((city ?? '').split(/[,/(]/)[0]);
 }
 
 /** "Aspen-Pitkin County Airport (Sardy Field)" becomes "Aspen-Pitkin County". */
@@ -20,5 +18,5 @@ export function shortenName(officialName: string): string {
   const firstName = officialName
     .replace(TRAILING_REMARK, '')
     .replace(SECOND_NAME, '');
-  return collapseSpaces(firstName).replace(GENERIC_WORDS, '');
+  return collapseWhitespace(firstName).replace(GENERIC_WORDS, '');
 }

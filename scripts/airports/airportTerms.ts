@@ -1,3 +1,5 @@
+import {pairs} from 'd3-array';
+
 import {CITY_PICTURE_NAMES} from '@/constants/cityPictures';
 import {
   listSearchTerms,
@@ -15,6 +17,8 @@ const COUNTRY_ALIASES: Partial<Record<string, string>> = {
   GB: 'UK',
   US: 'USA',
 };
+/** People omit the space after a short word only. */
+const MAX_JOINED_WORD_LENGTH = 5;
 /** OurAirports numbers airports that have no code, such as US-0412. */
 const PLACEHOLDER_IDENT = /^[A-Z]{2}-/;
 
@@ -31,19 +35,29 @@ export function listCodes(source: SourceAirport): string[] {
   ].filter(code => code !== null);
 }
 
+/** The first word of `name`, and each pair of words as one: `sugarland`, `opalocka`. */
+function listProminentTerms(name: string): string[] {
+  const words = splitSearchWords(name);
+  return [
+    ...words.slice(0, 1).map(toFirstWordTerm),
+    ...pairs(words)
+      .filter(([word]) => word.length <= MAX_JOINED_WORD_LENGTH)
+      .map(pair => pair.join('')),
+  ];
+}
+
 export function listAirportTerms(airport: LabeledAirport): string[] {
   const {source, name, city, cityPictureId} = airport;
+  const isProminent = airport.isCurated || isMajorAirport(source);
   const mainNames = [
     name,
+    city,
     cityPictureId && CITY_PICTURE_NAMES[cityPictureId],
     source.type === 'large_airport' && LOCAL_CITY_NAMES[city],
   ].filter(mainName => typeof mainName === 'string');
-  const otherNames = [source.name, city, source.city ?? '', source.keywords];
-  const firstWordTerms = isMajorAirport(source)
-    ? mainNames.map(mainName => toFirstWordTerm(splitSearchWords(mainName)[0]))
-    : [];
+  const otherNames = [source.name, source.city ?? '', source.keywords];
   return [
-    ...firstWordTerms,
+    ...(isProminent ? mainNames.flatMap(listProminentTerms) : []),
     ...listSearchTerms(listCodes(source), [...mainNames, ...otherNames]),
   ];
 }

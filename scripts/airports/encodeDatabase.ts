@@ -24,6 +24,7 @@ function compareImportance(left: LabeledAirport, right: LabeledAirport) {
   return (
     compareDescending(({source}) => -AIRPORT_TYPES.indexOf(source.type)) ||
     compareDescending(({cityPictureId}) => cityPictureId !== null) ||
+    compareDescending(({isCurated}) => isCurated) ||
     compareDescending(({source}) => source.iataCode !== null) ||
     compareDescending(({source}) => source.longestRunwayFt ?? 0)
   );

@@ -25,6 +25,7 @@ const curatedRowSchema = z.object({
     .string()
     .refine(id => id === '' || isCityPictureId(id), 'Unknown cityPictureId')
     .transform(id => (isCityPictureId(id) ? id : null)),
+  keywords: z.string(),
 });
 
 /** A source row with the names and the picture that the app shows for it. */
@@ -33,17 +34,22 @@ export interface LabeledAirport {
   name: string;
   city: string;
   cityPictureId: CityPictureId | null;
+  isCurated: boolean;
 }
 
 function readCuratedAirports(sources: SourceAirport[]): LabeledAirport[] {
   const csvText = readFileSync(join(__dirname, 'curatedAirports.csv'));
   const rows = z.array(curatedRowSchema).parse(parse(csvText, {columns: true}));
-  return rows.map(({ident, ...labels}) => {
+  return rows.map(({ident, keywords, ...labels}) => {
     const source = sources.find(airport => airport.ident === ident);
     if (source === undefined) {
       throw new Error(`curatedAirports.csv: no airport has ident ${ident}`);
     }
-    return {source, ...labels};
+    return {
+      ...labels,
+      source: {...source, keywords: `${source.keywords} ${keywords}`},
+      isCurated: true,
+    };
   });
 }
 
@@ -76,10 +82,13 @@ export function labelAirports(sources: SourceAirport[]): LabeledAirport[] {
   const curatedAirports = readCuratedAirports(sources);
   return sources.map(
     source =>
-      curatedAirports.find(curated => curated.source === source) ?? {
+      curatedAirports.find(
+        curated => curated.source.ident === source.ident,
+      ) ?? {
         source,
         ...deriveNames(source),
         cityPictureId: findCityPictureId(source, curatedAirports),
+        isCurated: false,
       },
   );
 }

@@ -25,11 +25,20 @@ it('puts the city before a name that lacks it', () => {
   ).toBe('Casablanca Mohammed V');
 });
 
-it('replaces an overlong name with the city', () => {
+it('replaces the overlong name of a large airport with the city', () => {
   expect(
     nameMajorAirport(
       {name: 'Verona Villafranca Valerio Catullo', city: 'Caselle'},
-      {lat: 45.4, lon: 10.89},
+      {lat: 45.4, lon: 10.89, type: 'large_airport'},
     ).name,
   ).toBe('Verona');
+});
+
+it('keeps the name of a secondary airport distinct from its city', () => {
+  expect(
+    nameMajorAirport(
+      {name: 'Rocky Mountain Metropolitan', city: 'Denver'},
+      {lat: 39.91, lon: -105.12, type: 'medium_airport'},
+    ).name,
+  ).toBe('Rocky Mountain Metropolitan');
 });

@@ -4,6 +4,8 @@ import {splitSearchWords} from '@/features/airports/searchTerms';
 import type {Position} from '@/models/Position';
 import {calculateDistanceNm} from '@/utils/geo';
 
+import type {SourceAirport} from './readSourceAirports';
+
 const MAX_SERVED_DISTANCE_NM = 30;
 const MIN_CITY_POPULATION = 40_000;
 const MAX_NAME_LENGTH = 30;
@@ -52,26 +54,28 @@ function shareWordStem(left: string, right: string): boolean {
  */
 export function nameMajorAirport(
   {name, city}: AirportNames,
-  position: Position,
+  source: SourceAirport,
 ): AirportNames {
+  // A secondary airport named "Denver" would be mistaken for the main one.
+  const shortenToCity = (longName: string, cityName: string) =>
+    source.type === 'large_airport' && longName.length > MAX_NAME_LENGTH
+      ? cityName
+      : longName;
+
   const namedCity = toPhrase(name).includes(toPhrase(city))
     ? city
-    : findNearbyCityIn(name, position)?.name;
+    : findNearbyCityIn(name, source)?.name;
   if (namedCity) {
-    return {
-      name: name.length > MAX_NAME_LENGTH ? namedCity : name,
-      city: namedCity,
-    };
+    return {name: shortenToCity(name, namedCity), city: namedCity};
   }
-  const prefixedName = `${city} ${name}`;
   const needsPrefix =
-    findNearbyCityIn(city, position) !== undefined &&
-    !shareWordStem(name, city);
-  if (!needsPrefix) {
-    return {name, city};
-  }
+    findNearbyCityIn(city, source) !== undefined && !shareWordStem(name, city);
+  const prefixedName = shortenToCity(`${city} ${name}`, city);
   return {
-    name: prefixedName.length > MAX_NAME_LENGTH ? city : prefixedName,
+    name:
+      needsPrefix && prefixedName.length <= MAX_NAME_LENGTH
+        ? prefixedName
+        : name,
     city,
   };
 }

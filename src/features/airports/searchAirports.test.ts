@@ -42,6 +42,12 @@ it.each([
   ['wien', 'LOWW'],
   ['o.r. tambo', 'FAOR'],
   ['john f. kennedy', 'KJFK'],
+  ['sugarland', 'KSGR'],
+  ['st maarten', 'TNCM'],
+  ['majorca', 'LEPA'],
+  ['monaco', 'LNMC'],
+  ['anchorage', 'PANC'],
+  ['montreal', 'CYUL'],
   ['bern', 'LSZB'],
   ['liberec airport', 'LKLB'],
 ])('lists first for "%s" the airport %s', async (query, ident) => {

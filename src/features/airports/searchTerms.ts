@@ -20,7 +20,7 @@ const DIGRAPHS: Record<string, string> = {
   ü: 'ue',
 };
 const SYNONYM_GROUPS = [
-  ['st', 'saint', 'sankt'],
+  ['st', 'saint', 'sankt', 'sint'],
   ['ste', 'sainte'],
   ['mt', 'mount'],
   ['ft', 'fort'],
