@@ -19,7 +19,7 @@ function dropConnection(response, chunk) {
 
 const FAULTS = [
   ['a dropped connection', dropConnection, {reason: 'unreachable'}],
-  ['a stall', () => fixture.expireTimeouts(), {reason: 'unreachable'}],
+  ['a stall', () => fixture.expireTimeouts(), {reason: 'timeout'}],
   [
     'a server that ignores Range',
     (response, _chunk, packBytes) => response.end(packBytes),
@@ -79,6 +79,12 @@ test('retries a single dropped connection without the user', async () => {
   });
   await fixture.startDownload();
   expect(fixture.isInstalled(fixture.europe)).toBe(true);
+});
+
+test('reports a timeout without repeating the request', async () => {
+  server.chunkFaults.set(1, () => fixture.expireTimeouts());
+  await fixture.startDownload();
+  expect(server.requestedChunkIndexes).toEqual([0, 1]);
 });
 
 describe.each([

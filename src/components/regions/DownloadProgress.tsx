@@ -12,13 +12,12 @@ import {twJoin} from 'tailwind-merge';
 import {Text} from '@/components/Text';
 import {colors} from '@/constants/colors';
 import {SECOND_MS} from '@/constants/time';
-import {
-  formatProgress,
-  formatTimeLeft,
-} from '@/features/regions/formatDownload';
+import {formatProgress} from '@/features/regions/formatDownload';
 import type {RegionSummary} from '@/features/regions/summarizeRegion';
 import type {PackDownload} from '@/models/MapRegion';
 import {PACK_CHUNK_SIZE_BYTES} from '@/models/PackManifest';
+
+import {TimeLeftLabel} from './TimeLeftLabel';
 
 const MAX_ANIMATION_DURATION_MS = 10 * SECOND_MS;
 
@@ -47,20 +46,20 @@ export function DownloadProgress({region, download, background}: Props) {
   const isRunning = region.state === 'downloading';
   const bytesPerSecond = isRunning ? region.bytesPerSecond : undefined;
   const percent = (100 * download.downloadedBytes) / download.pack.sizeBytes;
+  const chunkDurationMs = bytesPerSecond
+    ? (PACK_CHUNK_SIZE_BYTES / bytesPerSecond) * SECOND_MS
+    : 0;
 
   // Progress arrives once per chunk. Animating over a chunk's duration keeps the bar moving.
   const animatedPercent = useSharedValue(percent);
   useEffect(() => {
-    const chunkDurationMs = bytesPerSecond
-      ? (PACK_CHUNK_SIZE_BYTES / bytesPerSecond) * SECOND_MS
-      : 0;
     animatedPercent.set(
       withTiming(percent, {
         duration: Math.min(chunkDurationMs, MAX_ANIMATION_DURATION_MS),
         easing: Easing.linear,
       }),
     );
-  }, [animatedPercent, bytesPerSecond, percent]);
+  }, [animatedPercent, chunkDurationMs, percent]);
   const widthStyle = useAnimatedStyle(() => ({
     width: `${animatedPercent.get()}%`,
   }));
@@ -90,11 +89,12 @@ export function DownloadProgress({region, download, background}: Props) {
           {formatProgress(download)}
         </Text>
         {isRunning && (
-          <Text className={twJoin('text-xs', text)}>
-            {bytesPerSecond
-              ? formatTimeLeft(download, bytesPerSecond)
-              : t('regions.starting')}
-          </Text>
+          <TimeLeftLabel
+            download={download}
+            bytesPerSecond={bytesPerSecond}
+            chunkDurationMs={chunkDurationMs}
+            className={twJoin('text-xs', text)}
+          />
         )}
       </View>
     </View>

@@ -7,6 +7,7 @@ export type DownloadFailure =
   | {
       reason:
         | 'unreachable'
+        | 'timeout'
         | 'range_ignored'
         | 'unexpected_response'
         | 'corrupt_data'

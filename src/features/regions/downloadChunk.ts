@@ -8,7 +8,7 @@ import type {Clock} from '@/services/Clock';
 import {DownloadError, getDownloadFailure} from './DownloadError';
 import {requestRange, type DownloadServices} from './requestRange';
 
-/** iOS reports no progress for a range, so a stall is a chunk slower than 280 kbit/s. */
+/** Limits a chunk to a minimum of 280 kbit/s. The platform itself fails a request after 15 s without data. */
 const CHUNK_TIMEOUT_MS = 2 * MINUTE_MS;
 export const RETRY_DELAYS_MS = [SECOND_MS, 3 * SECOND_MS];
 

@@ -1,4 +1,9 @@
-import {formatFailure, formatSize, formatTimeLeft} from './formatDownload';
+import {
+  formatFailure,
+  formatPackVersion,
+  formatSize,
+  formatTimeLeft,
+} from './formatDownload';
 
 test.each([
   [0, '0 MB'],
@@ -31,4 +36,8 @@ test('shows different figures when free space is one byte short', () => {
   expect(formatFailure(failure)).toBe(
     'Not enough space: 1.0 GB free, 1.1 GB needed',
   );
+});
+
+test('omits the content hash from a version', () => {
+  expect(formatPackVersion('2027.1+70bc06df')).toBe('Version 2027.1');
 });

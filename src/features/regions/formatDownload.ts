@@ -32,6 +32,11 @@ export function formatSize(bytes: number): string {
       });
 }
 
+/** Omits the build metadata: `2027.1+70bc06df` reads "Version 2027.1". */
+export function formatPackVersion(version: string): string {
+  return i18n.t('regions.version', {version: version.split('+')[0]});
+}
+
 export function formatProgress({pack, downloadedBytes}: PackDownload): string {
   return i18n.t('regions.progress', {
     downloaded: formatSize(downloadedBytes),

@@ -117,7 +117,7 @@ describe('fetchManifest', () => {
       'invalid_manifest',
     ],
     ['status 500', response => response.writeHead(500).end(), 'http_status'],
-    ['a timeout', () => fixture.expireTimeouts(), 'unreachable'],
+    ['a timeout', () => fixture.expireTimeouts(), 'timeout'],
   ])('rejects %s and leaves no file', async (_name, fault, reason) => {
     fixture.server.manifestFault = fault;
     await expect(fetchManifest(fixture.services)).rejects.toMatchObject({

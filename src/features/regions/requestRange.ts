@@ -71,8 +71,9 @@ async function downloadWithTimeout(
       signal: controller.signal,
     });
   } catch (error) {
+    const isTimeout = controller.signal.aborted && !signal?.aborted;
     throw new DownloadError(
-      {reason: 'unreachable'},
+      {reason: isTimeout ? 'timeout' : 'unreachable'},
       `Request for fileName=${fileName} at offset=${offset} failed: ${error}`,
     );
   } finally {

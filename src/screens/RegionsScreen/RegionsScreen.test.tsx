@@ -117,6 +117,21 @@ describe('a download', () => {
     expect(getCard().getByText('5 s left')).toBeOnTheScreen();
   });
 
+  test('warns of a slow connection while a chunk is overdue', async () => {
+    await startStalledDownload();
+    await advanceTime(15_000);
+    expect(getCard().getByText('Slow connection…')).toBeOnTheScreen();
+  });
+
+  test('keeps the screen awake until it completes', async () => {
+    await startDownload();
+    await findCardText('Installed');
+    expect(services.screenControl.setKeepAwake.mock.calls).toEqual([
+      [true],
+      [false],
+    ]);
+  });
+
   test('offers Start Flight when it completes', async () => {
     await startDownload();
     await findCardText('Installed');

@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {match} from 'ts-pattern';
 
 import {Text} from '@/components/Text';
-import {formatSize} from '@/features/regions/formatDownload';
+import {formatPackVersion, formatSize} from '@/features/regions/formatDownload';
 import type {RegionSummary} from '@/features/regions/summarizeRegion';
 
 /** The size and version of the region's pack, or the reason that it has none. */
@@ -30,7 +30,7 @@ export function PackDetails({region}: {region: RegionSummary}) {
         {formatSize(pack.sizeBytes)}
       </Text>
       <Text className="text-xs text-gray-600">
-        {t('regions.version', {version: pack.version})}
+        {formatPackVersion(pack.version)}
       </Text>
     </>
   );
