@@ -1,5 +1,5 @@
 import type {ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {ScrollView, StyleSheet, View} from 'react-native';
 import {
   KeyboardAvoidingView,
   KeyboardAwareScrollView,
@@ -20,6 +20,8 @@ interface Props {
   headerAction?: ReactNode;
   /** Pinned above the bottom safe area. */
   footer?: ReactNode;
+  /** Takes the left half of the screen, at full height. It must hold no text input. */
+  sidePane?: ReactNode;
   /** False for content with its own list, which then also sets its own gutter. */
   isScrollable?: boolean;
 }
@@ -30,6 +32,7 @@ export function Screen({
   children,
   headerAction,
   footer,
+  sidePane,
   isScrollable = true,
 }: Props) {
   const {isWide, isLarge} = useWindowLayout();
@@ -37,31 +40,43 @@ export function Screen({
     <SafeAreaView style={styles.fill}>
       <View className={twJoin('flex-1', isLarge && 'px-5 pt-3')}>
         <ScreenHeader title={title} action={headerAction} />
-        {isScrollable ? (
-          <KeyboardAwareScrollView
-            bottomOffset={KEYBOARD_CLEARANCE}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.scrollContent}>
-            {children}
-          </KeyboardAwareScrollView>
-        ) : (
-          <KeyboardAvoidingView
-            behavior="padding"
-            automaticOffset
-            style={styles.fill}>
-            {children}
-          </KeyboardAvoidingView>
-        )}
-        {footer ? (
-          <View
-            className={twJoin(
-              'gap-2 px-5 py-3',
-              isWide && 'w-1/2 self-end',
-              isLarge && 'pb-6',
-            )}>
-            {footer}
+        <View className="flex-1 flex-row">
+          {sidePane ? (
+            <ScrollView
+              className="flex-1"
+              keyboardShouldPersistTaps="handled"
+              contentContainerClassName="grow gap-4 px-5 pb-6 pt-2">
+              {sidePane}
+            </ScrollView>
+          ) : null}
+          <View className="flex-1">
+            {isScrollable ? (
+              <KeyboardAwareScrollView
+                bottomOffset={KEYBOARD_CLEARANCE}
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={styles.scrollContent}>
+                {children}
+              </KeyboardAwareScrollView>
+            ) : (
+              <KeyboardAvoidingView
+                behavior="padding"
+                automaticOffset
+                style={styles.fill}>
+                {children}
+              </KeyboardAvoidingView>
+            )}
+            {footer ? (
+              <View
+                className={twJoin(
+                  'gap-2 px-5 py-3',
+                  isWide && !sidePane && 'w-1/2 self-end',
+                  isLarge && 'pb-6',
+                )}>
+                {footer}
+              </View>
+            ) : null}
           </View>
-        ) : null}
+        </View>
       </View>
     </SafeAreaView>
   );

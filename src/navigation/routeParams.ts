@@ -3,7 +3,7 @@ import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 export type RouteParams = {
   About: undefined;
   AirportDetail: {airportId: string};
-  AirportForm: {airportId: string} | undefined;
+  AirportForm: {airportId?: string; initialName?: string};
   Airports: undefined;
   Branding: undefined;
   Briefings: undefined;

@@ -4,7 +4,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
 import {useEffect, useMemo, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Keyboard} from 'react-native';
+import {Keyboard, View} from 'react-native';
 
 import {recentAirportIdsAtom} from '@/atoms/airports';
 import {Button} from '@/components/Button';
@@ -23,16 +23,15 @@ import type {Airport} from '@/models/Airport';
 
 import {AirportRow} from './AirportRow';
 
-/** A string is a group's heading. */
-type ListItem = AirportEntry | string;
+type EntryOrHeading = AirportEntry | string;
 
 export interface AirportResultsProps {
   catalog: AirportCatalog;
   query: string;
   onSelect: (airport: Airport) => void;
   selectedAirportId?: string;
-  /** Offered when nothing matches the query. */
-  onAddAirfield?: () => void;
+  /** Offered after the results of a query, which becomes the airfield's initial name. */
+  onAddAirfield?: (initialName: string) => void;
 }
 
 export function AirportResults({
@@ -44,8 +43,8 @@ export function AirportResults({
 }: AirportResultsProps) {
   const {t} = useTranslation();
   const recentAirportIds = useAtomValue(recentAirportIdsAtom);
-  const listRef = useRef<FlashListRef<ListItem>>(null);
-  const items = useMemo<ListItem[]>(
+  const listRef = useRef<FlashListRef<EntryOrHeading>>(null);
+  const items = useMemo<EntryOrHeading[]>(
     () =>
       query === ''
         ? listSuggestions(catalog, recentAirportIds).flatMap(group => [
@@ -55,7 +54,16 @@ export function AirportResults({
         : searchAirports(catalog, query),
     [catalog, query, recentAirportIds, t],
   );
-  const isTruncated = query !== '' && items.length === MAX_RESULT_COUNT;
+  const hasResults = query !== '' && items.length > 0;
+  const addButton = onAddAirfield && (
+    <Button
+      label={t('airports.search.add')}
+      icon={Plus}
+      variant="tinted"
+      size="small"
+      onPress={() => onAddAirfield(query)}
+    />
+  );
 
   useEffect(() => {
     listRef.current?.scrollToTop({animated: false});
@@ -92,22 +100,19 @@ export function AirportResults({
           icon={SearchX}
           title={t('airports.search.emptyTitle')}
           message={t('airports.search.emptyMessage')}>
-          {onAddAirfield && (
-            <Button
-              label={t('airports.search.emptyAction')}
-              icon={Plus}
-              variant="tinted"
-              size="small"
-              onPress={onAddAirfield}
-            />
-          )}
+          {addButton}
         </StateMessage>
       }
       ListFooterComponent={
-        isTruncated ? (
-          <Text className="p-5 text-center text-xs text-gray-600">
-            {t('airports.search.truncated', {limit: MAX_RESULT_COUNT})}
-          </Text>
+        hasResults ? (
+          <View className="items-center gap-3 p-5">
+            {items.length === MAX_RESULT_COUNT && (
+              <Text className="text-center text-xs text-gray-600">
+                {t('airports.search.truncated', {limit: MAX_RESULT_COUNT})}
+              </Text>
+            )}
+            {addButton}
+          </View>
         ) : null
       }
     />

@@ -3,6 +3,7 @@ import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import {twMerge} from 'tailwind-merge';
 
+import {RegionPicture} from '@/components/regions/RegionPicture';
 import {Text} from '@/components/Text';
 import {colors} from '@/constants/colors';
 
@@ -16,14 +17,20 @@ interface Props {
 export function MapPreviewFrame({children, emptyMessage, className}: Props) {
   return (
     <View
-      className={twMerge('overflow-hidden rounded-xl bg-gray-50', className)}>
+      className={twMerge(
+        'overflow-hidden rounded-xl bg-display-background',
+        className,
+      )}>
       {children ?? (
-        <View className="flex-1 items-center justify-center gap-2 p-5">
-          <MapIcon size={32} strokeWidth={1.5} color={colors.gray[400]} />
-          <Text className="text-center text-sm text-gray-600">
-            {emptyMessage}
-          </Text>
-        </View>
+        <>
+          <RegionPicture regionId="world" />
+          <View className="absolute inset-0 items-center justify-center gap-2 bg-display-background/60 p-5">
+            <MapIcon size={32} strokeWidth={1.5} color={colors.white} />
+            <Text className="text-center font-medium text-md text-white">
+              {emptyMessage}
+            </Text>
+          </View>
+        </>
       )}
     </View>
   );

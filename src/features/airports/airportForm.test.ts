@@ -42,6 +42,10 @@ it('takes the time zone of the nearest airport', () => {
   );
 });
 
+it('stores a pasted name on one line', () => {
+  expect(parseForm({name: ' Lake\r\n Strip '}).data.name).toBe('Lake Strip');
+});
+
 it('stores the ident in upper case', () => {
   expect(parseForm({ident: ' xq01 '}).data.ident).toBe('XQ01');
 });
@@ -50,6 +54,10 @@ it.each([
   ['1,800', 1800],
   ['−210', -210],
   ['550 m', 1804],
+  ['550 metres', 1804],
+  ['1’800’', 1800],
+  ['+1800 ft AMSL', 1800],
+  ['1800 MSL', 1800],
 ])('reads the elevation %s as %d ft', (elevationFt, expectedFt) => {
   expect(parseForm({elevationFt}).data.elevationFt).toBe(expectedFt);
 });
@@ -64,7 +72,7 @@ it.each([
   [{ident: 'LS99'}, 'LS99 is already used by Meadow Strip.'],
   [{lat: '91'}, 'Latitude runs from −90 to 90.'],
   [{lon: '-180.5'}, 'Longitude runs from −180 to 180.'],
-  [{elevationFt: 'high'}, 'Enter an elevation from −1,500 to 25,000 ft.'],
+  [{elevationFt: '50 AGL'}, 'Enter −1,500 to 25,000 ft above sea level.'],
 ])('refuses %j', (changes, message) => {
   expect(parseForm(changes).error.issues).toMatchObject([
     {message, path: Object.keys(changes)},

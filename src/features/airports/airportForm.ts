@@ -2,6 +2,7 @@ import {z} from 'zod';
 
 import {i18n} from '@/i18n';
 import type {Airport} from '@/models/Airport';
+import {createTextSchema} from '@/utils/createTextSchema';
 import {formatNumber} from '@/utils/formatQuantity';
 
 import type {AirportCatalog} from './airportCatalog';
@@ -20,13 +21,7 @@ const IDENT_PATTERN = /^[A-Z0-9]{3,4}$/;
 /** About 0.1 m. */
 const COORDINATE_DECIMAL_COUNT = 6;
 
-const nameSchema = z
-  .string()
-  .trim()
-  .max(
-    MAX_NAME_LENGTH,
-    i18n.t('airports.error.tooLong', {limit: MAX_NAME_LENGTH}),
-  );
+const nameSchema = createTextSchema(MAX_NAME_LENGTH);
 
 const elevationSchema = z.string().transform((text, context) => {
   if (text.trim() === '') {

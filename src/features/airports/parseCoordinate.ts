@@ -27,10 +27,17 @@ const COMPONENT_PATTERNS = [
   `${NUMBER}[° :-]${NUMBER}'?`,
   `${NUMBER}[° :-]${NUMBER}[' :-]${NUMBER}"?`,
 ].map(pattern => new RegExp(`^${pattern}$`));
+/** Nautical charts write 06.5 minutes as 06'.5. */
+const MARK_BEFORE_FRACTION = /([°'"])(\.\d+)/;
+/** Invisible characters that text copied from a maps app can contain. */
+const DIRECTION_MARKS = /[\u200e\u200f\u202a-\u202e]/g;
+const PAIR_DECORATIONS =
+  /[()]|\b(latitude|longitude|lat|long?|lng)\b[:=]?\s*/gi;
 /** From the least to the most ambiguous separator. */
 const PAIR_PATTERNS = [
   /^(.+[NS])[\s,;/]*(.+[EW])$/i,
   /^([NS].+?)[\s,;/]*([EW].+)$/i,
+  /^(.+?["″”])\s+(.+["″”])$/,
   /^(.+?)\s*(?:[;/]|,\s)\s*(.+)$/,
   /^(\S+)\s+(\S+)$/,
   /^([^,]+),([^,]+)$/,
@@ -39,6 +46,7 @@ const PAIR_PATTERNS = [
 /** Replaces the symbols that keyboards and websites substitute for - ° ' and ". */
 function normalizeSymbols(text: string): string {
   return text
+    .replace(DIRECTION_MARKS, '')
     .trim()
     .toUpperCase()
     .replace(/[−–—]/g, '-')
@@ -47,7 +55,8 @@ function normalizeSymbols(text: string): string {
     .replace(/[″”“]|''/g, '"')
     .replace(/,/g, '.')
     .replace(/\s+/g, ' ')
-    .replace(/ ?([°'"]) ?/g, '$1');
+    .replace(/ ?([°'"]) ?/g, '$1')
+    .replace(MARK_BEFORE_FRACTION, '$2$1');
 }
 
 /** Separates the flight plan forms DDMM and DDMMSS, where longitude has three degree digits. */
@@ -128,7 +137,7 @@ export function splitCoordinatePair(text: string): Record<Axis, string> | null {
   if (isSingleCoordinate || text.length > MAX_TEXT_LENGTH) {
     return null;
   }
-  const bareText = text.replace(/[()]/g, '').trim();
+  const bareText = text.replace(PAIR_DECORATIONS, '').trim();
   const candidates = PAIR_PATTERNS.map(pattern => {
     const [, lat = '', lon = ''] = pattern.exec(bareText) ?? [];
     return {lat, lon};

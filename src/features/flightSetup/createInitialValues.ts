@@ -1,7 +1,8 @@
+import {dequal} from 'dequal';
+
 import type {Airport} from '@/models/Airport';
 import type {FlightPlan} from '@/models/Flight';
 import type {Settings} from '@/models/Settings';
-import {unitsSchema} from '@/models/Units';
 import {formatAltitude} from '@/utils/formatQuantity';
 
 import {
@@ -47,12 +48,9 @@ export function createInitialValues(
     };
   }
 
-  const haveDefaultUnitsChanged = unitsSchema
-    .keyof()
-    .options.some(
-      field => defaults.units[field] !== defaultsAtLastStart.units[field],
-    );
-  const units = haveDefaultUnitsChanged ? defaults.units : lastFlight.units;
+  const units = dequal(defaults.units, defaultsAtLastStart.units)
+    ? lastFlight.units
+    : defaults.units;
   const lastAltUnit = lastFlight.units.altUnit;
   return {
     origin: refreshAirport(lastFlight.destination, customAirports),
@@ -70,6 +68,7 @@ export function createInitialValues(
       formatAltitude(lastFlight.cruiseAltFt, lastAltUnit).value,
       lastAltUnit,
       units.altUnit,
+      lastFlight.icon,
     ),
   };
 }

@@ -6,7 +6,6 @@ import {convertAltitude} from '@/utils/units';
 
 type AltitudeUnit = Units['altUnit'];
 
-/** The minimum also refuses a flight level typed without "FL", such as 410. */
 export const CRUISE_ALTITUDE_LIMITS = {
   ft: {min: 500, max: 60_000},
   m: {min: 150, max: 18_300},
@@ -19,15 +18,32 @@ const DEFAULT_CRUISE_ALTITUDES = {
 };
 /** A converted altitude is rounded to these steps, so converting it back restores whole hundreds of feet. */
 const ROUNDING_STEPS = {ft: 100, m: 10};
-const FLIGHT_LEVEL_PATTERN = /^FL? ?(\d{1,3})$/i;
+/** FL410, and the flight plan forms F410 and A045. */
+const FLIGHT_LEVEL_PATTERN = /^(?:FL?|A)[ -]?(\d{1,3})$/i;
+const BARE_FLIGHT_LEVEL_PATTERN = /^(\d{2,3})$/;
 const FEET_PER_FLIGHT_LEVEL = 100;
+
+/** A jet's "510" is FL510, whereas a helicopter's "500" is 500 ft. */
+function findFlightLevel(
+  text: string,
+  unit: AltitudeUnit,
+  aircraftType: AircraftType,
+): string | undefined {
+  const allowsBareLevel =
+    unit === 'ft' && (aircraftType === 'jet' || aircraftType === 'airline');
+  const match =
+    FLIGHT_LEVEL_PATTERN.exec(text) ??
+    (allowsBareLevel ? BARE_FLIGHT_LEVEL_PATTERN.exec(text) : null);
+  return match?.[1];
+}
 
 /** Returns null for text that is unreadable or outside the limits. */
 export function parseCruiseAltitudeFt(
   text: string,
   unit: AltitudeUnit,
+  aircraftType: AircraftType,
 ): number | null {
-  const flightLevel = FLIGHT_LEVEL_PATTERN.exec(text.trim())?.[1];
+  const flightLevel = findFlightLevel(text.trim(), unit, aircraftType);
   const altitudeFt = flightLevel
     ? Number(flightLevel) * FEET_PER_FLIGHT_LEVEL
     : parseAltitudeFt(text, unit);
@@ -51,8 +67,9 @@ export function convertCruiseAltitudeText(
   text: string,
   fromUnit: AltitudeUnit,
   toUnit: AltitudeUnit,
+  aircraftType: AircraftType,
 ): string {
-  const altitudeFt = parseCruiseAltitudeFt(text, fromUnit);
+  const altitudeFt = parseCruiseAltitudeFt(text, fromUnit, aircraftType);
   if (altitudeFt === null || fromUnit === toUnit) {
     return text;
   }

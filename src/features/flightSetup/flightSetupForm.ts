@@ -28,8 +28,12 @@ export const flightSetupSchema = flightPlanSchema
     cruiseAltitude: z.string(),
   })
   .transform(({cruiseAltitude, ...fields}, context): FlightPlan => {
-    const {origin, destination, units} = fields;
-    const cruiseAltFt = parseCruiseAltitudeFt(cruiseAltitude, units.altUnit);
+    const {origin, destination, icon, units} = fields;
+    const cruiseAltFt = parseCruiseAltitudeFt(
+      cruiseAltitude,
+      units.altUnit,
+      icon,
+    );
     const addError = (field: string, message: string) =>
       context.addIssue({code: 'custom', path: [field], message});
 

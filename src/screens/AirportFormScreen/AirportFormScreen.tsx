@@ -8,14 +8,14 @@ import {AirportEditor} from './components/AirportEditor';
 
 export function AirportFormScreen({route}: RouteProps<'AirportForm'>) {
   const {t} = useTranslation();
-  const airportId = route.params?.airportId;
+  const {airportId} = route.params;
   const title = airportId ? t('airports.form.editTitle') : t('airports.add');
 
   return (
     <AirportCatalogLoader
       renderFallback={state => <Screen title={title}>{state}</Screen>}>
       {catalog => (
-        <AirportEditor title={title} catalog={catalog} airportId={airportId} />
+        <AirportEditor title={title} catalog={catalog} params={route.params} />
       )}
     </AirportCatalogLoader>
   );

@@ -18,20 +18,24 @@ import {
 import {splitCoordinatePair} from '@/features/airports/parseCoordinate';
 import {useGuardedAction} from '@/hooks/useGuardedAction';
 import type {Airport} from '@/models/Airport';
+import type {RouteParams} from '@/navigation/routeParams';
 import {createId} from '@/utils/createId';
 
-export function useAirportForm(catalog: AirportCatalog, editedId?: string) {
+export function useAirportForm(
+  catalog: AirportCatalog,
+  {airportId: editedId, initialName}: RouteParams['AirportForm'],
+) {
   const {t} = useTranslation();
   const store = useStore();
   const runAction = useGuardedAction();
   const [isSaved, setIsSaved] = useState(false);
   const [airportId] = useState(() => editedId ?? createId());
-  const [defaultValues] = useState(() =>
+  const [savedValues] = useState(() =>
     toAirportFormValues(catalog, findCatalogEntry(catalog, airportId)?.airport),
   );
   const form = useForm({
     resolver: zodResolver(createAirportFormSchema(catalog, airportId)),
-    defaultValues,
+    defaultValues: {...savedValues, name: initialName ?? savedValues.name},
     mode: 'onTouched',
   });
 

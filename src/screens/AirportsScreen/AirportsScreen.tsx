@@ -1,10 +1,12 @@
 import Plus from 'lucide-react-native/icons/plus';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {AirportCatalogLoader} from '@/components/airports/AirportCatalogLoader';
 import {AirportSearchList} from '@/components/airports/AirportSearchList';
 import {Button} from '@/components/Button';
 import {Screen} from '@/components/Screen';
+import {useAddAirfield} from '@/hooks/useAddAirfield';
 import {useWindowLayout} from '@/hooks/useWindowLayout';
 import type {RouteProps} from '@/navigation/routeParams';
 
@@ -13,7 +15,10 @@ import {AirportSplitView} from './components/AirportSplitView';
 export function AirportsScreen({navigation}: RouteProps<'Airports'>) {
   const {t} = useTranslation();
   const {isWide} = useWindowLayout();
-  const addAirfield = () => navigation.navigate('AirportForm');
+  const [selectedId, setSelectedId] = useState<string | null>(null);
+  const openAirfieldForm = useAddAirfield();
+  const addAirfield = (initialName = '') =>
+    openAirfieldForm(initialName, ({id}) => setSelectedId(id));
 
   return (
     <Screen
@@ -31,7 +36,14 @@ export function AirportsScreen({navigation}: RouteProps<'Airports'>) {
       }>
       {isWide ? (
         <AirportCatalogLoader>
-          {catalog => <AirportSplitView catalog={catalog} />}
+          {catalog => (
+            <AirportSplitView
+              catalog={catalog}
+              selectedId={selectedId}
+              onSelect={setSelectedId}
+              onAddAirfield={addAirfield}
+            />
+          )}
         </AirportCatalogLoader>
       ) : (
         <AirportSearchList

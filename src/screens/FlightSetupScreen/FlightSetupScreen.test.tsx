@@ -70,6 +70,18 @@ describe('route', () => {
     expect(await startFlight(services)).toBeNull();
   });
 
+  it('takes an airfield that is added from the search', async () => {
+    await openFlightSetup();
+    await pressButton(/^From/);
+    await enterText('Search airports', 'Chalet Helipad');
+    await pressButton('Add your own airfield');
+    await enterText('Latitude', '47.1, 8.2');
+    await pressButton('Save');
+    expect(
+      screen.getByRole('button', {name: 'From: Chalet Helipad'}),
+    ).toBeOnTheScreen();
+  });
+
   it('shows the distance in the chosen unit', async () => {
     await openFlightSetup();
     await chooseRoute('EGLF', 'LIRA');
@@ -128,9 +140,15 @@ describe('options', () => {
     expect((await startFlight(services)).cruiseAltFt).toBe(45_000);
   });
 
+  it('shows the altitude that a flight level was read as', async () => {
+    await openReturnFlight();
+    await enterText('Cruise altitude', '510');
+    expect(screen.getByText('51,000 ft')).toBeOnTheScreen();
+  });
+
   it('explains an invalid cruise altitude', async () => {
     await openReturnFlight();
-    await enterText('Cruise altitude', '410');
+    await enterText('Cruise altitude', '410,000');
     await pressButton('Start');
     expect(screen.getByText(/^Enter 500 to 60,000 ft/)).toBeOnTheScreen();
   });

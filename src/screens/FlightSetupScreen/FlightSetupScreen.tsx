@@ -3,18 +3,16 @@ import {Controller} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 
 import {Button} from '@/components/Button';
-import {Columns} from '@/components/Columns';
 import {LocationPermissionSheet} from '@/components/LocationPermissionSheet';
 import {PageLockPicker} from '@/components/PageLockPicker';
-import {Screen} from '@/components/Screen';
 import {showToast} from '@/components/showToast';
-import {useWindowLayout} from '@/hooks/useWindowLayout';
 import type {RouteProps} from '@/navigation/routeParams';
 
 import {ActiveFlightNotice} from './components/ActiveFlightNotice';
 import {AircraftSection} from './components/AircraftSection';
+import {FlightSetupLayout} from './components/FlightSetupLayout';
+import {RouteFields} from './components/RouteFields';
 import {RoutePreview} from './components/RoutePreview';
-import {RouteSection} from './components/RouteSection';
 import {SpeakerTestRow} from './components/SpeakerTestRow';
 import {UnitsSection} from './components/UnitsSection';
 import {WelcomeSection} from './components/WelcomeSection';
@@ -23,8 +21,6 @@ import {useStartFlight} from './useStartFlight';
 
 export function FlightSetupScreen({route}: RouteProps<'FlightSetup'>) {
   const {t} = useTranslation();
-  const {isLarge, isLandscape} = useWindowLayout();
-  const isTabletPortrait = isLarge && !isLandscape;
   const form = useFlightSetupForm(route.params?.isReturnFlight ?? false);
   const [metarText, setMetarText] = useState('');
   const {startFlight, isWelcomeAvailable, permissionSheetProps} =
@@ -41,27 +37,12 @@ export function FlightSetupScreen({route}: RouteProps<'FlightSetup'>) {
   );
 
   return (
-    <Screen
-      title={t('flightSetup.title')}
-      footer={
-        <Button
-          label={t('flightSetup.start')}
-          isBusy={form.formState.isSubmitting}
-          onPress={submitForm}
-        />
-      }>
-      <ActiveFlightNotice />
-      {isTabletPortrait && <RoutePreview form={form} />}
-      <Columns
-        start={
-          <>
-            <RouteSection form={form} />
-            {isLarge && isLandscape && <RoutePreview form={form} />}
-            <AircraftSection form={form} />
-            {isTabletPortrait && <SpeakerTestRow />}
-          </>
-        }
-        end={
+    <>
+      <FlightSetupLayout
+        route={<RouteFields form={form} />}
+        preview={<RoutePreview form={form} />}
+        aircraft={<AircraftSection form={form} />}
+        displayOptions={
           <>
             <Controller
               control={form.control}
@@ -78,11 +59,21 @@ export function FlightSetupScreen({route}: RouteProps<'FlightSetup'>) {
                 onChangeMetarText={setMetarText}
               />
             )}
-            {!isTabletPortrait && <SpeakerTestRow />}
+          </>
+        }
+        speakerTest={<SpeakerTestRow />}
+        footer={
+          <>
+            <ActiveFlightNotice />
+            <Button
+              label={t('flightSetup.start')}
+              isBusy={form.formState.isSubmitting}
+              onPress={submitForm}
+            />
           </>
         }
       />
       <LocationPermissionSheet {...permissionSheetProps} />
-    </Screen>
+    </>
   );
 }

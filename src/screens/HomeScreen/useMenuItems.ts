@@ -20,14 +20,14 @@ import {regionSummariesAtom} from '@/atoms/regionsCatalog';
 import type {en} from '@/i18n/en';
 import {useServices} from '@/services/ServicesContext';
 
-interface MenuItem {
+interface HomeMenuLink {
   route: keyof typeof en.home.menu;
   icon: LucideIcon;
   value?: string;
   isTabletOnly?: boolean;
 }
 
-export function useMenuItems(): MenuItem[] {
+export function useMenuItems(): HomeMenuLink[] {
   const {t} = useTranslation();
   const {device} = useServices();
   const activePack = useAtomValue(activePackAtom);
@@ -41,7 +41,7 @@ export function useMenuItems(): MenuItem[] {
   const hasUpdate = regions.some(({state}) => state === 'update_available');
   const regionName = activePack ? t(`regions.name.${activePack.regionId}`) : '';
 
-  const items: MenuItem[] = [
+  const items: HomeMenuLink[] = [
     {
       route: 'Regions',
       icon: Map,

@@ -10,6 +10,7 @@ import {Screen} from '@/components/Screen';
 import {UnsavedChangesGuard} from '@/components/UnsavedChangesGuard';
 import type {AirportCatalog} from '@/features/airports/airportCatalog';
 import {parsePosition} from '@/features/airports/parseCoordinate';
+import type {RouteParams} from '@/navigation/routeParams';
 
 import {useAirportForm} from '../useAirportForm';
 import {DetailsSection} from './DetailsSection';
@@ -19,13 +20,12 @@ import {TimeZoneField} from './TimeZoneField';
 interface Props {
   title: string;
   catalog: AirportCatalog;
-  /** Undefined for a new airfield. */
-  airportId?: string;
+  params: RouteParams['AirportForm'];
 }
 
-export function AirportEditor({title, catalog, airportId}: Props) {
+export function AirportEditor({title, catalog, params}: Props) {
   const {t} = useTranslation();
-  const form = useAirportForm(catalog, airportId);
+  const form = useAirportForm(catalog, params);
   const [lat, lon] = useWatch({control: form.control, name: ['lat', 'lon']});
   const position = useMemo(() => parsePosition({lat, lon}), [lat, lon]);
 

@@ -1,5 +1,4 @@
 import {useAtomValue} from 'jotai';
-import {useState} from 'react';
 import {ScrollView, View} from 'react-native';
 
 import {recentAirportIdsAtom} from '@/atoms/airports';
@@ -12,11 +11,22 @@ import {
 } from '@/features/airports/airportCatalog';
 import {useAppNavigation} from '@/navigation/useAppNavigation';
 
+interface Props {
+  catalog: AirportCatalog;
+  selectedId: string | null;
+  onSelect: (airportId: string | null) => void;
+  onAddAirfield: (initialName: string) => void;
+}
+
 /** The list beside the selected airport, which is the first one until a row is pressed. */
-export function AirportSplitView({catalog}: {catalog: AirportCatalog}) {
+export function AirportSplitView({
+  catalog,
+  selectedId,
+  onSelect,
+  onAddAirfield,
+}: Props) {
   const navigation = useAppNavigation();
   const recentAirportIds = useAtomValue(recentAirportIdsAtom);
-  const [selectedId, setSelectedId] = useState<string | null>(null);
   const entry =
     (selectedId && findCatalogEntry(catalog, selectedId)) ||
     listSuggestions(catalog, recentAirportIds)[0].entries[0];
@@ -27,8 +37,8 @@ export function AirportSplitView({catalog}: {catalog: AirportCatalog}) {
       <View className="w-[46%] max-w-[440px]">
         <AirportSearchList
           selectedAirportId={airportId}
-          onSelect={({id}) => setSelectedId(id)}
-          onAddAirfield={() => navigation.navigate('AirportForm')}
+          onSelect={({id}) => onSelect(id)}
+          onAddAirfield={onAddAirfield}
         />
       </View>
       <ScrollView
@@ -38,7 +48,7 @@ export function AirportSplitView({catalog}: {catalog: AirportCatalog}) {
         <AirportDetails
           entry={entry}
           onEdit={() => navigation.navigate('AirportForm', {airportId})}
-          onDeleted={() => setSelectedId(null)}
+          onDeleted={() => onSelect(null)}
         />
       </ScrollView>
     </View>

@@ -1,15 +1,14 @@
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {Platform, View} from 'react-native';
+import {View} from 'react-native';
 
-import {FormTextField} from '@/components/FormTextField';
 import {Section} from '@/components/Section';
-import {Text} from '@/components/Text';
 import {getDefaultCruiseAltitudeText} from '@/features/flightSetup/cruiseAltitude';
 import {flightPlanSchema, type AircraftType} from '@/models/Flight';
 
 import type {FlightSetupForm} from '../useFlightSetupForm';
 import {AircraftOption} from './AircraftOption';
+import {CruiseAltitudeField} from './CruiseAltitudeField';
 
 export function AircraftSection({form}: {form: FlightSetupForm}) {
   const {t} = useTranslation();
@@ -44,25 +43,7 @@ export function AircraftSection({form}: {form: FlightSetupForm}) {
           />
         ))}
       </View>
-      <FormTextField
-        control={form.control}
-        name="cruiseAltitude"
-        label={t('flightSetup.cruiseAltitude.label')}
-        caption={t('flightSetup.cruiseAltitude.caption')}
-        // Both show a row of digits and still allow the letters of FL410.
-        keyboardType={Platform.select({
-          ios: 'numbers-and-punctuation',
-          android: 'visible-password',
-        })}
-        autoCapitalize="characters"
-        autoCorrect={false}
-        enterKeyHint="done"
-        selectTextOnFocus
-        trailing={
-          <Text className="text-gray-600">{t(`units.symbol.${altUnit}`)}</Text>
-        }
-        className="pt-1.5"
-      />
+      <CruiseAltitudeField form={form} />
     </Section>
   );
 }

@@ -1,7 +1,7 @@
 import {AirportSearchList} from '@/components/airports/AirportSearchList';
 import {BottomSheet} from '@/components/BottomSheet';
+import {useAddAirfield} from '@/hooks/useAddAirfield';
 import type {Airport} from '@/models/Airport';
-import {useAppNavigation} from '@/navigation/useAppNavigation';
 
 interface Props {
   title: string;
@@ -10,7 +10,7 @@ interface Props {
 }
 
 export function AirportPickerSheet({title, onSelect, onClose}: Props) {
-  const navigation = useAppNavigation();
+  const addAirfield = useAddAirfield();
 
   return (
     <BottomSheet isVisible title={title} isScrollable={false} onClose={onClose}>
@@ -20,9 +20,9 @@ export function AirportPickerSheet({title, onSelect, onClose}: Props) {
           onSelect(airport);
           onClose();
         }}
-        onAddAirfield={() => {
+        onAddAirfield={initialName => {
           onClose();
-          navigation.navigate('AirportForm');
+          addAirfield(initialName, onSelect);
         }}
       />
     </BottomSheet>

@@ -17,6 +17,7 @@ export function UnitsSection({form}: {form: FlightSetupForm}) {
       form.getValues('cruiseAltitude'),
       units.altUnit,
       nextUnits.altUnit,
+      form.getValues('icon'),
     );
     form.setValue('units', nextUnits);
     form.setValue('cruiseAltitude', cruiseAltitude, {shouldValidate: true});

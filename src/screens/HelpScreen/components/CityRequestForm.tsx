@@ -12,20 +12,17 @@ import {useGuardedAction} from '@/hooks/useGuardedAction';
 import {useWindowLayout} from '@/hooks/useWindowLayout';
 import {i18n} from '@/i18n';
 import {useServices} from '@/services/ServicesContext';
+import {createTextSchema} from '@/utils/createTextSchema';
 
 import {sendCityRequest} from '../sendCityRequest';
 
 const MAX_CITY_LENGTH = 80;
 
 const cityRequestSchema = z.object({
-  city: z
-    .string()
-    .trim()
-    .min(1, i18n.t('help.cityRequest.required'))
-    .max(
-      MAX_CITY_LENGTH,
-      i18n.t('help.cityRequest.tooLong', {limit: MAX_CITY_LENGTH}),
-    ),
+  city: createTextSchema(MAX_CITY_LENGTH).min(
+    1,
+    i18n.t('help.cityRequest.required'),
+  ),
 });
 
 export function CityRequestForm() {

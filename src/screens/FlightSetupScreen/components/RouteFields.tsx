@@ -15,7 +15,7 @@ import {AirportPickerSheet} from './AirportPickerSheet';
 import {EndpointButton} from './EndpointButton';
 import {RouteSummary} from './RouteSummary';
 
-export function RouteSection({form}: {form: FlightSetupForm}) {
+export function RouteFields({form}: {form: FlightSetupForm}) {
   const {t} = useTranslation();
   const {control} = form;
   const {errors, isSubmitted} = useFormState({control});
