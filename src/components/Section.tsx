@@ -1,5 +1,6 @@
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
+import {twJoin} from 'tailwind-merge';
 
 import {Text} from './Text';
 
@@ -7,11 +8,12 @@ interface Props {
   title: string;
   caption?: string;
   children: ReactNode;
+  className?: string;
 }
 
-export function Section({title, caption, children}: Props) {
+export function Section({title, caption, children, className}: Props) {
   return (
-    <View className="gap-2.5">
+    <View className={twJoin('gap-2.5', className)}>
       <View>
         <Text role="heading" className="font-bold text-lg">
           {title}

@@ -5,7 +5,6 @@ import {DimLevelPicker} from '@/components/DimLevelPicker';
 import {PinSettingsRows} from '@/components/pin/PinSettingsRows';
 import {Screen} from '@/components/Screen';
 import {Section} from '@/components/Section';
-import {useWindowLayout} from '@/hooks/useWindowLayout';
 import {useServices} from '@/services/ServicesContext';
 
 import {DefaultUnitsSection} from './components/DefaultUnitsSection';
@@ -16,16 +15,13 @@ import {TabletPagesSection} from './components/TabletPagesSection';
 export function SettingsScreen() {
   const {t} = useTranslation();
   const {device} = useServices();
-  const {isLandscape} = useWindowLayout();
   return (
     <Screen title={t('settings.title')}>
       <Columns
-        isStacked={!isLandscape}
         start={
           <>
             <DefaultUnitsSection />
             <DimLevelPicker />
-            {device.isTablet && <TabletPagesSection />}
           </>
         }
         end={
@@ -38,6 +34,7 @@ export function SettingsScreen() {
           </>
         }
       />
+      {device.isTablet && <TabletPagesSection />}
     </Screen>
   );
 }

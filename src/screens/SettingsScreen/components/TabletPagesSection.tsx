@@ -1,35 +1,30 @@
-import DoorOpen from 'lucide-react-native/icons/door-open';
-import Image from 'lucide-react-native/icons/image';
-import Users from 'lucide-react-native/icons/users';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {twJoin} from 'tailwind-merge';
 
 import {Section} from '@/components/Section';
-import {SwitchRow} from '@/components/SwitchRow';
-import {useSettings} from '@/hooks/useSettings';
+import {useWindowLayout} from '@/hooks/useWindowLayout';
 
-const PAGE_SWITCHES = [
-  {field: 'welcomeEnabled', icon: DoorOpen},
-  {field: 'crewPageEnabled', icon: Users},
-  {field: 'cityPictureEnabled', icon: Image},
-] as const;
+import {ArrivalThumbnail} from './ArrivalThumbnail';
+import {CrewThumbnail} from './CrewThumbnail';
+import {TabletPageCard} from './TabletPageCard';
+import {WelcomeThumbnail} from './WelcomeThumbnail';
 
 export function TabletPagesSection() {
   const {t} = useTranslation();
-  const {settings, updateSettings} = useSettings();
+  const {isLandscape} = useWindowLayout();
   return (
-    <Section title={t('settings.tablet.title')}>
-      <View>
-        {PAGE_SWITCHES.map(({field, icon}) => (
-          <SwitchRow
-            key={field}
-            icon={icon}
-            title={t(`settings.tablet.${field}.title`)}
-            caption={t(`settings.tablet.${field}.caption`)}
-            value={settings[field]}
-            onChange={isEnabled => updateSettings({[field]: isEnabled})}
-          />
-        ))}
+    <Section title={t('settings.tablet.title')} className="grow">
+      <View className={twJoin('grow gap-4', isLandscape && 'flex-row')}>
+        <TabletPageCard
+          field="welcomeEnabled"
+          thumbnail={<WelcomeThumbnail />}
+        />
+        <TabletPageCard field="crewPageEnabled" thumbnail={<CrewThumbnail />} />
+        <TabletPageCard
+          field="cityPictureEnabled"
+          thumbnail={<ArrivalThumbnail />}
+        />
       </View>
     </Section>
   );
