@@ -1,4 +1,4 @@
-import {useDeferredValue, useState} from 'react';
+import {useDeferredValue, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
@@ -8,10 +8,18 @@ import {SearchField} from './SearchField';
 
 interface Props extends Omit<AirportResultsProps, 'catalog' | 'query'> {
   autoFocus?: boolean;
+  /** Shown above the list while the field is empty. */
+  suggestion?: ReactNode;
+  onQueryChange?: () => void;
 }
 
 /** A search field above its results. It fills its parent and sets its own gutter. */
-export function AirportSearchList({autoFocus, ...resultsProps}: Props) {
+export function AirportSearchList({
+  autoFocus,
+  suggestion,
+  onQueryChange,
+  ...resultsProps
+}: Props) {
   const {t} = useTranslation();
   const [text, setText] = useState('');
   const query = useDeferredValue(text.trim());
@@ -22,9 +30,13 @@ export function AirportSearchList({autoFocus, ...resultsProps}: Props) {
         label={t('airports.search.label')}
         placeholder={t('airports.search.placeholder')}
         value={text}
-        onChange={setText}
+        onChange={nextText => {
+          setText(nextText);
+          onQueryChange?.();
+        }}
         autoFocus={autoFocus}
       />
+      {text === '' && suggestion}
       <AirportCatalogLoader>
         {catalog => (
           <AirportResults catalog={catalog} query={query} {...resultsProps} />
