@@ -1,3 +1,4 @@
+import {dequal} from 'dequal';
 import {atom} from 'jotai';
 import {selectAtom} from 'jotai/utils';
 
@@ -79,7 +80,7 @@ const currentGpsStatusAtom = atom(get => {
 export const gpsStatusAtom = selectAtom(
   currentGpsStatusAtom,
   status => status,
-  (previous, next) => JSON.stringify(previous) === JSON.stringify(next),
+  dequal,
 );
 
 export const isFixStaleAtom = atom(get => {

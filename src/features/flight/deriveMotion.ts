@@ -7,6 +7,7 @@ import {FLYING_SPEED_KT, MOVING_SPEED_KT, SPEED_WINDOW_MS} from './thresholds';
 
 /** A baseline of several seconds averages out position and timestamp jitter. */
 const PREFERRED_BASELINE_MS = 5 * SECOND_MS;
+/** The mean motion over a longer outage says nothing about the current one. */
 const MAX_BASELINE_MS = 10 * MINUTE_MS;
 const CORRECTION_DISTANCE_FRACTION = 0.8;
 
@@ -39,7 +40,7 @@ function measureMotion(fixes: NormalizedFix[]) {
   const from = fixes[0];
   const to = fixes[fixes.length - 1];
   const elapsedMs = to.t - from.t;
-  if (elapsedMs === 0 || elapsedMs > MAX_BASELINE_MS) {
+  if (elapsedMs === 0) {
     return null;
   }
   const distanceNm = calculateDistanceNm(from, to);
@@ -52,10 +53,14 @@ function measureMotion(fixes: NormalizedFix[]) {
     : {elapsedMs, speedKt, courseDeg: calculateBearingDeg(from, to)};
 }
 
-/** Fills an unknown speed or course from `earlierFixes`, which are oldest first. */
+/**
+ * Fills an unknown speed or course from `earlierFixes`, which are oldest first.
+ * `wasSpeedReported` is true when the last of them had a reported speed above 0.
+ */
 export function deriveMotion(
   fix: NormalizedFix,
   earlierFixes: NormalizedFix[],
+  wasSpeedReported: boolean,
 ): NormalizedFix {
   const baselineFixes = earlierFixes.filter(
     ({t}, index) =>
@@ -66,13 +71,18 @@ export function deriveMotion(
     return fix;
   }
   // Android reports an unknown speed or course as 0.
-  const isZeroUnknown =
-    measured.speedKt > FLYING_SPEED_KT && measured.elapsedMs <= SPEED_WINDOW_MS;
+  const mayHaveStopped =
+    wasSpeedReported && measured.elapsedMs > SPEED_WINDOW_MS;
+  const isZeroUnknown = measured.speedKt > FLYING_SPEED_KT && !mayHaveStopped;
   const isUnknown = (value: number | null) =>
     value === null || (value === 0 && isZeroUnknown);
+  const {speedKt, courseDeg} =
+    measured.elapsedMs <= MAX_BASELINE_MS
+      ? measured
+      : {speedKt: null, courseDeg: null};
   return {
     ...fix,
-    speedKt: isUnknown(fix.speedKt) ? measured.speedKt : fix.speedKt,
-    courseDeg: isUnknown(fix.courseDeg) ? measured.courseDeg : fix.courseDeg,
+    speedKt: isUnknown(fix.speedKt) ? speedKt : fix.speedKt,
+    courseDeg: isUnknown(fix.courseDeg) ? courseDeg : fix.courseDeg,
   };
 }

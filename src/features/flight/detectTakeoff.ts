@@ -14,9 +14,17 @@ import {withoutEffects} from './transitions';
 
 const TAKEOFF_CLIMB_FT = 300;
 
+/** Within the runway radius the altitude is ignored, since the origin's elevation can be wrong. */
+function isAtOrigin(state: FlightState, fix: NormalizedFix): boolean {
+  const radiusNm = hasClimbed(state, fix)
+    ? RUNWAY_RADIUS_NM
+    : AIRPORT_RADIUS_NM;
+  return calculateDistanceNm(fix, state.flight.origin) <= radiusNm;
+}
+
 /** Away from the origin, a low speed can be slow flight, so only standing still counts. */
 function isOnGround(state: FlightState, fix: NormalizedFix): boolean {
-  return calculateDistanceNm(fix, state.flight.origin) <= AIRPORT_RADIUS_NM
+  return isAtOrigin(state, fix)
     ? isSpeedAtMost(fix, FLYING_SPEED_KT)
     : isSustained(state, recent => isSpeedAtMost(recent, MOVING_SPEED_KT));
 }

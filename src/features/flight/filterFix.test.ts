@@ -114,6 +114,16 @@ describe('unknown values', () => {
     expect(getLastResult(fixes).speedKt).toBe(0);
   });
 
+  it('derives the speed of a source that reports zero once a minute', () => {
+    const fixes = [0, 60].map(second => createFixAt(second, {speedKt: 0}));
+    expect(getLastResult(fixes).speedKt).toBeCloseTo(360);
+  });
+
+  it('reads a constant zero speed as unknown after a long outage in flight', () => {
+    const fixes = [0, 900].map(second => createFixAt(second, {speedKt: 0}));
+    expect(getLastResult(fixes).speedKt).toBeNull();
+  });
+
   it('derives no speed from a displacement within the accuracy', () => {
     const fixes = [0, 1].map(second =>
       createFixAt(second, {speedKt: 0, hAccM: 150}),

@@ -1,9 +1,12 @@
+import {mean} from 'd3-array';
+
 import {HOUR_MS} from '@/constants/time';
 import type {NormalizedFix} from '@/models/FlightCheckpoint';
 import type {PositionFix} from '@/models/PositionFix';
 import {calculateDistanceNm} from '@/utils/geo';
 
 import {calculateUncertaintyNm, deriveMotion} from './deriveMotion';
+import {isSpeedAbove} from './fixConditions';
 import {normalizeFix} from './normalizeFix';
 import {
   CONFIRMATION_FIX_COUNT,
@@ -21,6 +24,8 @@ export interface FixFilter {
   acceptedFixes: NormalizedFix[];
   /** Consecutive dropped fixes that agree with each other. */
   candidateFixes: NormalizedFix[];
+  /** Whether the receiver itself gave the reference fix a speed above 0. */
+  wasSpeedReported: boolean;
 }
 
 interface FilterResult {
@@ -32,6 +37,7 @@ interface FilterResult {
 export const EMPTY_FIX_FILTER: FixFilter = {
   acceptedFixes: [],
   candidateFixes: [],
+  wasSpeedReported: false,
 };
 
 function canFollow(fix: NormalizedFix, earlierFixes: NormalizedFix[]): boolean {
@@ -47,28 +53,24 @@ function canFollow(fix: NormalizedFix, earlierFixes: NormalizedFix[]): boolean {
   return elapsedMs > 0 && calculateDistanceNm(reference, fix) <= maxDistanceNm;
 }
 
-function calculateMeanSpeedKt(fixes: NormalizedFix[]): number | null {
-  const speedsKt = fixes
-    .map(({speedKt}) => speedKt)
-    .filter(speedKt => speedKt !== null);
-  return speedsKt.length === 0
-    ? null
-    : speedsKt.reduce((sum, speedKt) => sum + speedKt) / speedsKt.length;
-}
-
 function acceptFix(
   fix: NormalizedFix,
-  earlierFixes: NormalizedFix[],
+  {acceptedFixes: earlierFixes, wasSpeedReported}: FixFilter,
 ): FilterResult {
-  const completedFix = deriveMotion(fix, earlierFixes);
+  const completedFix = deriveMotion(fix, earlierFixes, wasSpeedReported);
   const acceptedFixes = [...earlierFixes, completedFix].slice(
     -SMOOTHING_FIX_COUNT,
   );
-  const speedKt = calculateMeanSpeedKt(
-    acceptedFixes.filter(({t}) => fix.t - t <= SPEED_WINDOW_MS),
+  const recentFixes = acceptedFixes.filter(
+    ({t}) => fix.t - t <= SPEED_WINDOW_MS,
   );
+  const speedKt = mean(recentFixes, recent => recent.speedKt) ?? null;
   return {
-    filter: {acceptedFixes, candidateFixes: []},
+    filter: {
+      acceptedFixes,
+      candidateFixes: [],
+      wasSpeedReported: isSpeedAbove(fix, 0),
+    },
     fix: {...completedFix, speedKt},
   };
 }
@@ -85,7 +87,7 @@ export function filterFix(
   }
   const isCached = filter.acceptedFixes.length === 0 && fix.t < startedAt;
   if (!isCached && canFollow(fix, filter.acceptedFixes)) {
-    return acceptFix(fix, filter.acceptedFixes);
+    return acceptFix(fix, filter);
   }
   // Fixes that agree with each other show that the reference, or the device's clock, is wrong.
   const agreeingFixes = canFollow(fix, filter.candidateFixes)
@@ -93,6 +95,6 @@ export function filterFix(
     : [];
   const candidateFixes = [...agreeingFixes, fix];
   return candidateFixes.length === CONFIRMATION_FIX_COUNT
-    ? acceptFix(fix, agreeingFixes)
+    ? acceptFix(fix, {...filter, acceptedFixes: agreeingFixes})
     : {filter: {...filter, candidateFixes}, fix: null};
 }

@@ -1,6 +1,7 @@
 import {MINUTE_MS} from '@/constants/time';
 
 import {FARNBOROUGH} from '../../../test/factories/airports';
+import {CRUISE} from '../../../test/factories/flights';
 import {FlightScenario} from '../../../test/FlightScenario';
 
 const HIGH_ORIGIN = {...FARNBOROUGH, elevationFt: 5400};
@@ -100,12 +101,16 @@ describe('take-off', () => {
     expect(getState(scenario)).toBe('airborne');
   });
 
-  it('does not take a first cruise fix with zero speed for the ground', () => {
-    const scenario = new FlightScenario()
-      .receiveFix({remainingNm: 200, speedKt: 0, altitudeFt: 20_000})
-      .cruiseTo(199.9);
-    expect(getState(scenario)).toBe('airborne');
-  });
+  it.each([4, 100])(
+    'is detected in level flight after a first fix with zero speed, %d NM from the origin',
+    flownNm => {
+      const remainingNm = 300 - flownNm;
+      const scenario = new FlightScenario()
+        .receiveFix({...CRUISE, remainingNm, speedKt: 0})
+        .cruiseTo(remainingNm - 0.1);
+      expect(getState(scenario)).toBe('airborne');
+    },
+  );
 
   it('has no time when the display starts in flight', () => {
     expect(
