@@ -22,9 +22,10 @@ export function createRecordAtom<T>(
   return atom(
     get => get(valueAtom),
     (get, set, value: T) => {
+      const {keyValueStore} = get(servicesAtom);
       // Reading first quarantines an unreadable record before the write replaces it.
-      get(valueAtom);
-      writeRecord(get(servicesAtom).keyValueStore, key, value);
+      readRecord(keyValueStore, key, schema);
+      writeRecord(keyValueStore, key, value);
       set(valueAtom, value);
     },
   );

@@ -68,12 +68,6 @@ async function recordTrailPoints(pointCount) {
   }
 }
 
-function failWrites() {
-  jest.spyOn(services.keyValueStore, 'set').mockImplementation(() => {
-    throw new Error('store is full');
-  });
-}
-
 it('keeps the identity of the active flight through a climb', async () => {
   await takeOff();
   const flight = store.get(activeFlightAtom);
@@ -194,20 +188,20 @@ describe('writes', () => {
   });
 
   it('that fail do not stop the display', async () => {
-    failWrites();
+    services.keyValueStore.isFull = true;
     await takeOff();
     expect(store.get(flightMetricsAtom).distanceNm).toBeCloseTo(2998);
   });
 
   it('that fail keep the flight active instead of losing it at its end', () => {
-    failWrites();
+    services.keyValueStore.isFull = true;
     expect(() => store.set(endFlightAtom)).toThrow('store is full');
     restartStore();
     expect(store.get(activeFlightAtom)).not.toBeNull();
   });
 
   it('that fail do not resume a flight over 24 hours old', () => {
-    failWrites();
+    services.keyValueStore.isFull = true;
     jest.setSystemTime(Date.now() + 2 * DAY_MS);
     restartStore();
     expect(store.get(activeFlightAtom)).toBeNull();

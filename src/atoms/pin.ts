@@ -1,21 +1,38 @@
 import {atom} from 'jotai';
+import {atomWithDefault} from 'jotai/utils';
 
 import {createPinHash, verifyPin} from '@/features/pin/pinHash';
 import {
   calculateRemainingLockoutMs,
   NO_PIN_FAILURES,
   pinFailuresSchema,
+  type PinFailures,
 } from '@/features/pin/pinLockout';
 
 import {createRecordAtom} from './createRecordAtom';
+import {logErrorAtom} from './diagnostics';
 import {servicesAtom} from './services';
 
 export const PIN_HASH_KEY = 'pinHash';
 
-export const pinFailuresAtom = createRecordAtom(
+const storedFailuresAtom = createRecordAtom(
   'pinFailures',
   pinFailuresSchema,
   NO_PIN_FAILURES,
+);
+const failuresAtom = atomWithDefault(get => get(storedFailuresAtom));
+
+/** Counts in memory too, so that a full store neither lifts the lockout nor refuses the correct PIN. */
+export const pinFailuresAtom = atom(
+  get => get(failuresAtom),
+  (_get, set, failures: PinFailures) => {
+    set(failuresAtom, failures);
+    try {
+      set(storedFailuresAtom, failures);
+    } catch (error) {
+      set(logErrorAtom, 'pin.saveFailures', error);
+    }
+  },
 );
 
 /** A null `pin` removes the PIN. */
@@ -38,13 +55,13 @@ export const submitPinAtom = atom(
     if (calculateRemainingLockoutMs(failures, timeMs) > 0) {
       return false;
     }
-    if (!verifyPin(pin, pinHash)) {
-      set(pinFailuresAtom, {count: failures.count + 1, lastFailedAt: timeMs});
-      return false;
-    }
-    if (failures.count > 0) {
-      set(pinFailuresAtom, NO_PIN_FAILURES);
-    }
-    return true;
+    const isCorrect = verifyPin(pin, pinHash);
+    set(
+      pinFailuresAtom,
+      isCorrect
+        ? NO_PIN_FAILURES
+        : {count: failures.count + 1, lastFailedAt: timeMs},
+    );
+    return isCorrect;
   },
 );

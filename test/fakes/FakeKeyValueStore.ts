@@ -2,6 +2,8 @@ import type {KeyValueStore} from '@/services/KeyValueStore';
 
 export class FakeKeyValueStore implements KeyValueStore {
   readonly entries: Map<string, string>;
+  /** Makes every write throw. */
+  isFull = false;
 
   constructor(initialEntries: Record<string, string> = {}) {
     this.entries = new Map(Object.entries(initialEntries));
@@ -16,6 +18,9 @@ export class FakeKeyValueStore implements KeyValueStore {
   }
 
   set(key: string, value: string) {
+    if (this.isFull) {
+      throw new Error(`The store is full: key=${key}`);
+    }
     this.entries.set(key, value);
   }
 

@@ -10,7 +10,7 @@ export const pinFailuresSchema = z.object({
   count: z.int(),
   lastFailedAt: z.number(),
 });
-type PinFailures = z.infer<typeof pinFailuresSchema>;
+export type PinFailures = z.infer<typeof pinFailuresSchema>;
 
 export const NO_PIN_FAILURES: PinFailures = {count: 0, lastFailedAt: 0};
 

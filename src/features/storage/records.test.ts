@@ -35,3 +35,10 @@ it('keeps an earlier quarantined record of the same key', () => {
   readRecord(store, 'item', schema);
   expect([...store.entries.values()]).toEqual(['first', 'second']);
 });
+
+it('keeps an unreadable record that a full store cannot quarantine', () => {
+  const store = new FakeKeyValueStore({item: 'corrupt'});
+  store.isFull = true;
+  readRecord(store, 'item', schema);
+  expect(store.getString('item')).toBe('corrupt');
+});

@@ -47,6 +47,10 @@ function quarantineRecord(
   text: string,
 ): void {
   const keyPrefix = `${QUARANTINE_KEY_PREFIX}${key}/`;
-  store.set(keyPrefix + listKeys(store, keyPrefix).length, text);
-  store.remove(key);
+  try {
+    store.set(keyPrefix + listKeys(store, keyPrefix).length, text);
+    store.remove(key);
+  } catch {
+    // A full store must not fail the read. The record stays, and the next read retries.
+  }
 }
