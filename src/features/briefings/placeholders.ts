@@ -1,8 +1,9 @@
 import {i18n} from '@/i18n';
 import type {BriefingSlot} from '@/models/Briefing';
 import type {Units} from '@/models/Units';
+import {convertToTimeZone} from '@/utils/convertToTimeZone';
 import {formatNumber} from '@/utils/formatQuantity';
-import {formatLocalTime, splitDuration} from '@/utils/formatTime';
+import {splitDuration} from '@/utils/formatTime';
 import {convertAltitude} from '@/utils/units';
 
 export const PLACEHOLDERS = [
@@ -50,6 +51,13 @@ function formatSpokenDuration(durationMs: number): string {
       });
 }
 
+function formatSpokenTime(timeMs: number, timeZone: string): string | null {
+  const localTime = convertToTimeZone(timeMs, timeZone);
+  return (
+    localTime && localTime.format(localTime.minute() === 0 ? 'h A' : 'h:mm A')
+  );
+}
+
 function formatSpokenAltitude(
   altitudeFt: number,
   unit: Units['altUnit'],
@@ -71,11 +79,7 @@ export function formatPlaceholderValues(
     origin,
     destination,
     timeLeft: timeLeftMs === null ? null : formatSpokenDuration(timeLeftMs),
-    localTime: formatLocalTime(
-      context.nowMs,
-      context.destinationTimeZone,
-      'h:mm A',
-    ).replace(':00', ''),
+    localTime: formatSpokenTime(context.nowMs, context.destinationTimeZone),
     altitude:
       altitudeFt === null ? null : formatSpokenAltitude(altitudeFt, altUnit),
   };

@@ -57,3 +57,8 @@ it('treats time left and altitude as unknown at departure', () => {
   const text = 'Welcome. It takes {timeLeft}. We are at {altitude}.';
   expect(renderBriefingText('departure', text, CONTEXT)).toBe('Welcome.');
 });
+
+it('leaves out the local time when the device does not know the time zone', () => {
+  const context = {destinationTimeZone: 'Europe/Unknown'};
+  expect(renderText('Hello. It is {localTime}.', context)).toBe('Hello.');
+});
