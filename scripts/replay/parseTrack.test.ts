@@ -32,6 +32,14 @@ it.each([
   expect(parseTrack(text)).toEqual([EXPECTED_FIX]);
 });
 
+it.each(['1,068.1', '1.068,1', '1\u00A0068,1'])(
+  'reads the grouped number %s',
+  text => {
+    const [{altM}] = parseTrack(TRACK.replace(',,', `,"${text}",`));
+    expect(altM).toBe(1068.1);
+  },
+);
+
 it.each([
   ['text for a number', TRACK.replace('60.5', 'fast'), 'row 2, column speedMs'],
   ['an empty position', TRACK.replace('47.1', ''), 'row 2, column lat'],

@@ -6,13 +6,21 @@ import type {PositionFix} from '@/models/PositionFix';
 import {InputError} from './InputError';
 
 const DECIMAL_NUMBER = /^[+-]?(\d+\.?\d*|\.\d+)(e[+-]?\d+)?$/i;
+/** Only a decimal part shows that the other separator groups thousands, as in `1,068.1`. */
+const GROUPED_NUMBER = /^([+-]?\d{1,3})([,. '])(\d{3})(?!\2)[.,](\d+)$/;
 const COMPACT_UTC_OFFSET = /([+-]\d\d)(\d\d)$/;
 const UNKNOWN_VALUE = /^(|nan|null|n\/?a)$/i;
 
 function createNumberSchema(decimalSeparator: string) {
   return z
     .string()
-    .overwrite(text => text.replace('−', '-').replace(decimalSeparator, '.'))
+    .overwrite(text =>
+      text
+        .normalize('NFKC')
+        .replace('−', '-')
+        .replace(GROUPED_NUMBER, '$1$3.$4')
+        .replace(decimalSeparator, '.'),
+    )
     .regex(DECIMAL_NUMBER, 'expected a number such as 1257.5')
     .transform(Number);
 }

@@ -25,9 +25,10 @@ async function printEvents(
     '--destination',
     options.destination,
   );
-  for (const event of replayTrack(fixes, origin, destination)) {
-    console.log(JSON.stringify(event));
-  }
+  const events = replayTrack(fixes, origin, destination);
+  process.stdout.write(
+    events.map(event => `${JSON.stringify(event)}\n`).join(''),
+  );
 }
 
 program
