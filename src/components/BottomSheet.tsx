@@ -19,6 +19,10 @@ interface Props {
   children: ReactNode;
   /** False for content with its own list: the sheet then takes its full height and sets no gutter. */
   isScrollable?: boolean;
+  /** Stays in view below the scrolling content. */
+  footer?: ReactNode;
+  /** Called for every touch inside the sheet, including those on its controls. */
+  onTouchStart?: () => void;
 }
 
 /**
@@ -31,10 +35,14 @@ export function BottomSheet({
   onClose,
   children,
   isScrollable = true,
+  footer,
+  onTouchStart,
 }: Props) {
   const {t} = useTranslation();
   const insets = useSafeAreaInsets();
-  const {isLarge} = useWindowLayout();
+  const {isLarge, isWide} = useWindowLayout();
+  // Above a landscape phone's keyboard, a header would leave a list no room.
+  const hasSideHeader = !isScrollable && isWide && !isLarge;
 
   return (
     <Modal
@@ -64,13 +72,21 @@ export function BottomSheet({
           )}
           style={{paddingTop: insets.top + 12}}>
           <View
+            onTouchStart={onTouchStart}
             className={twJoin(
-              'w-full max-w-[520px] shrink overflow-hidden bg-white',
+              'w-full shrink overflow-hidden bg-white',
+              hasSideHeader ? 'max-w-[700px] flex-row' : 'max-w-[520px]',
               isLarge ? 'rounded-[20px]' : 'rounded-t-[20px]',
               !isScrollable && 'h-[760px]',
             )}
             style={{paddingBottom: isLarge ? 0 : insets.bottom}}>
-            <View className="flex-row items-start gap-2 pb-1 pl-5 pr-2.5 pt-3.5">
+            <View
+              className={twJoin(
+                'items-start gap-2',
+                hasSideHeader
+                  ? 'w-56 flex-row-reverse pl-2.5 pt-2.5'
+                  : 'flex-row pb-1 pl-5 pr-2.5 pt-3.5',
+              )}>
               <Text role="heading" className="flex-1 pt-2 font-bold text-xl">
                 {title}
               </Text>
@@ -87,8 +103,13 @@ export function BottomSheet({
                 {children}
               </ScrollView>
             ) : (
-              children
+              <View className="flex-1">{children}</View>
             )}
+            {footer ? (
+              <View className="border-t border-gray-100 px-5 py-3">
+                {footer}
+              </View>
+            ) : null}
           </View>
         </View>
       </KeyboardAvoidingView>

@@ -10,6 +10,8 @@ defineScenario(
     await app.setTime('2027-06-21T10:20:00Z');
     await app.downloadRegion('Europe');
     await app.startPausedFlight('EGLF', 'LIRA');
+    await app.lockPage('Info');
+    await captureState('display-on_ground');
     await app.seekFlight(58);
     await app.lockPage('Far');
     await captureState('display-route');
@@ -29,6 +31,9 @@ defineScenario(
     await app.waitForDisplayPage('Arrival summary');
     await captureState('display-arrived');
     await app.longPressDisplay();
+    await app.pressButton('End flight');
+    await captureState('display-end_flight');
+    await app.pressButton('Cancel');
     await app.pressButton('Leave display');
     await captureState('home-active_flight');
   },
@@ -97,6 +102,25 @@ defineScenario(
     await app.lockPage('Info');
     await app.waitForText(/^No GPS signal/, 90_000);
     await captureState('display-no_signal_low_battery');
+  },
+);
+
+defineScenario(
+  'the longest names and values',
+  ALL_DEVICE_TYPES,
+  async (app, captureState) => {
+    await app.setDevice({playbackRate: 0});
+    await app.pressButton('Download a map');
+    await app.pressButton('Continue without a map');
+    await app.chooseRoute('SANC', 'UHPP');
+    await app.chooseOption('km');
+    await app.chooseOption('km/h');
+    await app.pressButton('Start');
+    await app.seekFlight(2);
+    await app.lockPage('Info');
+    await captureState('display-info_longest_text');
+    await app.lockPage('Close');
+    await captureState('display-close_longest_text');
   },
 );
 

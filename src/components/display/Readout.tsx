@@ -12,7 +12,7 @@ const SIZES = {
   compact: {
     label: 'text-2xs',
     value: 'font-medium text-[22px] leading-7',
-    word: 'text-base leading-7',
+    word: 'text-md leading-7',
     unit: 'text-2xs',
     iconSize: 14,
   },
@@ -33,16 +33,23 @@ const SIZES = {
   extraLarge: {
     label: 'text-lg',
     value: 'text-5xl',
-    word: 'text-[40px] leading-[62px]',
+    word: 'text-[38px] leading-[62px]',
     unit: 'text-xl',
     iconSize: 22,
   },
   smallHeadline: {
     label: 'text-sm',
-    value: 'font-light text-[48px] leading-[56px]',
+    value: 'font-light text-[42px] leading-[52px]',
     word: 'text-3xl',
     unit: 'text-base',
     iconSize: 16,
+  },
+  mediumHeadline: {
+    label: 'text-xl',
+    value: 'font-light text-[84px] leading-[100px]',
+    word: 'text-5xl',
+    unit: 'text-2xl',
+    iconSize: 24,
   },
   largeHeadline: {
     label: 'text-xl',

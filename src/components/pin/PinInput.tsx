@@ -14,17 +14,20 @@ interface Props {
   prompt: string;
   /** Replaces the prompt. */
   error?: string;
+  /** Called for each keystroke. */
+  onChange?: () => void;
   /** Called when all digits are entered. The input then clears itself. */
   onSubmit: (pin: string) => void;
 }
 
-export function PinInput({prompt, error, onSubmit}: Props) {
+export function PinInput({prompt, error, onChange, onSubmit}: Props) {
   const {t} = useTranslation();
   const inputRef = useRef<OtpTextInput>(null);
   // `clear` is the library's way to focus the first cell.
   const autoFocus = useSheetAutoFocus(true, () => inputRef.current?.clear());
 
   function handleTextChange(text: string) {
+    onChange?.();
     // The library accepts letters, and the iPad's number pad offers them.
     if (/\D/.test(text)) {
       inputRef.current?.clear();

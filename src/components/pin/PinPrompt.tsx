@@ -15,7 +15,12 @@ import {LoadingState} from '../LoadingState';
 import {Notice} from '../Notice';
 import {PinInput} from './PinInput';
 
-export function PinPrompt({onUnlock}: {onUnlock: () => void}) {
+interface Props {
+  onChange: () => void;
+  onUnlock: () => void;
+}
+
+export function PinPrompt({onChange, onUnlock}: Props) {
   const {t} = useTranslation();
   const {data: pinHash, isError, refetch} = usePinHash();
   const failures = useAtomValue(pinFailuresAtom);
@@ -51,6 +56,7 @@ export function PinPrompt({onUnlock}: {onUnlock: () => void}) {
     <PinInput
       prompt={t('pin.prompt')}
       error={hasFailed ? t('pin.wrong') : undefined}
+      onChange={onChange}
       onSubmit={pin =>
         runAction('pin.verify', () =>
           submitPin(pin, pinHash) ? onUnlock() : setHasFailed(true),

@@ -1,11 +1,13 @@
-import {screen} from '@testing-library/react-native';
+import {fireEventAsync, screen} from '@testing-library/react-native';
+
+import {SECOND_MS} from '@/constants/time';
 
 import {
   getCurrentPageName,
   longPressDisplay,
 } from '../../../test/displayActions';
 import {emitFix} from '../../../test/emitFixes';
-import {pressButton, pressControl} from '../../../test/renderApp';
+import {advanceTime, pressButton, pressControl} from '../../../test/renderApp';
 import {renderDisplay} from '../../../test/renderDisplay';
 
 async function renderOperatorMenu(planOverrides) {
@@ -73,4 +75,20 @@ it('returns to Home when the flight is ended', async () => {
   await pressButton('End flight');
   await pressButton('End flight');
   expect(screen.getByText(/^Last flight/)).toBeOnTheScreen();
+});
+
+it('stays open for a minute after a touch', async () => {
+  await renderOperatorMenu();
+  await advanceTime(50 * SECOND_MS);
+  await fireEventAsync(screen.getByText('Page lock'), 'touchStart');
+  await advanceTime(50 * SECOND_MS);
+  expect(screen.getByText('Page lock')).toBeOnTheScreen();
+});
+
+it('says why a flight cannot be ended while the store is full', async () => {
+  const {keyValueStore} = await renderOperatorMenu();
+  keyValueStore.isFull = true;
+  await pressButton('End flight');
+  await pressButton('End flight');
+  expect(screen.getAllByText(/Free up some storage/)).not.toEqual([]);
 });

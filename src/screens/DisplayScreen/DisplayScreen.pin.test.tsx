@@ -70,6 +70,15 @@ it('closes an unlocked menu after a minute', async () => {
   expect(queryLeaveButton()).toBeNull();
 });
 
+it('keeps the prompt open for a minute after a keystroke', async () => {
+  await renderLockedDisplay();
+  await longPressDisplay();
+  await advanceTime(50 * SECOND_MS);
+  await enterPin('2');
+  await advanceTime(50 * SECOND_MS);
+  expect(screen.getByText('Enter PIN')).toBeOnTheScreen();
+});
+
 it('answers the Android Back button with the PIN prompt', async () => {
   const addListener = jest.spyOn(BackHandler, 'addEventListener');
   await renderLockedDisplay();
@@ -124,4 +133,23 @@ it('opens Home at launch when the flight started over 24 hours ago', async () =>
   jest.setSystemTime(Date.now() + DAY_MS + MINUTE_MS);
   await restartApp(services);
   expect(getCurrentPageName()).toBeNull();
+});
+
+describe('when the store is full', () => {
+  beforeEach(async () => {
+    const {keyValueStore} = await renderLockedDisplay();
+    keyValueStore.isFull = true;
+  });
+
+  it('delays after three wrong PINs', async () => {
+    await enterWrongPinThreeTimes();
+    expect(screen.getByText('Try again in 30 seconds.')).toBeOnTheScreen();
+  });
+
+  it('accepts the correct PIN after a wrong one', async () => {
+    await longPressDisplay();
+    await enterPin('1111');
+    await enterPin(PIN);
+    expect(queryLeaveButton()).toBeOnTheScreen();
+  });
 });

@@ -1,12 +1,11 @@
 import type {EdgeInsets, Rect} from 'react-native-safe-area-context';
 
 import type {ReadoutSize} from '@/components/display/Readout';
-import {TWO_COLUMN_MIN_WIDTH} from '@/constants/layout';
 
 // All sizes are in points. Display text ignores the font scale, so the panels have fixed heights.
-const FIVE_VALUE_MIN_WIDTH = 1000;
+const FOUR_COLUMN_MIN_WIDTH = 800;
+const FIVE_COLUMN_MIN_WIDTH = 960;
 const SIDE_PANEL_WIDTH = 256;
-const SHORT_PHONE_MAX_HEIGHT = 700;
 const LARGE_SPACING = {margin: 24, topRowHeight: 56, indicatorWidth: 108};
 const SMALL_SPACING = {margin: 12, topRowHeight: 40, indicatorWidth: 0};
 const NEARBY_FEATURE_MAX_WIDTH = 560;
@@ -19,25 +18,25 @@ export interface PanelFormat {
 
 interface WindowLayout {
   width: number;
-  height: number;
   isLarge: boolean;
+  isCompact: boolean;
   isLandscape: boolean;
 }
 
 function selectPanelFormat({
   width,
-  height,
   isLarge,
+  isCompact,
 }: WindowLayout): PanelFormat {
   if (!isLarge) {
-    return height <= SHORT_PHONE_MAX_HEIGHT
+    return isCompact
       ? {columnCount: 2, readoutSize: 'compact', height: 176}
       : {columnCount: 2, readoutSize: 'small', height: 212};
   }
-  if (width >= FIVE_VALUE_MIN_WIDTH) {
+  if (width >= FIVE_COLUMN_MIN_WIDTH) {
     return {columnCount: 5, readoutSize: 'large', height: 148};
   }
-  return width >= TWO_COLUMN_MIN_WIDTH
+  return width >= FOUR_COLUMN_MIN_WIDTH
     ? {columnCount: 4, readoutSize: 'large', height: 196}
     : {columnCount: 2, readoutSize: 'large', height: 272};
 }

@@ -4,6 +4,7 @@ import {useEffect} from 'react';
 import {logErrorAtom} from '@/atoms/diagnostics';
 import {settingsAtom} from '@/atoms/settings';
 import {useIsAppVisible} from '@/hooks/useIsAppVisible';
+import {useKeepAwake} from '@/hooks/useKeepAwake';
 import {useServices} from '@/services/ServicesContext';
 
 /** Keeps the screen awake, and dims it on battery, while the app is visible. */
@@ -14,12 +15,7 @@ export function useScreenControl(isUnplugged: boolean): void {
   const isAppVisible = useIsAppVisible();
   const isDimmed = isAppVisible && isUnplugged;
 
-  useEffect(() => {
-    if (isAppVisible) {
-      screenControl.setKeepAwake(true);
-      return () => screenControl.setKeepAwake(false);
-    }
-  }, [isAppVisible, screenControl]);
+  useKeepAwake(isAppVisible);
 
   useEffect(() => {
     if (isDimmed) {

@@ -9,26 +9,30 @@ import type {Flight} from '@/models/Flight';
 
 interface Props {
   flight: Flight;
+  onQueryChange: () => void;
   onSelect: (airport: Airport) => void;
 }
 
 export function DestinationPicker({
   flight: {origin, destination},
+  onQueryChange,
   onSelect,
 }: Props) {
   const {t} = useTranslation();
+  const returnRow = origin.id !== destination.id && (
+    <View className="px-5">
+      <ListRow
+        icon={Undo2}
+        title={t('display.menu.returnTo', {name: origin.name})}
+        onPress={() => onSelect(origin)}
+      />
+    </View>
+  );
   return (
-    <>
-      {origin.id !== destination.id && (
-        <View className="px-5">
-          <ListRow
-            icon={Undo2}
-            title={t('display.menu.returnTo', {name: origin.name})}
-            onPress={() => onSelect(origin)}
-          />
-        </View>
-      )}
-      <AirportSearchList onSelect={onSelect} />
-    </>
+    <AirportSearchList
+      suggestion={returnRow}
+      onQueryChange={onQueryChange}
+      onSelect={onSelect}
+    />
   );
 }

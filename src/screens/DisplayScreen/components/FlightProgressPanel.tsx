@@ -5,6 +5,7 @@ import {DisplayPanel} from '@/components/display/DisplayPanel';
 import type {Flight} from '@/models/Flight';
 
 import type {PanelFormat} from '../calculateMapPageLayout';
+import {getMapEndpoints} from '../getMapEndpoints';
 import {AirportLabel} from './AirportLabel';
 import {DestinationTimeReadout} from './DestinationTimeReadout';
 import {LiveReadout} from './LiveReadout';
@@ -12,8 +13,12 @@ import {ProgressTrack} from './ProgressTrack';
 import {RouteEndpoints} from './RouteEndpoints';
 
 const VALUE_NAMES = ['timeLeft', 'distance', 'speed', 'altitude'] as const;
-/** Fixed widths keep a value still when its neighbour gains a digit. */
-const COLUMN_CLASSES = {2: 'w-1/2', 4: 'w-1/4', 5: 'w-1/5'};
+/** Each width fits its longest value, so nothing moves when a value gains a digit. */
+const COLUMN_CLASSES = {
+  2: ['w-1/2', 'w-1/2', 'w-1/2', 'w-1/2'],
+  4: ['w-[19%]', 'w-[28%]', 'w-[27.5%]', 'w-[25%]'],
+  5: ['w-[16%]', 'w-[22%]', 'w-[22%]', 'w-[20%]'],
+};
 
 interface Props {
   flight: Flight;
@@ -25,6 +30,7 @@ export function FlightProgressPanel({
   format: {columnCount, readoutSize},
 }: Props) {
   const hasTimeColumn = columnCount > VALUE_NAMES.length;
+  const {origin, destination} = getMapEndpoints(flight);
 
   return (
     <DisplayPanel
@@ -34,11 +40,11 @@ export function FlightProgressPanel({
       )}>
       {hasTimeColumn ? (
         <View className="flex-row items-center gap-5">
-          <AirportLabel airport={flight.origin} />
+          <AirportLabel airport={origin} />
           <View className="flex-1">
             <ProgressTrack aircraftType={flight.icon} />
           </View>
-          <AirportLabel airport={flight.destination} />
+          <AirportLabel airport={destination} />
         </View>
       ) : (
         <View>
@@ -47,12 +53,12 @@ export function FlightProgressPanel({
         </View>
       )}
       <View className="flex-row flex-wrap justify-between gap-y-1">
-        {VALUE_NAMES.map(name => (
+        {VALUE_NAMES.map((name, index) => (
           <LiveReadout
             key={name}
             name={name}
             size={readoutSize}
-            className={COLUMN_CLASSES[columnCount]}
+            className={COLUMN_CLASSES[columnCount][index]}
           />
         ))}
         {hasTimeColumn && (

@@ -16,22 +16,29 @@ const SUMMARY_NAMES = ['duration', 'distance', 'peakAltitude'] as const;
 export function FlightSummaryReadouts({flight}: {flight: Flight}) {
   const {t} = useTranslation();
   const summary = formatSummary(useAtomValue(flightSummaryAtom), flight.units);
-  const {isLarge, isWide, isLandscape} = useWindowLayout();
-  const columnClass = isWide && !isLandscape ? 'w-1/4' : 'w-1/2';
+  const {isLarge, isWide, isCompact, isLandscape} = useWindowLayout();
+  const isSingleRow = isWide && !isLandscape;
+  const readoutProps = {
+    size: isCompact ? 'compact' : undefined,
+    className: isSingleRow ? undefined : 'w-1/2',
+  } as const;
 
   return (
     <View
-      className={twJoin('flex-row flex-wrap', isLarge ? 'gap-y-6' : 'gap-y-2')}>
+      className={twJoin(
+        'flex-row flex-wrap justify-between',
+        isLarge ? 'gap-y-6' : 'gap-y-2',
+      )}>
       <LocalTimeReadout
         timeZone={flight.destination.timeZone}
-        className={columnClass}
+        {...readoutProps}
       />
       {SUMMARY_NAMES.map(name => (
         <Readout
           key={name}
           label={t(`flight.summary.${name}`)}
           quantity={summary[name]}
-          className={columnClass}
+          {...readoutProps}
         />
       ))}
     </View>

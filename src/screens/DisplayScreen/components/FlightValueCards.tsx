@@ -69,7 +69,7 @@ export function FlightValueCards({size, columnCount, isStretched}: Props) {
               icon={icon}
               size={size}
               className={twJoin(
-                'flex-1 justify-center gap-0.5 bg-display-card',
+                'flex-1 justify-center gap-0.5 border border-white/5 bg-display-card',
                 format.card,
               )}
             />

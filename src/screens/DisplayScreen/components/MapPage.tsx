@@ -6,11 +6,11 @@ import {aircraftAtom, isFixStaleAtom, trailAtom} from '@/atoms/flightDisplay';
 import {sunTimeMsAtom} from '@/atoms/sunTime';
 import {CloseMap} from '@/components/map/CloseMap';
 import {RouteMap} from '@/components/map/RouteMap';
-import {getDisplayCity} from '@/features/airports/getDisplayCity';
 import {useWindowLayout} from '@/hooks/useWindowLayout';
 import type {Flight} from '@/models/Flight';
 
 import {calculateMapPageLayout} from '../calculateMapPageLayout';
+import {getMapEndpoints} from '../getMapEndpoints';
 import {useAtomValueWhile} from '../useAtomValueWhile';
 import {useNearbyFeature} from '../useNearbyFeature';
 import {FlightProgressPanel} from './FlightProgressPanel';
@@ -45,11 +45,7 @@ export function MapPage({zoom, flight, isActive}: Props) {
       className="flex-1 overflow-hidden bg-display-background"
       onLayout={event => setPageHeight(event.nativeEvent.layout.height)}>
       <FlightMap
-        origin={{...flight.origin, name: getDisplayCity(flight.origin)}}
-        destination={{
-          ...flight.destination,
-          name: getDisplayCity(flight.destination),
-        }}
+        {...getMapEndpoints(flight)}
         trail={trail}
         aircraft={
           aircraft && {

@@ -2,7 +2,6 @@ import PlaneLanding from 'lucide-react-native/icons/plane-landing';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {Button} from '@/components/Button';
 import {DimLevelPicker} from '@/components/DimLevelPicker';
 import {ListRow} from '@/components/ListRow';
 import {PageLockPicker} from '@/components/PageLockPicker';
@@ -14,16 +13,9 @@ import {BriefingControls} from './BriefingControls';
 interface Props {
   flight: Flight;
   onChangeDestination: () => void;
-  onEndFlight: () => void;
-  onLeave: () => void;
 }
 
-export function OperatorMenu({
-  flight,
-  onChangeDestination,
-  onEndFlight,
-  onLeave,
-}: Props) {
+export function OperatorMenu({flight, onChangeDestination}: Props) {
   const {t} = useTranslation();
   const {setPageLock} = useFlightActions();
   return (
@@ -37,19 +29,6 @@ export function OperatorMenu({
           title={t('display.menu.changeDestination')}
           caption={flight.destination.name}
           onPress={onChangeDestination}
-        />
-      </View>
-      <View className="flex-row flex-wrap gap-3">
-        <Button
-          label={t('display.menu.leave')}
-          variant="secondary"
-          onPress={onLeave}
-          className="grow"
-        />
-        <Button
-          label={t('display.menu.endFlight')}
-          onPress={onEndFlight}
-          className="grow"
         />
       </View>
     </>

@@ -1,4 +1,4 @@
-import {useEffect, useState} from 'react';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {match} from 'ts-pattern';
 
@@ -9,13 +9,14 @@ import {MINUTE_MS} from '@/constants/time';
 import {useFlightActions} from '@/hooks/useFlightActions';
 import {usePinHash} from '@/hooks/usePinHash';
 import type {Flight} from '@/models/Flight';
-import {useServices} from '@/services/ServicesContext';
 
+import {useIdleTimeout} from '../useIdleTimeout';
 import {DestinationPicker} from './DestinationPicker';
+import {ExitButtons} from './ExitButtons';
 import {OperatorMenu} from './OperatorMenu';
 
 /** A prompt that a passenger opened, or a menu that was left unlocked, closes by itself. */
-const STEP_TIMEOUT_MS = MINUTE_MS;
+const IDLE_TIMEOUT_MS = MINUTE_MS;
 
 const STEP_TITLE_KEYS = {
   pin: 'pin.title',
@@ -32,40 +33,46 @@ interface Props {
 
 export function OperatorSheet({flight, onClose, onLeave}: Props) {
   const {t} = useTranslation();
-  const {clock} = useServices();
   const {changeDestination, endFlight} = useFlightActions();
   const {data: pinHash, isPending} = usePinHash();
   const [requestedStep, setRequestedStep] =
     useState<keyof typeof STEP_TITLE_KEYS>('pin');
   const step =
     requestedStep === 'pin' && pinHash === null ? 'menu' : requestedStep;
-
-  useEffect(
-    () => clock.startTimeout(onClose, STEP_TIMEOUT_MS),
-    [clock, onClose, step],
-  );
+  const restartIdleTimeout = useIdleTimeout(onClose, IDLE_TIMEOUT_MS);
 
   return (
     <BottomSheet
       isVisible={!isPending}
       title={t(STEP_TITLE_KEYS[step])}
       isScrollable={step !== 'destination'}
+      footer={
+        step === 'menu' && (
+          <ExitButtons
+            onLeave={onLeave}
+            onEndFlight={() => setRequestedStep('end')}
+          />
+        )
+      }
+      onTouchStart={restartIdleTimeout}
       onClose={onClose}>
       {match(step)
         .with('pin', () => (
-          <PinPrompt onUnlock={() => setRequestedStep('menu')} />
+          <PinPrompt
+            onChange={restartIdleTimeout}
+            onUnlock={() => setRequestedStep('menu')}
+          />
         ))
         .with('menu', () => (
           <OperatorMenu
             flight={flight}
             onChangeDestination={() => setRequestedStep('destination')}
-            onEndFlight={() => setRequestedStep('end')}
-            onLeave={onLeave}
           />
         ))
         .with('destination', () => (
           <DestinationPicker
             flight={flight}
+            onQueryChange={restartIdleTimeout}
             onSelect={airport => {
               changeDestination(airport);
               onClose();

@@ -4,7 +4,7 @@ import {View} from 'react-native';
 import {twJoin} from 'tailwind-merge';
 
 import {DisplayText} from '@/components/display/DisplayText';
-import {getDisplayCity} from '@/features/airports/getDisplayCity';
+import {getRouteNames} from '@/features/airports/getDisplayCity';
 import {useWindowLayout} from '@/hooks/useWindowLayout';
 import type {Flight} from '@/models/Flight';
 import {formatLocalTime} from '@/utils/formatTime';
@@ -21,18 +21,23 @@ export const RouteEndpoints = memo(function RouteEndpoints({
   const {isLarge} = useWindowLayout();
   const {origin, destination, takeoffAt} = flight;
   const {kind, time} = useDestinationTime(destination.timeZone);
-  const length = isLarge ? 'long' : 'short';
+  const captionLength = isLarge ? 'long' : 'short';
 
   const originCaption =
     takeoffAt === null
       ? origin.ident
-      : t(`display.takeoffTime.${length}`, {
+      : t(`display.takeoffTime.${captionLength}`, {
           time: formatLocalTime(takeoffAt, origin.timeZone),
         });
-  const cityClasses = twJoin(
-    'shrink font-semibold',
-    isLarge ? 'text-2xl' : 'text-base leading-5',
-  );
+  const names = getRouteNames(flight);
+  const maxNameLength = Math.max(names.origin.length, names.destination.length);
+  // The longer name is truncated first.
+  const getNameClasses = (name: string) =>
+    twJoin(
+      'font-semibold',
+      isLarge ? 'text-2xl' : 'text-base leading-5',
+      name.length === maxNameLength ? 'shrink' : 'max-w-[48%] shrink-0',
+    );
   const captionClasses = twJoin(
     'font-medium text-display-caption',
     isLarge ? 'text-base' : 'text-2xs',
@@ -41,17 +46,19 @@ export const RouteEndpoints = memo(function RouteEndpoints({
   return (
     <View>
       <View className="flex-row justify-between gap-4">
-        <DisplayText numberOfLines={1} className={cityClasses}>
-          {getDisplayCity(origin)}
+        <DisplayText numberOfLines={1} className={getNameClasses(names.origin)}>
+          {names.origin}
         </DisplayText>
-        <DisplayText numberOfLines={1} className={cityClasses}>
-          {getDisplayCity(destination)}
+        <DisplayText
+          numberOfLines={1}
+          className={getNameClasses(names.destination)}>
+          {names.destination}
         </DisplayText>
       </View>
       <View className="flex-row justify-between">
         <DisplayText className={captionClasses}>{originCaption}</DisplayText>
         <DisplayText className={captionClasses}>
-          {t(`display.destinationTime.${length}.${kind}`, {time})}
+          {t(`display.destinationTime.${captionLength}.${kind}`, {time})}
         </DisplayText>
       </View>
     </View>
