@@ -3,19 +3,15 @@ import {screen} from '@testing-library/react-native';
 import {DEFAULT_SETTINGS} from '@/models/Settings';
 
 import {emitFix} from '../emitFixes';
-import {seedActiveFlight} from '../factories/flights';
-import {createFakeServices} from '../fakes/createFakeServices';
-import {renderApp} from '../renderApp';
+import {renderDisplay} from '../renderDisplay';
 
 it('shows 185 km, 370 km/h and 0:30 for a fix 100 NM out at 200 kt', async () => {
-  const services = createFakeServices();
   const units = {
     ...DEFAULT_SETTINGS.units,
     distanceUnit: 'km',
     speedUnit: 'kmh',
   };
-  seedActiveFlight(services, {pageLock: 'info', units});
-  await renderApp(services);
+  const services = await renderDisplay({pageLock: 'info', units});
 
   await emitFix(services, {remainingNm: 100, speedKt: 200});
 
