@@ -56,7 +56,7 @@ export const GLOBE_TINTS: GlobeTint[] = [
     createLandTint(color, 1, ({red}) => red - minRed),
   ),
   createLandTint('#BC6C3E', 0.28, ({red, green}) => red - 1.27 * green),
-  createLandTint('#E2EAF1', 1, ({blue}) => blue - 178),
+  createLandTint('#BCCCDC', 1, ({blue}) => blue - 178),
   createLandTint('#FFF8E2', 0.2, ({illumination}) => illumination - 0.26),
   createLandTint('#0F1D2B', 0.13, ({illumination}) => -illumination - 0.16),
   createLandTint('#0F1D2B', 0.18, ({illumination}) => -illumination - 0.38),

@@ -1,9 +1,10 @@
 /** A grid with cells of this many tile units would keep its whole hillshade. */
 const SHARP_CELL_SIZE = 19;
-const OCCLUSION_PER_ROOT_METER = 0.07;
-const BASE_EXPOSURE = 0.15;
+const OCCLUSION_PER_ROOT_METER = 0.09;
+const BASE_EXPOSURE = 0.08;
 /** Keeps valley floors, where the towns are, from turning dark. */
-const VALLEY_SHADE_FACTOR = 0.65;
+const VALLEY_SHADE_FACTOR = 0.62;
+const RIDGE_LIGHT_FACTOR = 1.4;
 
 /**
  * Trades most of the hillshade for bright ridges and dark valleys. Magnified,
@@ -21,7 +22,7 @@ export function addAmbientOcclusion(
       (heights[index] - meanHeights[index]) * OCCLUSION_PER_ROOT_METER +
       BASE_EXPOSURE;
     illuminations[index] =
-      ((exposure < 0 ? VALLEY_SHADE_FACTOR : 1) * exposure) /
+      ((exposure < 0 ? VALLEY_SHADE_FACTOR : RIDGE_LIGHT_FACTOR) * exposure) /
       Math.sqrt(1 + exposure * exposure);
   }
 }

@@ -1,4 +1,8 @@
-import {BAND_FILLS, type BandFill} from '@/features/map/terrainBands';
+import {
+  LOWER_BAND_FILL,
+  UPPER_BAND_FILLS,
+  type BandFill,
+} from '@/features/map/terrainBands';
 import {clamp} from '@/utils/clamp';
 
 import {reversePath} from '../geometry/path';
@@ -34,7 +38,10 @@ interface Tint {
 
 /** In root metres, chosen so that no boundary equals a value of the grid. */
 const BAND_INTERVAL = 2.41;
-const MAX_STRIDE = 4;
+/** From the most distinct steps to the weakest. */
+const FILL_OPTIONS = [1, 2, 3].flatMap(stride =>
+  UPPER_BAND_FILLS.map(upperFill => ({stride, upperFill})),
+);
 
 /** The smooth curve that passes through the middle of every step. */
 function convertToSteps(height: number, stride: number): number {
@@ -50,15 +57,14 @@ const MAX_ABSORPTIONS = Array.from({length: 256}, (_, distance) =>
   Math.log(255 / distance),
 );
 
-/** Starts with the most distinct steps, and weakens them until they fit. */
+/** Returns the first option whose inverse fits, or else the last. */
 function planFills(
   tint: Tint,
   bands: Band[],
-  stride = 1,
-  upperFill = BAND_FILLS.bright,
+  [{stride, upperFill}, ...weakerOptions] = FILL_OPTIONS,
 ): FillPlan {
   const {pixels, heights} = tint;
-  const lowerAbsorption = calculateAbsorption(BAND_FILLS.dark);
+  const lowerAbsorption = calculateAbsorption(LOWER_BAND_FILL);
   const upperAbsorption = calculateAbsorption(upperFill);
   let minPivot = -Infinity;
   let maxPivot = Infinity;
@@ -77,9 +83,8 @@ function planFills(
       step + MAX_ABSORPTIONS[Math.max(red, green, blue)] / lowerAbsorption,
     );
   }
-  if (Math.floor(maxPivot) < minPivot && stride < MAX_STRIDE) {
-    const nextStride = upperFill === BAND_FILLS.bright ? stride : stride + 1;
-    return planFills(tint, bands, nextStride, BAND_FILLS.light);
+  if (Math.floor(maxPivot) < minPivot && weakerOptions.length > 0) {
+    return planFills(tint, bands, weakerOptions);
   }
   const pivotStep = Math.floor(
     clamp(
@@ -95,7 +100,7 @@ function invertFills(
   {pixels, heights}: Tint,
   {stride, pivotStep, upperFill}: FillPlan,
 ): Uint8ClampedArray {
-  const lowerAbsorption = calculateAbsorption(BAND_FILLS.dark);
+  const lowerAbsorption = calculateAbsorption(LOWER_BAND_FILL);
   const upperAbsorption = calculateAbsorption(upperFill);
   const inverted = new Uint8ClampedArray(pixels.length);
   for (let index = 0; index < heights.length; index++) {
@@ -117,7 +122,7 @@ function createFillLayer(
 ): TileLayer {
   return index / stride > pivotStep
     ? createPolygonLayer(`${upperFill.name}${index}`, rings)
-    : createPolygonLayer(`${BAND_FILLS.dark.name}${index}`, [
+    : createPolygonLayer(`${LOWER_BAND_FILL.name}${index}`, [
         OUTER_RING,
         ...rings.map(reversePath),
       ]);

@@ -13,8 +13,8 @@ const SUNLIGHT_OPACITY = 0.27;
 const SHADOW_OPACITY = 0.48;
 
 const getSnowLineM = scaleLinear(
-  [0, 25, 32, 36, 40, 43, 46, 55, 62, 70, 90],
-  [4800, 5400, 6000, 5750, 3900, 3350, 2950, 2400, 1950, 1650, 900],
+  [0, 25, 32, 36, 39, 43, 46, 55, 62, 70, 90],
+  [4800, 5400, 6000, 5750, 3850, 3350, 2950, 2400, 1950, 1650, 900],
 );
 /** Coarse cells average snowy summits away, except on the subtropical plateaus. */
 const getCoarsenessByCellSizeDeg = scaleLinear([0.022, 0.04], [0, 1]).clamp(

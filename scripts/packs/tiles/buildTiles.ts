@@ -35,7 +35,7 @@ type QueriedSource = VectorSource & {paths: Path[]};
  * Lower zooms are mostly image data, and a view reads many of their tiles.
  * Stored gzip blocks spare the phone from inflating them in JavaScript.
  */
-const MIN_DEFLATED_ZOOM = 6;
+const MIN_DEFLATED_ZOOM = 5;
 
 function extractTileGeometry(
   sources: QueriedSource[],

@@ -10,13 +10,19 @@ export interface BandFill {
   opacity: number;
 }
 
-export const BAND_FILLS = {
-  /** Covers the ground below a band. */
-  dark: {name: 'dark', color: '#000000', opacity: 14 / 255},
-  /** These cover a band and the ground above it; `bright` is for snow and sand. */
-  light: {name: 'light', color: '#FFFFFF', opacity: 12 / 255},
-  bright: {name: 'bright', color: '#FFFFFF', opacity: 28 / 255},
-} satisfies Record<string, BandFill>;
+/** Covers the ground below a band. */
+export const LOWER_BAND_FILL: BandFill = {
+  name: 'dark',
+  color: '#000000',
+  opacity: 14 / 255,
+};
+
+/** Cover a band and the ground above it. A tile uses one; the strongest is first. */
+export const UPPER_BAND_FILLS: BandFill[] = [
+  {name: 'bright', color: '#FFFFFF', opacity: 28 / 255},
+  {name: 'light', color: '#FFFFFF', opacity: 19 / 255},
+  {name: 'faint', color: '#FFFFFF', opacity: 12 / 255},
+];
 
 export const DEPTH_BANDS = {
   getLayer: (index: number) => `depth${index}`,

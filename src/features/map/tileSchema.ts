@@ -3,7 +3,12 @@
  * v3 archive of gzipped Mapbox Vector Tiles in Web Mercator.
  */
 
-import {BAND_FILLS, DEPTH_BANDS, ELEVATION_BAND_COUNT} from './terrainBands';
+import {
+  DEPTH_BANDS,
+  ELEVATION_BAND_COUNT,
+  LOWER_BAND_FILL,
+  UPPER_BAND_FILLS,
+} from './terrainBands';
 
 export const TILE_EXTENT = 4096;
 /** Geometry continues this many tile units past each tile edge. */
@@ -42,12 +47,12 @@ export type PaintRule = {layer: string} & (
 const LAND_RIM = {
   type: 'line',
   color: '#10201C',
-  opacity: 0.15,
+  opacity: 0.19,
   widthPt: 0.8,
 } as const;
 const SEABED_RIM = {...LAND_RIM, color: '#86C8F8', opacity: 0.2};
 
-const ELEVATION_BAND_RULES = Object.values(BAND_FILLS).flatMap(
+const ELEVATION_BAND_RULES = [LOWER_BAND_FILL, ...UPPER_BAND_FILLS].flatMap(
   ({name, color, opacity}) =>
     Array.from({length: ELEVATION_BAND_COUNT}, (_, index): PaintRule[] => [
       {layer: `${name}${index}`, type: 'fill', color, opacity},
@@ -71,8 +76,9 @@ export const PAINT_RULES: readonly PaintRule[] = [
   {layer: 'glaciers', type: 'fill', color: '#D2ECFF', opacity: 0.24},
   {layer: 'urbanAreas', type: 'fill', color: '#E8DCCC', opacity: 0.15},
   {layer: 'bandShadows', type: 'fill', color: '#081410', opacity: 0.25},
-  {layer: 'minorRoads', type: 'line', color: '#FFE3A0', opacity: 0.28, widthPt: 0.8},
-  {layer: 'majorRoads', type: 'line', color: '#FFDD98', opacity: 0.44, widthPt: 1.3},
+  {layer: 'majorRoads', type: 'line', color: '#4A3210', opacity: 0.2, widthPt: 2.8},
+  {layer: 'minorRoads', type: 'line', color: '#FFF0C8', opacity: 0.32, widthPt: 0.8},
+  {layer: 'majorRoads', type: 'line', color: '#FFE6AC', opacity: 0.5, widthPt: 1.3},
   {layer: 'streams', type: 'line', color: '#4096C8', opacity: 0.85, widthPt: 1},
   {layer: 'rivers', type: 'line', color: '#388FC0', opacity: 1, widthPt: 2.2},
   {layer: 'lakes', type: 'line', color: '#CFE9F0', opacity: 0.3, widthPt: 1.4},
@@ -125,7 +131,7 @@ export type LabelDetails =
 
 export type LabelProperties = LabelDetails & {
   /**
-   * The same at every zoom and in every pack of one build. A river, lake or sea
+   * The same at every zoom and in every pack of one build. A large feature
    * has several anchors that share `kind` and `name` but not `id`.
    */
   id: number;
