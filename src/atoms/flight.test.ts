@@ -82,7 +82,7 @@ describe('briefings', () => {
       departure: {...DEFAULT_BRIEFINGS.departure, ...changes},
     });
 
-  it('speaks the saved text in the saved voice', async () => {
+  it('speak the saved text in the saved voice', async () => {
     changeDeparture({text: '{origin} to {destination}', voiceId: 'voice-us'});
     await takeOff();
     expect(services.speaker.speak.mock.calls).toEqual([
@@ -91,7 +91,7 @@ describe('briefings', () => {
   });
 
   it.each([{enabled: false}, {text: ' '}])(
-    'skips a slot with %j',
+    'skip a slot with %j',
     async changes => {
       changeDeparture(changes);
       await takeOff();

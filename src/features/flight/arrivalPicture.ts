@@ -4,7 +4,7 @@ import type {NormalizedFix} from '@/models/FlightCheckpoint';
 import type {FlightState, Transition} from './flightState';
 import {calculateRemainingNm} from './routeProgress';
 import {TERMINAL_AREA_RADIUS_NM} from './thresholds';
-import {withoutEffects} from './transitions';
+import {createTransition} from './transitions';
 
 const PICTURE_DURATION_MS = 30 * SECOND_MS;
 const PICTURE_REMAINING_FRACTION = 0.5;
@@ -24,7 +24,7 @@ export function applyPictureTrigger(
     remainingNm <= TERMINAL_AREA_RADIUS_NM &&
     remainingNm < flight.routeDistanceNm * PICTURE_REMAINING_FRACTION;
   if (!isDue) {
-    return withoutEffects(state);
+    return createTransition(state);
   }
   return {
     state: {...state, hasShownPicture: true, pictureShownAt: nowMs},

@@ -17,7 +17,7 @@ import {
   RUNWAY_RADIUS_NM,
   TERMINAL_AREA_RADIUS_NM,
 } from './thresholds';
-import {withoutEffects} from './transitions';
+import {createTransition} from './transitions';
 
 const ARRIVAL_TRIGGER_NM = 40;
 const SHORT_ROUTE_MAX_NM = 80;
@@ -96,7 +96,9 @@ export function skipSlotsPassedBeforeStart(state: FlightState): Transition {
   const isStartedEnRoute =
     slots.some(slot => slot !== 'departure') ||
     (state.groundPoint === null && isPastTakeoff(state, firstFix));
-  return isStartedEnRoute ? resolveSlots(state, slots) : withoutEffects(state);
+  return isStartedEnRoute
+    ? resolveSlots(state, slots)
+    : createTransition(state);
 }
 
 export function applyBriefingTriggers(
@@ -108,7 +110,7 @@ export function applyBriefingTriggers(
   const slots = canPlay ? listTriggeredSlots(state, fix) : [];
   const latestSlot = slots.at(-1);
   if (latestSlot === undefined) {
-    return withoutEffects(state);
+    return createTransition(state);
   }
   return isExpired(state, fix, latestSlot)
     ? resolveSlots(state, slots)

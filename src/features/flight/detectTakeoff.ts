@@ -10,7 +10,7 @@ import {
   MOVING_SPEED_KT,
   RUNWAY_RADIUS_NM,
 } from './thresholds';
-import {withoutEffects} from './transitions';
+import {createTransition} from './transitions';
 
 const TAKEOFF_CLIMB_FT = 300;
 
@@ -52,10 +52,10 @@ export function recordGroundPoint(
   fix: NormalizedFix,
 ): Transition {
   if (hasTakenOff(state.flight) || !isOnGround(state, fix)) {
-    return withoutEffects(state);
+    return createTransition(state);
   }
   const altitudeFt = selectGroundAltitudeFt(state, fix);
-  return withoutEffects({
+  return createTransition({
     ...state,
     groundPoint: {lat: fix.lat, lon: fix.lon, altitudeFt},
   });
@@ -73,15 +73,17 @@ function hasClimbed(
   );
 }
 
+/** The origin's elevation must agree, since a display started in a hover takes it for the ground. */
 function isAtGroundAltitude(
-  {groundPoint}: FlightState,
+  {flight, groundPoint}: FlightState,
   {altitudeFt}: NormalizedFix,
 ): boolean {
   const groundFt = groundPoint?.altitudeFt ?? null;
-  return (
-    altitudeFt !== null &&
-    groundFt !== null &&
-    Math.abs(altitudeFt - groundFt) < TAKEOFF_CLIMB_FT
+  if (altitudeFt === null || groundFt === null) {
+    return false;
+  }
+  return [groundFt, flight.origin.elevationFt ?? groundFt].every(
+    baselineFt => Math.abs(altitudeFt - baselineFt) < TAKEOFF_CLIMB_FT,
   );
 }
 

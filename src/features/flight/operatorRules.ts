@@ -9,7 +9,7 @@ import {
   type FlightState,
   type Transition,
 } from './flightState';
-import {enterState, withoutEffects} from './transitions';
+import {createTransition, enterState} from './transitions';
 
 /** Locking a page also ends Welcome, since the operator has asked to see that page. */
 export function changePageLock(
@@ -19,7 +19,7 @@ export function changePageLock(
   const next = {...updateFlight(state, {pageLock}), pictureShownAt: null};
   return state.flight.state === 'welcome' && pageLock !== 'auto'
     ? enterState(next, {state: 'ground'})
-    : withoutEffects(next);
+    : createTransition(next);
 }
 
 export function changeDestination(
@@ -29,7 +29,7 @@ export function changeDestination(
   const {flight, fix, pendingSlots, summary} = state;
   // An edit that does not move the airport, such as a new name, keeps the route.
   if (calculateDistanceNm(destination, flight.destination) === 0) {
-    return withoutEffects(updateFlight(state, {destination}));
+    return createTransition(updateFlight(state, {destination}));
   }
   const isDiversion = hasTakenOff(flight) && fix !== null;
   const routeStart = isDiversion ? fix : flight.origin;

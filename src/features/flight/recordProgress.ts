@@ -7,7 +7,7 @@ import {isSpeedAbove} from './fixConditions';
 import {hasTakenOff, type FlightState, type Transition} from './flightState';
 import {FLYING_SPEED_KT} from './thresholds';
 import {isSignificantPoint, limitTrail} from './trail';
-import {applyRules, withoutEffects} from './transitions';
+import {applyRules, createTransition} from './transitions';
 
 function hasFlyingSpeed(fix: NormalizedFix | null): boolean {
   return fix !== null && isSpeedAbove(fix, FLYING_SPEED_KT);
@@ -26,7 +26,7 @@ function addTrailPoint(state: FlightState, point: TrailPoint): Transition {
 
 function startTrail(state: FlightState): Transition {
   if (state.trail.length > 0) {
-    return withoutEffects(state);
+    return createTransition(state);
   }
   const {lat, lon} = state.groundPoint ?? state.flight.origin;
   const altitudeFt = state.groundPoint?.altitudeFt ?? null;
@@ -61,7 +61,7 @@ function extendTrail(state: FlightState, fix: NormalizedFix): Transition {
   const isLastPoint = !hasFlyingSpeed(fix);
   return isLastPoint || isSignificantPoint(state.trail, point)
     ? addTrailPoint({...state, summary}, point)
-    : withoutEffects({...state, summary});
+    : createTransition({...state, summary});
 }
 
 /** Updates the trail and the summary at flying speed, and once more when that speed ends. */
@@ -74,5 +74,5 @@ export function recordProgress(
     hasTakenOff(state.flight) && [fix, previousFix].some(hasFlyingSpeed);
   return isInFlight
     ? applyRules(state, [startTrail, next => extendTrail(next, fix)])
-    : withoutEffects(state);
+    : createTransition(state);
 }

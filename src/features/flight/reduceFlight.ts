@@ -12,7 +12,7 @@ import {changeDestination, changePageLock} from './operatorRules';
 import {recordProgress} from './recordProgress';
 import {updateRotation} from './selectPage';
 import {applyArrival, applyTakeoff, applyWelcomeExit} from './stateRules';
-import {applyRules, withoutEffects} from './transitions';
+import {applyRules, createTransition} from './transitions';
 
 function applyFix(
   previous: FlightState,
@@ -25,7 +25,7 @@ function applyFix(
     previous.flight.startedAt,
   );
   if (fix === null) {
-    return withoutEffects({...previous, filter});
+    return createTransition({...previous, filter});
   }
   const aircraft = moveAircraft(previous, fix);
   const next = {...previous, filter, fix, fixReceivedAt: nowMs, aircraft};
@@ -53,7 +53,7 @@ export function reduceFlight(
       applyWelcomeExit(previous, nowMs),
     )
     .with({type: 'page_options_changed'}, ({pageOptions}) =>
-      withoutEffects({...previous, pageOptions}),
+      createTransition({...previous, pageOptions}),
     )
     .with({type: 'page_lock_changed'}, ({pageLock}) =>
       changePageLock(previous, pageLock),

@@ -12,7 +12,7 @@ import {
   calculateRemainingNm,
 } from './routeProgress';
 import {RUNWAY_RADIUS_NM, TERMINAL_AREA_RADIUS_NM} from './thresholds';
-import {applyRules, enterState, withoutEffects} from './transitions';
+import {applyRules, createTransition, enterState} from './transitions';
 
 const ARRIVAL_SPEED_KT = 30;
 
@@ -39,7 +39,7 @@ export function applyWelcomeExit(
     state.flight.state === 'welcome' &&
     (isWelcomeExitDue(state, nowMs) ||
       isSustained(state, fix => isFlying(state, fix)));
-  return isDue ? enterState(state, {state: 'ground'}) : withoutEffects(state);
+  return isDue ? enterState(state, {state: 'ground'}) : createTransition(state);
 }
 
 function enterAirborne(state: FlightState, fix: NormalizedFix): Transition {
@@ -61,7 +61,7 @@ export function applyTakeoff(
         skipSlotsPassedBeforeStart,
         next => enterAirborne(next, fix),
       ])
-    : withoutEffects(state);
+    : createTransition(state);
 }
 
 export function applyArrival(
@@ -75,5 +75,5 @@ export function applyArrival(
     calculateRemainingNm(state.flight, fix) <= RUNWAY_RADIUS_NM;
   return isDue
     ? enterState(state, {state: 'arrived', arrivedAt: fix.t})
-    : withoutEffects(state);
+    : createTransition(state);
 }

@@ -2,7 +2,8 @@ import type {Flight} from '@/models/Flight';
 
 import {updateFlight, type FlightState, type Transition} from './flightState';
 
-export function withoutEffects(state: FlightState): Transition {
+/** A transition without effects. */
+export function createTransition(state: FlightState): Transition {
   return {state, effects: []};
 }
 
@@ -24,5 +25,5 @@ export function applyRules(
   return rules.reduce((previous, applyRule) => {
     const next = applyRule(previous.state);
     return {state: next.state, effects: [...previous.effects, ...next.effects]};
-  }, withoutEffects(state));
+  }, createTransition(state));
 }
