@@ -68,11 +68,16 @@ export function Screen({
             {footer ? (
               <View
                 className={twJoin(
-                  'gap-2 px-5 py-3',
-                  isWide && !sidePane && 'w-1/2 self-end',
-                  isLarge && 'pb-6',
+                  'border-t border-gray-100',
+                  isLarge ? 'pb-6 pt-3' : 'py-2.5',
                 )}>
-                {footer}
+                <View
+                  className={twJoin(
+                    'gap-2 px-5',
+                    isWide && !sidePane && 'w-1/2 self-end',
+                  )}>
+                  {footer}
+                </View>
               </View>
             ) : null}
           </View>

@@ -8,7 +8,7 @@ export const MANIFEST_FORMAT_VERSION = 1;
 export const PACK_FORMAT_VERSION = 1;
 export const PACK_CHUNK_SIZE_BYTES = 4 * 1024 * 1024;
 /** File reads on Android take a signed 32-bit position. */
-export const MAX_PACK_SIZE_BYTES = 2 ** 31 - 1;
+const MAX_PACK_SIZE_BYTES = 2 ** 31 - 1;
 
 export const packEntrySchema = z
   .object({

@@ -31,4 +31,11 @@ defineScenario('airports', ALL_DEVICE_TYPES, async (app, captureState) => {
   await app.pressButton('Keep editing');
   await app.pressButton(/Time zone/);
   await captureState('airport_form-time_zone');
+  await app.pressButton('Close');
+  await app.pressButton('Save');
+
+  await app.pressButton(/ZZ01/);
+  await captureState('airport-custom');
+  await app.pressButton('Delete');
+  await captureState('airport-delete');
 });

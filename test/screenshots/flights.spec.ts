@@ -11,6 +11,11 @@ defineScenario(
 
     await app.pressButton('Start Flight');
     await captureState('flight_setup-empty');
+    await app.pressButton(/^From/);
+    await app.waitForText('Major airports');
+    await captureState('flight_setup-airport_picker');
+    await app.chooseAirport('EGLF');
+    await captureState('flight_setup-origin_only');
     await app.chooseRoute('EGLF', 'EGLF');
     await captureState('flight_setup-same_airport');
     await app.chooseRoute('EGLF', 'OMDB');

@@ -36,7 +36,7 @@ export function AirportFacts({airport}: {airport: Airport}) {
   return (
     <View className="flex-row flex-wrap rounded-xl bg-gray-50 p-2">
       {facts.map(([label, value, caption]) => (
-        <View key={label} accessible className="w-1/2 p-2">
+        <View key={label} accessible className="min-w-[50%] max-w-full p-2">
           <Text className="text-xs text-gray-600">{label}</Text>
           <Text className="font-semibold">{value}</Text>
           {caption && <Text className="text-xs text-gray-600">{caption}</Text>}

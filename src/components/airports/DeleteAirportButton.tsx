@@ -8,7 +8,7 @@ import {removeCustomAirportAtom} from '@/atoms/airports';
 import {activeFlightAtom} from '@/atoms/flight';
 import {BottomSheet} from '@/components/BottomSheet';
 import {Button} from '@/components/Button';
-import {ConfirmSheet} from '@/components/ConfirmSheet';
+import {DestructiveButton} from '@/components/DestructiveButton';
 import {showToast} from '@/components/showToast';
 import {Text} from '@/components/Text';
 import {useGuardedAction} from '@/hooks/useGuardedAction';
@@ -30,30 +30,26 @@ export function DeleteAirportButton({airport: {id, name}, onDeleted}: Props) {
   const closeSheet = () => setIsSheetOpen(false);
 
   async function deleteAirport() {
-    closeSheet();
     await removePhoto(id);
     removeAirport(id);
     showToast(t('airports.delete.done'));
     onDeleted();
   }
 
-  return (
-    <>
-      <Button
-        label={t('common.delete')}
-        icon={Trash2}
-        variant="destructiveTinted"
-        size="small"
-        onPress={() => setIsSheetOpen(true)}
-        className="flex-1"
-      />
-      <ConfirmSheet
-        isVisible={isSheetOpen && !isInUse}
-        title={t('airports.delete.title', {name})}
-        message={t('airports.delete.message')}
-        confirmLabel={t('airports.delete.confirm')}
-        isDestructive
-        onCancel={closeSheet}
+  const buttonProps = {
+    label: t('common.delete'),
+    icon: Trash2,
+    className: 'flex-1',
+  };
+  if (!isInUse) {
+    return (
+      <DestructiveButton
+        {...buttonProps}
+        confirmation={{
+          title: t('airports.delete.title', {name}),
+          message: t('airports.delete.message'),
+          confirmLabel: t('airports.delete.confirm'),
+        }}
         onConfirm={() =>
           runAction(
             'airport.delete',
@@ -62,8 +58,18 @@ export function DeleteAirportButton({airport: {id, name}, onDeleted}: Props) {
           )
         }
       />
+    );
+  }
+  return (
+    <>
+      <Button
+        {...buttonProps}
+        variant="destructiveTinted"
+        size="small"
+        onPress={() => setIsSheetOpen(true)}
+      />
       <BottomSheet
-        isVisible={isSheetOpen && isInUse}
+        isVisible={isSheetOpen}
         title={t('airports.delete.refusedTitle')}
         onClose={closeSheet}>
         <Text className="text-gray-600">

@@ -6,15 +6,15 @@ import {AirportCatalogLoader} from '@/components/airports/AirportCatalogLoader';
 import {AirportSearchList} from '@/components/airports/AirportSearchList';
 import {Button} from '@/components/Button';
 import {Screen} from '@/components/Screen';
-import {useAddAirfield} from '@/hooks/useAddAirfield';
 import {useWindowLayout} from '@/hooks/useWindowLayout';
 import type {RouteProps} from '@/navigation/routeParams';
+import {useAddAirfield} from '@/navigation/useAddAirfield';
 
 import {AirportSplitView} from './components/AirportSplitView';
 
 export function AirportsScreen({navigation}: RouteProps<'Airports'>) {
   const {t} = useTranslation();
-  const {isWide} = useWindowLayout();
+  const {isNarrow, isWide} = useWindowLayout();
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const openAirfieldForm = useAddAirfield();
   const addAirfield = (initialName = '') =>
@@ -26,7 +26,8 @@ export function AirportsScreen({navigation}: RouteProps<'Airports'>) {
       isScrollable={false}
       headerAction={
         <Button
-          label={t('airports.add')}
+          label={t(isNarrow ? 'airports.addShort' : 'airports.add')}
+          accessibilityLabel={t('airports.add')}
           icon={Plus}
           variant="plain"
           size="small"

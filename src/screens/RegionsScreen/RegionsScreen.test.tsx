@@ -101,6 +101,15 @@ describe('the list', () => {
     ).toBeOnTheScreen();
   });
 
+  test('fetches the manifest again on Try again', async () => {
+    server.manifestFault = response => response.writeHead(500).end();
+    await openRegions();
+    await waitForNetwork(() => screen.getByText(/error 500/));
+    server.manifestFault = null;
+    await pressButton('Try again');
+    expect(await findCardText('Download')).toBeOnTheScreen();
+  });
+
   test('leads to Flight Setup without a map', async () => {
     await openRegions();
     await pressButton('Continue without a map');

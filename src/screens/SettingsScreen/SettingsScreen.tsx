@@ -17,24 +17,24 @@ export function SettingsScreen() {
   const {device} = useServices();
   return (
     <Screen title={t('settings.title')}>
+      {device.isTablet && <TabletPagesSection />}
       <Columns
         start={
           <>
             <DefaultUnitsSection />
             <DimLevelPicker />
+            <Section title={t('settings.pin')}>
+              <PinSettingsRows />
+            </Section>
           </>
         }
         end={
           <>
-            <Section title={t('settings.pin')}>
-              <PinSettingsRows />
-            </Section>
             <DiagnosticsSection />
             <SupportSection />
           </>
         }
       />
-      {device.isTablet && <TabletPagesSection />}
     </Screen>
   );
 }

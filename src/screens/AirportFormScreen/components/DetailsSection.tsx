@@ -1,14 +1,18 @@
 import {useTranslation} from 'react-i18next';
 import {Platform, View} from 'react-native';
+import {twJoin} from 'tailwind-merge';
 
 import {FormTextField} from '@/components/FormTextField';
 import {Section} from '@/components/Section';
 import {Text} from '@/components/Text';
+import {useWindowLayout} from '@/hooks/useWindowLayout';
 
 import type {AirportForm} from '../useAirportForm';
 
 export function DetailsSection({form}: {form: AirportForm}) {
   const {t} = useTranslation();
+  const {isNarrow} = useWindowLayout();
+  const shortFieldClasses = isNarrow ? undefined : 'min-w-40 flex-1';
   const commonProps = {
     control: form.control,
     autoCorrect: false,
@@ -35,14 +39,14 @@ export function DetailsSection({form}: {form: AirportForm}) {
           autoCapitalize="words"
           onSubmitEditing={() => form.setFocus('ident')}
         />
-        <View className="flex-row flex-wrap gap-4">
+        <View className={twJoin('gap-4', !isNarrow && 'flex-row flex-wrap')}>
           <FormTextField
             {...commonProps}
             name="ident"
             label={t('airports.form.ident')}
             autoCapitalize="characters"
             onSubmitEditing={() => form.setFocus('elevationFt')}
-            className="min-w-40 flex-1"
+            className={shortFieldClasses}
           />
           <FormTextField
             {...commonProps}
@@ -56,7 +60,7 @@ export function DetailsSection({form}: {form: AirportForm}) {
             trailing={
               <Text className="text-gray-600">{t('units.symbol.ft')}</Text>
             }
-            className="min-w-40 flex-1"
+            className={shortFieldClasses}
           />
         </View>
       </View>

@@ -5,6 +5,7 @@ import {Text} from '@/components/Text';
 import {Touchable} from '@/components/Touchable';
 import {colors} from '@/constants/colors';
 import {AircraftIcon} from '@/features/map/components/AircraftIcon';
+import {useWindowLayout} from '@/hooks/useWindowLayout';
 import type {AircraftType} from '@/models/Flight';
 
 interface Props {
@@ -15,6 +16,7 @@ interface Props {
 
 export function AircraftOption({type, isSelected, onPress}: Props) {
   const {t} = useTranslation();
+  const {isNarrow} = useWindowLayout();
   const color = isSelected ? colors.primary.DEFAULT : colors.gray[600];
 
   return (
@@ -23,16 +25,22 @@ export function AircraftOption({type, isSelected, onPress}: Props) {
       aria-checked={isSelected}
       onPress={onPress}
       className={twJoin(
-        'flex-1 items-center gap-1 rounded-xl border pb-2 pt-3',
+        'grow items-center rounded-xl border',
+        isNarrow
+          ? 'basis-2/5 flex-row gap-2 p-1.5'
+          : 'basis-1/5 gap-1 pb-2 pt-3',
         isSelected
           ? 'border-primary bg-primary-tint'
           : 'border-transparent bg-gray-50',
       )}>
-      <AircraftIcon type={type} size={44} color={color} />
+      <AircraftIcon type={type} size={isNarrow ? 36 : 44} color={color} />
       <Text
-        // "Helicopter" cannot wrap, and a quarter of a phone's width fits no more.
-        maxFontSizeMultiplier={1.1}
-        className="text-center font-medium text-2xs"
+        // "Helicopter" cannot wrap, and the tile fits no larger size.
+        maxFontSizeMultiplier={isNarrow ? 1.3 : 1.1}
+        className={twJoin(
+          'font-medium text-2xs',
+          isNarrow ? 'flex-1' : 'text-center',
+        )}
         style={{color}}>
         {t(`flightSetup.aircraft.${type}`)}
       </Text>

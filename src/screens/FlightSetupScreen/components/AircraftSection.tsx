@@ -33,7 +33,7 @@ export function AircraftSection({form}: {form: FlightSetupForm}) {
       <View
         role="radiogroup"
         aria-label={t('flightSetup.aircraft.title')}
-        className="flex-row gap-1.5">
+        className="flex-row flex-wrap gap-1.5">
         {flightPlanSchema.shape.icon.options.map(type => (
           <AircraftOption
             key={type}

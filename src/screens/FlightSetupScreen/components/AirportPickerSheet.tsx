@@ -1,7 +1,7 @@
 import {AirportSearchList} from '@/components/airports/AirportSearchList';
 import {BottomSheet} from '@/components/BottomSheet';
-import {useAddAirfield} from '@/hooks/useAddAirfield';
 import type {Airport} from '@/models/Airport';
+import {useAddAirfield} from '@/navigation/useAddAirfield';
 
 interface Props {
   title: string;

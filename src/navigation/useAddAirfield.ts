@@ -2,7 +2,8 @@ import {useStore} from 'jotai';
 
 import {customAirportsAtom} from '@/atoms/airports';
 import type {Airport} from '@/models/Airport';
-import {useAppNavigation} from '@/navigation/useAppNavigation';
+
+import {useAppNavigation} from './useAppNavigation';
 
 /** Returns a function that opens the airfield form, and calls `onAdded` on return if it was saved. */
 export function useAddAirfield() {
