@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
+import {StyleSheet} from 'react-native';
 import Animated, {useAnimatedStyle} from 'react-native-reanimated';
 
-import {getRectStyle} from '@/features/map/components/getRectStyle';
 import type {CloseCamera} from '@/features/map/viewport/closeCamera';
 import {getFocusPoint} from '@/features/map/viewport/closeViewport';
 import type {MapLayout} from '@/features/map/viewport/MapLayout';
@@ -18,15 +18,15 @@ interface Props {
 /** Slides its children, which are in plane coordinates, under the aircraft. */
 export function PanningPlane({camera, layout, children}: Props) {
   const {x, y} = useAnimatedPoint(camera.to.point, layout.pixelRatio);
+  const {x: focusX, y: focusY} = getFocusPoint(layout);
   const panStyle = useAnimatedStyle(() => ({
-    transform: [{translateX: -x.get()}, {translateY: -y.get()}],
+    transform: [{translateX: focusX - x.get()}, {translateY: focusY - y.get()}],
   }));
-  const frame = {...getFocusPoint(layout), ...layout.size};
 
   return (
     <Animated.View
       testID="panning-plane"
-      style={[getRectStyle(frame), panStyle]}>
+      style={[StyleSheet.absoluteFill, panStyle]}>
       {children(<TrailConnector from={camera.from.point} toX={x} toY={y} />)}
     </Animated.View>
   );

@@ -1,12 +1,11 @@
 import {dequal} from 'dequal';
 import {memo} from 'react';
-import {View} from 'react-native';
-import Svg, {Rect} from 'react-native-svg';
+import {Rect} from 'react-native-svg';
 
 import type {DisplayTile} from '../DisplayTile';
 import {GLOBE_BASE_COLOR} from '../tileSchema';
-import {getRectStyle} from './getRectStyle';
 import {renderShape} from './renderShape';
+import {TileCanvas} from './TileCanvas';
 
 export const SvgTile = memo(function SvgTile({tile}: {tile: DisplayTile}) {
   const {bounds, viewBox, shapes} = tile;
@@ -14,14 +13,9 @@ export const SvgTile = memo(function SvgTile({tile}: {tile: DisplayTile}) {
   // Images decode asynchronously. Until then, the land has a plain colour.
   const hasImage = shapes.some(shape => shape.rule.type === 'image');
   return (
-    <View style={getRectStyle(bounds)}>
-      <Svg
-        width={bounds.width}
-        height={bounds.height}
-        viewBox={`${viewBox.x} ${viewBox.y} ${viewBox.width} ${viewBox.height}`}>
-        {hasImage && <Rect {...viewBox} fill={GLOBE_BASE_COLOR} />}
-        {shapes.map((shape, index) => renderShape(shape, unitsPerPoint, index))}
-      </Svg>
-    </View>
+    <TileCanvas tile={tile}>
+      {hasImage && <Rect {...viewBox} fill={GLOBE_BASE_COLOR} />}
+      {shapes.map((shape, index) => renderShape(shape, unitsPerPoint, index))}
+    </TileCanvas>
   );
 }, dequal);

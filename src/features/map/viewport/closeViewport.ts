@@ -14,6 +14,7 @@ import {
   type Rect,
 } from '../geometry';
 import {calculateParallelLengthNm} from '../mercator';
+import {roundToPixel} from '../snapToPixels';
 import {alignToGrid} from '../tileGrid';
 import type {MapLayout} from './MapLayout';
 import {
@@ -56,9 +57,9 @@ export interface CloseFit {
 }
 
 /** Where the aircraft is drawn on the screen. */
-export function getFocusPoint({size, insets}: MapLayout): Point {
+export function getFocusPoint({size, insets, pixelRatio}: MapLayout): Point {
   const {x, y} = getCenter(getFreeArea(size, insets));
-  return {x: Math.round(x), y: Math.round(y)};
+  return {x: roundToPixel(x, pixelRatio), y: roundToPixel(y, pixelRatio)};
 }
 
 /** The part of the plane that is on screen while the aircraft is at `point`. */
