@@ -1,9 +1,14 @@
-import {View} from 'react-native';
+import {View, type ViewStyle} from 'react-native';
 
 import {getRectStyle} from '@/features/map/components/getRectStyle';
 import {NightLayer} from '@/features/map/components/NightLayer';
 import {TileLayer} from '@/features/map/components/TileLayer';
 import type {FlightMapProps} from '@/features/map/flightMapProps';
+import {
+  createCenteredRect,
+  getCenter,
+  type Size,
+} from '@/features/map/geometry';
 import type {MapLayout} from '@/features/map/viewport/MapLayout';
 import {
   updateRouteFit,
@@ -20,6 +25,16 @@ interface Props {
   layout: MapLayout;
 }
 
+/** Until the scene for a new size has loaded, the previous one is enlarged to cover the map. */
+function getCoverStyle({width, height}: Size, mapSize: Size): ViewStyle {
+  const center = getCenter({x: 0, y: 0, ...mapSize});
+  const scale = Math.max(mapSize.width / width, mapSize.height / height);
+  return {
+    ...getRectStyle(createCenteredRect(center, width, height)),
+    transform: [{scale}],
+  };
+}
+
 export function FlatRouteView({flight, layout}: Props) {
   const {origin, destination, trail, aircraft, sunTimeMs, isActive} = flight;
   const position = aircraft?.position ?? null;
@@ -27,25 +42,26 @@ export function FlatRouteView({flight, layout}: Props) {
     updateRouteFit(previous, {layout, origin, destination, trail, position}),
   );
   const latestScene = useScene(fit.viewport, isActive);
-  const {scene, night} = useSceneWithNight(latestScene, sunTimeMs, isActive);
-  if (!scene) {
+  const loaded = useSceneWithNight(latestScene, sunTimeMs, isActive);
+  if (!loaded) {
     return null;
   }
 
-  // Tiles past the area fill a map that has just grown, but the night shade does not reach them.
-  const overflow = night?.twilightPaths.length ? 'hidden' : 'visible';
+  const {scene, night} = loaded;
+  const {projection, area} = scene.viewport;
   return (
-    <>
-      <View style={[getRectStyle(scene.viewport.area), {overflow}]}>
-        <TileLayer tiles={scene.tiles} />
-      </View>
+    <View className="overflow-hidden" style={getCoverStyle(area, layout.size)}>
+      <TileLayer tiles={scene.tiles} />
       {night && <NightLayer scene={night} />}
-      <RouteOverlay
-        flight={flight}
-        projection={scene.viewport.projection}
-        screen={scene.viewport.area}
-        labels={scene.labels}
-      />
-    </>
+      {/* After a rotation, the enlarged labels would lie under the panels. */}
+      {area.width === layout.size.width && (
+        <RouteOverlay
+          flight={flight}
+          projection={projection}
+          screen={area}
+          labels={scene.labels}
+        />
+      )}
+    </View>
   );
 }

@@ -1,4 +1,4 @@
-import {View} from 'react-native';
+import {useMemo} from 'react';
 
 import {GlobeLayer} from '@/features/map/components/GlobeLayer';
 import {NightLayer} from '@/features/map/components/NightLayer';
@@ -7,7 +7,10 @@ import {
   updateGlobeFit,
   type GlobeFit,
 } from '@/features/map/globe/globeViewport';
-import {loadGlobeScene} from '@/features/map/globe/loadGlobeScene';
+import {
+  createEmptyGlobeScene,
+  loadGlobeScene,
+} from '@/features/map/globe/loadGlobeScene';
 import type {MapLayout} from '@/features/map/viewport/MapLayout';
 
 import {RouteOverlay} from './RouteOverlay';
@@ -27,10 +30,16 @@ export function GlobeRouteView({flight, layout}: Props) {
     updateGlobeFit(previous, {layout, origin, destination, trail, position}),
   );
   const latestScene = useSceneLoader(loadGlobeScene, fit.viewport, isActive);
-  const {scene, night} = useSceneWithNight(latestScene, sunTimeMs, isActive);
-  if (!scene) {
-    return <View className="flex-1 bg-map-sky" />;
-  }
+  const loaded = useSceneWithNight(latestScene, sunTimeMs, isActive);
+  const emptyScene = useMemo(
+    () => createEmptyGlobeScene(fit.viewport),
+    [fit.viewport],
+  );
+  // After a rotation, the loaded scene no longer fits the screen.
+  const {scene, night} =
+    loaded?.scene.viewport.area.width === layout.size.width
+      ? loaded
+      : {scene: emptyScene, night: null};
 
   return (
     <>

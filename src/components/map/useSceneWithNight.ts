@@ -17,7 +17,7 @@ export function useSceneWithNight<S extends {viewport: RouteViewport}>(
   scene: S | null,
   timeMs: number | undefined,
   isActive: boolean,
-): {scene: S | null; night: NightScene | null} {
+): {scene: S; night: NightScene | null} | null {
   type SceneViewport = NightViewport & {scene: S};
   const viewport = useMemo(
     () =>
@@ -30,6 +30,6 @@ export function useSceneWithNight<S extends {viewport: RouteViewport}>(
     isActive,
   );
   return timeMs === undefined
-    ? {scene, night: null}
-    : {scene: night?.viewport.scene ?? null, night};
+    ? scene && {scene, night: null}
+    : night && {scene: night.viewport.scene, night};
 }

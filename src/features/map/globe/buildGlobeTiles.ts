@@ -49,23 +49,33 @@ async function buildShapes(layers: readonly ProjectedLayer[], viewBox: Rect) {
   return shapes.filter(shape => shape.data !== '');
 }
 
-/** One tile for each cell of the screen that shows more than the sky. */
-export async function buildGlobeTiles(
-  layers: readonly ProjectedLayer[],
-  {projection, area}: GlobeViewport,
-): Promise<DisplayTile[]> {
-  const tiles: DisplayTile[] = [];
-  for (const {key, bounds} of listScreenCells(area)) {
-    if (touchesAtmosphere(bounds, projection.disc)) {
-      const viewBox = {
+/** One tile without shapes for each cell of the screen that shows more than the sky. */
+export function listEmptyGlobeTiles({
+  projection,
+  area,
+}: GlobeViewport): DisplayTile[] {
+  return listScreenCells(area)
+    .filter(({bounds}) => touchesAtmosphere(bounds, projection.disc))
+    .map(({key, bounds}) => ({
+      key,
+      bounds,
+      viewBox: {
         x: bounds.x * PATH_UNITS_PER_POINT,
         y: bounds.y * PATH_UNITS_PER_POINT,
         width: bounds.width * PATH_UNITS_PER_POINT,
         height: bounds.height * PATH_UNITS_PER_POINT,
-      };
-      const shapes = await buildShapes(layers, viewBox);
-      tiles.push({key, bounds, viewBox, shapes});
-    }
+      },
+      shapes: [],
+    }));
+}
+
+export async function buildGlobeTiles(
+  layers: readonly ProjectedLayer[],
+  viewport: GlobeViewport,
+): Promise<DisplayTile[]> {
+  const tiles: DisplayTile[] = [];
+  for (const tile of listEmptyGlobeTiles(viewport)) {
+    tiles.push({...tile, shapes: await buildShapes(layers, tile.viewBox)});
   }
   return tiles;
 }

@@ -12,7 +12,11 @@ import type {
 } from '../pack/MapSource';
 import {visitFeatures} from '../pack/visitFeatures';
 import {GLOBE_BASE_COLOR, GLOBE_LAYERS} from '../tileSchema';
-import {buildGlobeTiles, type ProjectedLayer} from './buildGlobeTiles';
+import {
+  buildGlobeTiles,
+  listEmptyGlobeTiles,
+  type ProjectedLayer,
+} from './buildGlobeTiles';
 import {listGraticuleParts} from './globeGraticule';
 import {listGridLabels, loadGlobeLabels} from './globeLabels';
 import type {GlobeProjection} from './globeProjection';
@@ -29,6 +33,17 @@ export interface GlobeScene {
   baseColor: string;
   tiles: readonly DisplayTile[];
   labels: readonly MapLabel[];
+}
+
+/** The sky, the atmosphere and a dark disc, which need no loading. */
+export function createEmptyGlobeScene(viewport: GlobeViewport): GlobeScene {
+  return {
+    viewport,
+    source: null,
+    baseColor: colors.map.background,
+    tiles: listEmptyGlobeTiles(viewport),
+    labels: [],
+  };
 }
 
 function projectParts(parts: GeometryPart[], projection: GlobeProjection) {
