@@ -62,6 +62,7 @@ export function CloseView({flight, layout}: Props) {
             <FlightOverlay
               projection={projection}
               area={area}
+              startView={getCloseView(camera.from.point, layout)}
               view={getCloseView(camera.to.point, layout)}
               isPanning
               obstacles={[...obstacles, scaleBar.box]}

@@ -8,7 +8,11 @@ import {colors} from '@/constants/colors';
 import {FadingView} from '@/features/map/components/FadingView';
 import {getRectStyle} from '@/features/map/components/getRectStyle';
 import {createCenteredRect, measureDistance} from '@/features/map/geometry';
-import type {EndpointTag} from '@/features/map/labels/placeEndpointTags';
+import {
+  IDENT_GAP_EM,
+  IDENT_SIZE_EM,
+  type EndpointTag,
+} from '@/features/map/labels/placeEndpointTags';
 import {ENDPOINT_MARKER_SIZE_PT} from '@/features/map/markerSizes';
 
 const RING_WIDTH_PT = 3;
@@ -24,11 +28,12 @@ interface Props {
 }
 
 export const EndpointMarker = memo(function EndpointMarker({
-  tag: {role, name, fontSize, point, leaderEnd, box},
+  tag: {role, name, ident, fontSize, point, leaderEnd, box},
   isTagVisible,
 }: Props) {
   const accentColor = ACCENT_COLORS[role];
   const size = 2 * Math.ceil(measureDistance(point, leaderEnd));
+  const lineHeight = fontSize * LINE_HEIGHT_EM;
   const radius = ENDPOINT_MARKER_SIZE_PT / 2;
 
   return (
@@ -57,15 +62,26 @@ export const EndpointMarker = memo(function EndpointMarker({
       </View>
       <FadingView bounds={box} isVisible={isTagVisible}>
         <View
-          className="flex-1 justify-center rounded-[10px] border bg-display-background px-2"
-          style={{borderColor: accentColor}}>
+          className="flex-1 flex-row items-center justify-center rounded-[10px] border bg-display-background px-2"
+          style={{
+            borderColor: accentColor,
+            columnGap: fontSize * IDENT_GAP_EM,
+          }}>
           <Text
             allowFontScaling={false}
             numberOfLines={1}
-            className="text-center font-semibold text-white"
-            style={{fontSize, lineHeight: fontSize * LINE_HEIGHT_EM}}>
+            className="shrink font-semibold text-white"
+            style={{fontSize, lineHeight}}>
             {name}
           </Text>
+          {ident !== null && (
+            <Text
+              allowFontScaling={false}
+              className="font-medium text-display-caption"
+              style={{fontSize: fontSize * IDENT_SIZE_EM, lineHeight}}>
+              {ident}
+            </Text>
+          )}
         </View>
       </FadingView>
     </>

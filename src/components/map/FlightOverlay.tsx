@@ -3,7 +3,7 @@ import type {ReactNode} from 'react';
 import {CourseLayer} from '@/features/map/components/CourseLayer';
 import {LabelLayer} from '@/features/map/components/LabelLayer';
 import {TileLayer} from '@/features/map/components/TileLayer';
-import {containsPoint} from '@/features/map/geometry';
+import {containsPoint, type Rect} from '@/features/map/geometry';
 import {
   getVisibleArea,
   isFullyVisible,
@@ -18,15 +18,21 @@ import {EndpointMarker} from './EndpointMarker';
 import {useIncrementalValue} from './useIncrementalValue';
 
 interface Props extends OverlayInput {
+  /** Where a screen that is moving to `view` started. */
+  startView?: Rect;
   /** Drawn above the route and under the labels. */
   children?: ReactNode;
 }
 
 /** The trail, the course, the labels and the endpoints, on any projection's plane. */
-export function FlightOverlay({children, ...input}: Props) {
+export function FlightOverlay({children, startView, ...input}: Props) {
   const {trailTiles, courseDots, annotations, aircraftBox} =
     useIncrementalValue<Overlay>(previous => updateOverlay(previous, input));
-  const visibleArea = getVisibleArea(input.view, input.obstacles);
+  const visibleAreas = [startView ?? input.view, input.view].map(view =>
+    getVisibleArea(view, input.obstacles),
+  );
+  const isUncut = (bounds: Rect) =>
+    visibleAreas.every(area => isFullyVisible(bounds, area));
 
   return (
     <>
@@ -35,7 +41,7 @@ export function FlightOverlay({children, ...input}: Props) {
       {children}
       <LabelLayer
         labels={annotations.labels}
-        visibleArea={visibleArea}
+        isUncut={isUncut}
         aircraftBox={aircraftBox}
         highlightedName={input.nearbyFeature?.name}
       />
@@ -45,7 +51,7 @@ export function FlightOverlay({children, ...input}: Props) {
           <EndpointMarker
             key={tag.role}
             tag={tag}
-            isTagVisible={isFullyVisible(tag.box, visibleArea)}
+            isTagVisible={isUncut(tag.box)}
           />
         ))}
     </>

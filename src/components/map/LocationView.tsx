@@ -4,7 +4,7 @@ import {View} from 'react-native';
 
 import {colors} from '@/constants/colors';
 import {getRectStyle} from '@/features/map/components/getRectStyle';
-import {LabelLayer} from '@/features/map/components/LabelLayer';
+import {Label} from '@/features/map/components/Label';
 import {TileLayer} from '@/features/map/components/TileLayer';
 import {getCenter, type Rect} from '@/features/map/geometry';
 import {placeLabels} from '@/features/map/labels/placeLabels';
@@ -73,10 +73,9 @@ export function LocationView({position: {lat, lon}, layout}: Props) {
   return (
     <>
       {scene && <TileLayer tiles={scene.tiles} />}
-      <LabelLayer
-        labels={labels}
-        visibleArea={getVisibleArea(viewport.area, [])}
-      />
+      {labels.map(placed => (
+        <Label key={placed.label.name} placed={placed} isVisible />
+      ))}
       <View style={getRectStyle(getPinBox(viewport.area))}>
         <MapPin
           size={PIN_SIZE_PT}

@@ -7,6 +7,7 @@ import type {NearbyFeature} from './nearby/NearbyFeature';
 
 export interface MapEndpoint extends Position {
   name: string;
+  ident?: string | null;
 }
 
 export interface MapAircraft {

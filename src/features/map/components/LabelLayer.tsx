@@ -2,13 +2,13 @@ import {colors} from '@/constants/colors';
 
 import {intersectsRect, type Rect} from '../geometry';
 import type {PlacedLabel} from '../labels/listPlacements';
-import {isFullyVisible, type VisibleArea} from '../labels/placementArea';
 import {Label} from './Label';
 
 interface Props {
   labels: readonly PlacedLabel[];
-  visibleArea: VisibleArea;
-  aircraftBox?: Rect | null;
+  /** Whether neither a panel nor the screen's edge cuts `bounds`. */
+  isUncut: (bounds: Rect) => boolean;
+  aircraftBox: Rect | null;
   /** The label of this name gets the highlight colour. A sea has no other highlight. */
   highlightedName?: string;
 }
@@ -20,7 +20,7 @@ function applyHighlightColor(placed: PlacedLabel): PlacedLabel {
 /** A label that the screen's edge, a panel or the aircraft would cut fades out. */
 export function LabelLayer({
   labels,
-  visibleArea,
+  isUncut,
   aircraftBox,
   highlightedName,
 }: Props) {
@@ -33,7 +33,7 @@ export function LabelLayer({
           : placed
       }
       isVisible={
-        isFullyVisible(placed.bounds, visibleArea) &&
+        isUncut(placed.bounds) &&
         !(aircraftBox && intersectsRect(aircraftBox, placed.textBounds))
       }
     />

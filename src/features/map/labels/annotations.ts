@@ -1,6 +1,7 @@
 import {dequal} from 'dequal';
 
 import type {Units} from '@/models/Units';
+import {calculateDistanceNm} from '@/utils/geo';
 
 import type {MapEndpoint} from '../flightMapProps';
 import {
@@ -27,8 +28,8 @@ import {getVisibleArea, indexRoute, type PlacementArea} from './placementArea';
 const REVISION_DISTANCE_PT = 60;
 /** A panning map places labels this far outside the screen, before they scroll in. */
 const LOOKAHEAD_PT = 220;
-/** A label this near to a tag of the same name would repeat it. */
-const SAME_PLACE_DISTANCE_PT = 200;
+/** Farther from an airport, a label with its tag's name is a namesake. */
+const MAX_CITY_DISTANCE_NM = 80;
 
 /** Changing any of these discards the previous layout. */
 export interface AnnotationSettings {
@@ -82,10 +83,17 @@ function listTagRects({bounds, point, leaderEnd}: EndpointTag): Rect[] {
   return [bounds, uniteRects(marker, createCenteredRect(leaderEnd, 0))];
 }
 
-function repeatsTag(label: MapLabel, tag: EndpointTag, {project}: Projection) {
-  const point = label.name === tag.name ? project(label.position) : null;
-  return (
-    point !== null && measureDistance(point, tag.point) < SAME_PLACE_DISTANCE_PT
+function repeatsTag(
+  label: MapLabel,
+  tags: readonly EndpointTag[],
+  settings: AnnotationSettings,
+): boolean {
+  return tags.some(
+    ({role, name, ident}) =>
+      ident === null &&
+      name === label.name &&
+      calculateDistanceNm(settings[role], label.position) <=
+        MAX_CITY_DISTANCE_NM,
   );
 }
 
@@ -96,10 +104,7 @@ function updateHighlight(
   area: PlacementArea,
   bounds: Rect,
 ): PlacedLabel | null {
-  // At a route view's scale, an endpoint's tag already marks its city.
-  const isTagged = (tag: EndpointTag) =>
-    !settings.isPanning && tag.name === label?.name;
-  if (!label || tags.some(isTagged)) {
+  if (!label || repeatsTag(label, tags, settings)) {
     return null;
   }
   const previousPlacement =
@@ -123,7 +128,7 @@ function yieldsToHighlight(placed: PlacedLabel, highlight: PlacedLabel | null) {
   );
 }
 
-/** Lays out the endpoint tags and the labels. What is on screen keeps its place. */
+/** Lays out the endpoint tags and the labels. What is on screen keeps its placement. */
 export function updateAnnotations(
   previous: Annotations | null,
   input: AnnotationInput,
@@ -162,7 +167,7 @@ export function updateAnnotations(
       !obstacles.some(obstacle => intersectsRect(obstacle, placed.bounds)),
   );
   const candidates = input.labels.filter(
-    label => !tags.some(tag => repeatsTag(label, tag, settings.projection)),
+    label => !repeatsTag(label, tags, settings),
   );
   const panels = aircraftPoint
     ? [...area.panels, getAircraftBox(aircraftPoint, settings.aircraftSizePt)]

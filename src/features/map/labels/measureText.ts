@@ -17,6 +17,9 @@ const CHARACTERS_BY_WIDTH_EM: [number, string][] = [
   [1.05, 'WÆŒœ'],
 ];
 const DEFAULT_WIDTH_EM = 0.75;
+/** From this character on come the CJK scripts and the emoji. */
+const FIRST_WIDE_CHARACTER = '\u2e80';
+const WIDE_WIDTH_EM = 1.05;
 const COMBINING_MARKS = /[\u0300-\u036f]/g;
 
 const WIDTHS_EM = new Map(
@@ -33,7 +36,9 @@ export function measureTextWidth(
 ): number {
   let width = 0;
   for (const character of text.normalize('NFD').replace(COMBINING_MARKS, '')) {
-    const widthEm = WIDTHS_EM.get(character) ?? DEFAULT_WIDTH_EM;
+    const widthEm =
+      WIDTHS_EM.get(character) ??
+      (character < FIRST_WIDE_CHARACTER ? DEFAULT_WIDTH_EM : WIDE_WIDTH_EM);
     width += widthEm * fontSize + letterSpacing;
   }
   return Math.ceil(width);

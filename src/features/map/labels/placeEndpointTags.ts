@@ -15,7 +15,11 @@ import {selectLeastCovered, type PlacementArea} from './placementArea';
 const FONT_SIZE_PT = 19;
 const HEIGHT_EM = 1.9;
 const PADDING_EM = 0.7;
-const MAX_TEXT_WIDTH_EM = 15;
+const MAX_NAME_WIDTH_EM = 14;
+export const IDENT_SIZE_EM = 0.85;
+export const IDENT_GAP_EM = 0.35;
+/** From this scale an airport lies visibly apart from its city, so the tag adds the ident. */
+const MIN_IDENT_POINTS_PER_NM = 6;
 /** The least distance between a tag and a label or the other tag. */
 const TAG_MARGIN_PT = 6;
 /** Unit steps from the endpoint to its tag, best first. */
@@ -26,6 +30,8 @@ const DIRECTIONS = [[0, -1], [0, 1], [1, 0], [-1, 0], [1, -1], [-1, -1], [1, 1],
 export interface EndpointTag {
   role: 'origin' | 'destination';
   name: string;
+  /** With an ident the tag names the airport. Without, it stands for the city too. */
+  ident: string | null;
   fontSize: number;
   point: Point;
   /** Where the line from `point` meets `box`. */
@@ -44,18 +50,30 @@ interface TagOptions {
   scale: number;
 }
 
+function measureTagWidth(name: string, ident: string | null, fontSize: number) {
+  const nameWidth = Math.min(
+    measureTextWidth(name, fontSize),
+    MAX_NAME_WIDTH_EM * fontSize,
+  );
+  const identWidth = ident
+    ? IDENT_GAP_EM * fontSize +
+      measureTextWidth(ident, IDENT_SIZE_EM * fontSize)
+    : 0;
+  return Math.round(nameWidth + identWidth + 2 * PADDING_EM * fontSize);
+}
+
 function listTagPlacements(
   role: EndpointTag['role'],
   point: Point,
   options: TagOptions,
 ): EndpointTag[] {
-  const {name} = options[role];
+  const {name, ident: airportIdent = null} = options[role];
+  const ident =
+    options.projection.pointsPerNm >= MIN_IDENT_POINTS_PER_NM
+      ? airportIdent
+      : null;
   const fontSize = Math.round(FONT_SIZE_PT * options.scale);
-  const textWidth = Math.min(
-    measureTextWidth(name, fontSize),
-    MAX_TEXT_WIDTH_EM * fontSize,
-  );
-  const width = Math.round(textWidth + 2 * PADDING_EM * fontSize);
+  const width = measureTagWidth(name, ident, fontSize);
   const height = Math.round(HEIGHT_EM * fontSize);
 
   return DIRECTIONS.map(([stepX, stepY]) => {
@@ -72,7 +90,7 @@ function listTagPlacements(
       height,
     );
     const bounds = expandRect(box, TAG_MARGIN_PT);
-    return {role, name, fontSize, point, leaderEnd, box, bounds};
+    return {role, name, ident, fontSize, point, leaderEnd, box, bounds};
   });
 }
 

@@ -23,6 +23,9 @@ import {RectIndex} from './RectIndex';
 
 /** Labels of different kinds look different, so they may stand closer. */
 const OTHER_KIND_CLEARANCE_RATIO = 0.45;
+/** The best-ranked names, one for each square of this side, need less clearance than the rest. */
+const MAJOR_LABEL_SPACING_PT = 240;
+const MAJOR_LABEL_CLEARANCE_RATIO = 0.35;
 
 interface LabelLayoutOptions {
   projection: Projection;
@@ -83,16 +86,30 @@ export function placeLabels(
   );
   const labelIndex = new RectIndex(pinnedLabels);
 
-  for (const {label, point} of sortCandidates(labels, options)) {
+  const candidates = sortCandidates(labels, options);
+  const majorNames = [
+    ...new Set(candidates.map(({label}) => label.name)),
+  ].slice(
+    0,
+    (bounds.width * bounds.height) / (MAJOR_LABEL_SPACING_PT * scale) ** 2,
+  );
+
+  for (const {label, point} of candidates) {
+    if (placedByName.has(label.name)) {
+      continue;
+    }
     const style = getLabelStyle(label, scale);
+    const clearance = majorNames.includes(label.name)
+      ? style.clearance * MAJOR_LABEL_CLEARANCE_RATIO
+      : style.clearance;
     const isFree = (rect: Rect) =>
       containsRect(bounds, rect) &&
-      !isCrowded(rect, label, style.clearance, labelIndex) &&
+      !isCrowded(rect, label, clearance, labelIndex) &&
       !obstacles.some(obstacle => intersectsRect(obstacle, rect));
     const isSymbolBlocked =
       style.symbolSize > 0 &&
       !isFree(createCenteredRect(point, style.symbolSize));
-    if (isSymbolBlocked || placedByName.has(label.name)) {
+    if (isSymbolBlocked) {
       continue;
     }
     const placements = listPlacements(label, point, style, options).filter(

@@ -2,17 +2,21 @@ import {
   containsRect,
   createCenteredRect,
   expandRect,
+  getFreeArea,
   intersectsRect,
   measureDistance,
   translateRect,
   type Point,
   type Rect,
   type Segment,
+  type Size,
 } from '../geometry';
 import {RectIndex} from './RectIndex';
 
 /** Text keeps this distance from the panels and the screen's edges. */
 const EDGE_MARGIN_PT = 6;
+/** A narrower gap between a panel and the screen's edge, as at the status bar or the home bar, holds no text. */
+const MIN_EDGE_GAP_PT = 80;
 const ROUTE_WIDTH_PT = 12;
 /** Nearer to the route than this, text is covered when the aircraft passes. */
 const WING_CLEARANCE_PT = 20;
@@ -29,6 +33,16 @@ export interface PlacementArea extends VisibleArea {
   routeIndex: RectIndex;
 }
 
+function extendToNearEdges({x, y, width, height}: Rect, screen: Size): Rect {
+  const closeGap = (gapPt: number) => (gapPt < MIN_EDGE_GAP_PT ? 0 : gapPt);
+  return getFreeArea(screen, {
+    top: closeGap(y),
+    right: closeGap(screen.width - x - width),
+    bottom: closeGap(screen.height - y - height),
+    left: closeGap(x),
+  });
+}
+
 /** `view` is the screen on the plane; `obstacles` are in screen coordinates. */
 export function getVisibleArea(
   view: Rect,
@@ -37,7 +51,10 @@ export function getVisibleArea(
   return {
     view: expandRect(view, -EDGE_MARGIN_PT),
     panels: obstacles.map(obstacle =>
-      expandRect(translateRect(obstacle, view), EDGE_MARGIN_PT),
+      expandRect(
+        translateRect(extendToNearEdges(obstacle, view), view),
+        EDGE_MARGIN_PT,
+      ),
     ),
   };
 }

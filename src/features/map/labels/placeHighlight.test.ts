@@ -1,0 +1,52 @@
+import {
+  createTown,
+  layOutOverlay,
+  listLines,
+} from '../../../../test/factories/overlays';
+import {intersectsRect} from '../geometry';
+
+describe('the nearby feature', () => {
+  const createFeature = label => ({kind: 'town', name: label.name, label});
+  const listHighlights = overlay =>
+    overlay.annotations.labels.filter(placed => placed.label.isHighlighted);
+
+  test('displaces the label that stood on its position', () => {
+    const first = layOutOverlay();
+    const [{label, point}] = first.annotations.labels;
+    const nearbyFeature = createFeature(
+      createTown('Zermatt', point.x, point.y),
+    );
+
+    const lines = listLines(layOutOverlay({nearbyFeature}, first));
+
+    expect(lines).toContain('Zermatt');
+    expect(lines).not.toContain(label.name);
+  });
+
+  test('has its text beside an aircraft that is above it', () => {
+    const label = createTown('Zermatt', 600, 300);
+
+    const overlay = layOutOverlay({
+      nearbyFeature: createFeature(label),
+      position: label.position,
+    });
+
+    const [{textBounds}] = listHighlights(overlay);
+    expect(intersectsRect(textBounds, overlay.aircraftBox)).toBe(false);
+  });
+
+  test('takes the highlight from the previous feature', () => {
+    const first = layOutOverlay({
+      nearbyFeature: createFeature(createTown('Sion', 400, 400)),
+    });
+
+    const overlay = layOutOverlay(
+      {nearbyFeature: createFeature(createTown('Zermatt', 600, 300))},
+      first,
+    );
+
+    expect(listHighlights(overlay).map(placed => placed.label.name)).toEqual([
+      'Zermatt',
+    ]);
+  });
+});
