@@ -29,10 +29,12 @@ import {regionIdSchema, type RegionId} from '@/models/RegionId';
 
 import {InputFileError} from '../InputFileError';
 
-const VERSION_LENGTH = 8;
+/** The part of a version that the app shows. Raise it for a new release of the maps. */
+const MAP_EDITION = '2027.1';
+const CONTENT_HASH_LENGTH = 8;
 /** Matches only the files that this module writes, complete or not. */
 const PACK_FILE_PATTERN = new RegExp(
-  `^(${regionIdSchema.options.join('|')})-[0-9a-f]{${VERSION_LENGTH}}\\.pmtiles(\\.partial)?$`,
+  `^(${regionIdSchema.options.join('|')})-[0-9a-f]{${CONTENT_HASH_LENGTH}}\\.pmtiles(\\.partial)?$`,
 );
 
 function calculateHash(data: Uint8Array | string): string {
@@ -93,14 +95,17 @@ export async function publishPack(
     offset =>
       calculateHash(archive.subarray(offset, offset + PACK_CHUNK_SIZE_BYTES)),
   );
-  const version = calculateHash(chunkHashes.join('')).slice(0, VERSION_LENGTH);
+  const contentHash = calculateHash(chunkHashes.join('')).slice(
+    0,
+    CONTENT_HASH_LENGTH,
+  );
   const entry = packEntrySchema.parse({
     regionId,
-    version,
+    version: `${MAP_EDITION}+${contentHash}`,
     formatVersion: PACK_FORMAT_VERSION,
     sizeBytes: archive.length,
     coverage: REGION_COVERAGE[regionId],
-    fileName: `${regionId}-${version}.pmtiles`,
+    fileName: `${regionId}-${contentHash}.pmtiles`,
     chunkHashes,
   });
   await writeFileAtomically(join(outputDirectory, entry.fileName), archive);
