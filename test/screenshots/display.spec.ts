@@ -1,7 +1,7 @@
 import {ALL_DEVICE_TYPES, defineScenario} from './fixtures';
 
 const PIN = '2580';
-const GLOBE_RENDER_DELAY_MS = 4000;
+const MAP_RENDER_DELAY_MS = 4000;
 
 defineScenario(
   'a flight from London to Rome',
@@ -14,9 +14,9 @@ defineScenario(
     await captureState('display-on_ground');
     await app.seekFlight(58);
     await app.lockPage('Far');
-    await captureState('display-route');
+    await captureState('display-route', MAP_RENDER_DELAY_MS);
     await app.lockPage('Close');
-    await captureState('display-close');
+    await captureState('display-close', MAP_RENDER_DELAY_MS);
     await app.lockPage('Info');
     await captureState('display-info');
 
@@ -29,7 +29,7 @@ defineScenario(
 
     await app.seekFlight(100);
     await app.waitForDisplayPage('Arrival summary');
-    await captureState('display-arrived');
+    await captureState('display-arrived', MAP_RENDER_DELAY_MS);
     await app.longPressDisplay();
     await app.pressButton('End flight');
     await captureState('display-end_flight');
@@ -48,7 +48,7 @@ defineScenario(
     await app.startPausedFlight('KTEB', 'EGLF');
     await app.seekFlight(45);
     await app.lockPage('Far');
-    await captureState('display-globe', GLOBE_RENDER_DELAY_MS);
+    await captureState('display-globe', MAP_RENDER_DELAY_MS);
   },
 );
 
@@ -61,7 +61,7 @@ defineScenario(
     await app.startPausedFlight('LPPT', 'LGAV');
     await app.seekFlight(35);
     await app.lockPage('Far');
-    await captureState('display-night');
+    await captureState('display-night', MAP_RENDER_DELAY_MS);
   },
 );
 
@@ -112,7 +112,7 @@ defineScenario(
     await app.setDevice({playbackRate: 0});
     await app.pressButton('Download a map');
     await app.pressButton('Continue without a map');
-    await app.chooseRoute('SANC', 'UHPP');
+    await app.chooseRoute('SAZS', 'LEST');
     await app.chooseOption('km');
     await app.chooseOption('km/h');
     await app.pressButton('Start');

@@ -7,6 +7,7 @@ import {twJoin} from 'tailwind-merge';
 import {colors} from '@/constants/colors';
 import {PIN_LENGTH} from '@/features/pin/pinHash';
 import {useSheetAutoFocus} from '@/hooks/useSheetAutoFocus';
+import {useWindowLayout} from '@/hooks/useWindowLayout';
 
 import {Text} from '../Text';
 
@@ -22,6 +23,7 @@ interface Props {
 
 export function PinInput({prompt, error, onChange, onSubmit}: Props) {
   const {t} = useTranslation();
+  const {isCompact} = useWindowLayout();
   const inputRef = useRef<OtpTextInput>(null);
   // `clear` is the library's way to focus the first cell.
   const autoFocus = useSheetAutoFocus(true, () => inputRef.current?.clear());
@@ -57,7 +59,7 @@ export function PinInput({prompt, error, onChange, onSubmit}: Props) {
         tintColor={colors.primary.DEFAULT}
         offTintColor={colors.gray[200]}
         containerStyle={styles.cells}
-        textInputStyle={styles.cell}
+        textInputStyle={{...styles.cell, height: isCompact ? 46 : 64}}
       />
     </View>
   );
@@ -67,7 +69,6 @@ const styles = StyleSheet.create({
   cells: {justifyContent: 'center'},
   cell: {
     width: 58,
-    height: 64,
     borderWidth: 2,
     borderBottomWidth: 2,
     borderRadius: 12,
