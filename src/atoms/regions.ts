@@ -15,17 +15,17 @@ import {servicesAtom} from './services';
 const storedRegions = createCollectionAtoms('region/', mapRegionSchema);
 
 export const regionsAtom = atom((get): Record<RegionId, MapRegion> => {
-  const getRegion = (id: RegionId) =>
+  const getMapRegion = (id: RegionId) =>
     get(storedRegions.itemsAtom).find(region => region.id === id) ?? {
       id,
       installedPack: null,
       download: null,
     };
   return {
-    world: getRegion('world'),
-    north_america: getRegion('north_america'),
-    europe: getRegion('europe'),
-    asia: getRegion('asia'),
+    world: getMapRegion('world'),
+    north_america: getMapRegion('north_america'),
+    europe: getMapRegion('europe'),
+    asia: getMapRegion('asia'),
   };
 });
 

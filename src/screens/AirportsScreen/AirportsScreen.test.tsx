@@ -1,4 +1,4 @@
-import {screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 import {Dimensions} from 'react-native';
 
 import {seedCustomAirfield} from '../../../test/factories/airports';
@@ -67,4 +67,15 @@ describe.each([
       await screen.findByRole('button', {name: /Neuenkirch/}),
     ).toBeOnTheScreen();
   });
+});
+
+it('keeps the query when the phone is rotated', async () => {
+  const scales = {scale: 2, fontScale: 1};
+  Dimensions.set({window: {width: 390, height: 844, ...scales}});
+  await openAirports();
+  await enterText('Search airports', 'zurich');
+  await act(async () =>
+    Dimensions.set({window: {width: 844, height: 390, ...scales}}),
+  );
+  expect(screen.getByLabelText('Search airports')).toHaveDisplayValue('zurich');
 });

@@ -3,18 +3,16 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {AirportCatalogLoader} from '@/components/airports/AirportCatalogLoader';
-import {AirportSearchList} from '@/components/airports/AirportSearchList';
 import {Button} from '@/components/Button';
 import {Screen} from '@/components/Screen';
 import {useWindowLayout} from '@/hooks/useWindowLayout';
-import type {RouteProps} from '@/navigation/routeParams';
 import {useAddAirfield} from '@/navigation/useAddAirfield';
 
-import {AirportSplitView} from './components/AirportSplitView';
+import {AirportBrowser} from './components/AirportBrowser';
 
-export function AirportsScreen({navigation}: RouteProps<'Airports'>) {
+export function AirportsScreen() {
   const {t} = useTranslation();
-  const {isNarrow, isWide} = useWindowLayout();
+  const {isNarrow} = useWindowLayout();
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const openAirfieldForm = useAddAirfield();
   const addAirfield = (initialName = '') =>
@@ -35,25 +33,16 @@ export function AirportsScreen({navigation}: RouteProps<'Airports'>) {
           className="gap-1 px-2.5"
         />
       }>
-      {isWide ? (
-        <AirportCatalogLoader>
-          {catalog => (
-            <AirportSplitView
-              catalog={catalog}
-              selectedId={selectedId}
-              onSelect={setSelectedId}
-              onAddAirfield={addAirfield}
-            />
-          )}
-        </AirportCatalogLoader>
-      ) : (
-        <AirportSearchList
-          onSelect={({id}) =>
-            navigation.navigate('AirportDetail', {airportId: id})
-          }
-          onAddAirfield={addAirfield}
-        />
-      )}
+      <AirportCatalogLoader>
+        {catalog => (
+          <AirportBrowser
+            catalog={catalog}
+            selectedId={selectedId}
+            onSelect={setSelectedId}
+            onAddAirfield={addAirfield}
+          />
+        )}
+      </AirportCatalogLoader>
     </Screen>
   );
 }

@@ -6,10 +6,12 @@ import {Button} from '@/components/Button';
 import {LocationPermissionSheet} from '@/components/LocationPermissionSheet';
 import {PageLockPicker} from '@/components/PageLockPicker';
 import {showToast} from '@/components/showToast';
+import type {RouteEndpoint} from '@/features/flightSetup/flightSetupForm';
 import type {RouteProps} from '@/navigation/routeParams';
 
 import {ActiveFlightNotice} from './components/ActiveFlightNotice';
 import {AircraftSection} from './components/AircraftSection';
+import {AirportPickerSheet} from './components/AirportPickerSheet';
 import {FlightSetupLayout} from './components/FlightSetupLayout';
 import {RouteFields} from './components/RouteFields';
 import {RoutePreview} from './components/RoutePreview';
@@ -22,6 +24,7 @@ import {useStartFlight} from './useStartFlight';
 export function FlightSetupScreen({route}: RouteProps<'FlightSetup'>) {
   const {t} = useTranslation();
   const form = useFlightSetupForm(route.params?.isReturnFlight ?? false);
+  const [openEndpoint, setOpenEndpoint] = useState<RouteEndpoint | null>(null);
   const [metarText, setMetarText] = useState('');
   const {startFlight, isWelcomeAvailable, permissionSheetProps} =
     useStartFlight();
@@ -39,7 +42,7 @@ export function FlightSetupScreen({route}: RouteProps<'FlightSetup'>) {
   return (
     <>
       <FlightSetupLayout
-        route={<RouteFields form={form} />}
+        route={<RouteFields form={form} onPressEndpoint={setOpenEndpoint} />}
         preview={<RoutePreview form={form} />}
         aircraft={<AircraftSection form={form} />}
         displayOptions={
@@ -73,6 +76,13 @@ export function FlightSetupScreen({route}: RouteProps<'FlightSetup'>) {
           </>
         }
       />
+      {openEndpoint && (
+        <AirportPickerSheet
+          title={t(`flightSetup.route.${openEndpoint}.choose`)}
+          onSelect={airport => form.setEndpoint(openEndpoint, airport)}
+          onClose={() => setOpenEndpoint(null)}
+        />
+      )}
       <LocationPermissionSheet {...permissionSheetProps} />
     </>
   );

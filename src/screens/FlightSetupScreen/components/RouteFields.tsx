@@ -1,5 +1,4 @@
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
-import {useState} from 'react';
 import {useFormState, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -8,35 +7,29 @@ import {IconButton} from '@/components/IconButton';
 import {Text} from '@/components/Text';
 import {colors} from '@/constants/colors';
 import type {RouteEndpoint} from '@/features/flightSetup/flightSetupForm';
-import type {Airport} from '@/models/Airport';
 
 import type {FlightSetupForm} from '../useFlightSetupForm';
-import {AirportPickerSheet} from './AirportPickerSheet';
 import {EndpointButton} from './EndpointButton';
 import {RouteSummary} from './RouteSummary';
 
-export function RouteFields({form}: {form: FlightSetupForm}) {
+interface Props {
+  form: FlightSetupForm;
+  onPressEndpoint: (endpoint: RouteEndpoint) => void;
+}
+
+export function RouteFields({form, onPressEndpoint}: Props) {
   const {t} = useTranslation();
   const {control} = form;
-  const {errors, isSubmitted} = useFormState({control});
+  const {errors} = useFormState({control});
   const [origin, destination, units] = useWatch({
     control,
     name: ['origin', 'destination', 'units'],
   });
-  const [openEndpoint, setOpenEndpoint] = useState<RouteEndpoint | null>(null);
   const error = errors.origin?.message ?? errors.destination?.message;
-
-  function setEndpoint(endpoint: RouteEndpoint, airport: Airport | null) {
-    form.setValue(endpoint, airport);
-    const isComplete = form.getValues(['origin', 'destination']).every(Boolean);
-    if (isComplete || isSubmitted) {
-      form.trigger(['origin', 'destination']);
-    }
-  }
 
   function swapEndpoints() {
     form.setValue('origin', destination);
-    setEndpoint('destination', origin);
+    form.setEndpoint('destination', origin);
   }
 
   return (
@@ -45,7 +38,7 @@ export function RouteFields({form}: {form: FlightSetupForm}) {
         <EndpointButton
           endpoint="origin"
           airport={origin}
-          onPress={() => setOpenEndpoint('origin')}
+          onPress={() => onPressEndpoint('origin')}
         />
         {/* The margins cancel the button's height, which centres it on the divider. */}
         <View
@@ -63,7 +56,7 @@ export function RouteFields({form}: {form: FlightSetupForm}) {
         <EndpointButton
           endpoint="destination"
           airport={destination}
-          onPress={() => setOpenEndpoint('destination')}
+          onPress={() => onPressEndpoint('destination')}
         />
       </View>
       {error && (
@@ -73,13 +66,6 @@ export function RouteFields({form}: {form: FlightSetupForm}) {
       )}
       {!error && origin && destination && (
         <RouteSummary origin={origin} destination={destination} units={units} />
-      )}
-      {openEndpoint && (
-        <AirportPickerSheet
-          title={t(`flightSetup.route.${openEndpoint}.choose`)}
-          onSelect={airport => setEndpoint(openEndpoint, airport)}
-          onClose={() => setOpenEndpoint(null)}
-        />
       )}
     </View>
   );

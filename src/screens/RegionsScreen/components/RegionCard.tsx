@@ -19,7 +19,7 @@ export function RegionCard({region}: {region: RegionSummary}) {
   const isActive = useAtomValue(activePackAtom)?.regionId === region.id;
   const {download, failure, installedPack, isDamaged, state} = region;
   const isSelectable = installedPack !== null && !isDamaged && !isActive;
-  const isDeletable =
+  const canDeletePack =
     (download ?? installedPack) !== null && state !== 'downloading';
 
   return (
@@ -50,7 +50,7 @@ export function RegionCard({region}: {region: RegionSummary}) {
         <View className="flex-row items-center gap-1.5">
           {isSelectable && <SelectRegionButton regionId={region.id} />}
           <DownloadButton region={region} />
-          {isDeletable && (
+          {canDeletePack && (
             <DeletePackButton
               regionId={region.id}
               field={download ? 'download' : 'installedPack'}

@@ -9,6 +9,7 @@ import {
   listSuggestions,
   type AirportCatalog,
 } from '@/features/airports/airportCatalog';
+import {useWindowLayout} from '@/hooks/useWindowLayout';
 import {useAppNavigation} from '@/navigation/useAppNavigation';
 
 interface Props {
@@ -18,14 +19,15 @@ interface Props {
   onAddAirfield: (initialName: string) => void;
 }
 
-/** The list beside the selected airport, which is the first one until a row is pressed. */
-export function AirportSplitView({
+/** The list and, in a wide window, the selected airport: the first one until a row is pressed. */
+export function AirportBrowser({
   catalog,
   selectedId,
   onSelect,
   onAddAirfield,
 }: Props) {
   const navigation = useAppNavigation();
+  const {isWide} = useWindowLayout();
   const recentAirportIds = useAtomValue(recentAirportIdsAtom);
   const entry =
     (selectedId && findCatalogEntry(catalog, selectedId)) ||
@@ -34,23 +36,29 @@ export function AirportSplitView({
 
   return (
     <View className="flex-1 flex-row">
-      <View className="w-[46%] max-w-[440px]">
+      <View className={isWide ? 'w-[46%] max-w-[440px]' : 'flex-1'}>
         <AirportSearchList
-          selectedAirportId={airportId}
-          onSelect={({id}) => onSelect(id)}
+          selectedAirportId={isWide ? airportId : undefined}
+          onSelect={({id}) =>
+            isWide
+              ? onSelect(id)
+              : navigation.navigate('AirportDetail', {airportId: id})
+          }
           onAddAirfield={onAddAirfield}
         />
       </View>
-      <ScrollView
-        key={airportId}
-        className="flex-1"
-        contentContainerClassName="grow px-5 pb-6 pt-2">
-        <AirportDetails
-          entry={entry}
-          onEdit={() => navigation.navigate('AirportForm', {airportId})}
-          onDeleted={() => onSelect(null)}
-        />
-      </ScrollView>
+      {isWide && (
+        <ScrollView
+          key={airportId}
+          className="flex-1"
+          contentContainerClassName="grow px-5 pb-6 pt-2">
+          <AirportDetails
+            entry={entry}
+            onEdit={() => navigation.navigate('AirportForm', {airportId})}
+            onDeleted={() => onSelect(null)}
+          />
+        </ScrollView>
+      )}
     </View>
   );
 }
