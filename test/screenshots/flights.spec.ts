@@ -1,5 +1,7 @@
 import {ALL_DEVICE_TYPES, defineScenario} from './fixtures';
 
+const GLOBE_RENDER_DELAY_MS = 4000;
+
 defineScenario(
   'flight setup and past flights',
   ALL_DEVICE_TYPES,
@@ -19,7 +21,7 @@ defineScenario(
     await app.chooseRoute('EGLF', 'EGLF');
     await captureState('flight_setup-same_airport');
     await app.chooseRoute('EGLF', 'OMDB');
-    await captureState('flight_setup-outside_map');
+    await captureState('flight_setup-outside_map', GLOBE_RENDER_DELAY_MS);
     await app.chooseRoute('EGLF', 'LIRA');
     await captureState('flight_setup-ready');
     await app.setDevice({locationPermission: 'denied'});
@@ -34,5 +36,7 @@ defineScenario(
     await captureState('flights-list');
     await app.pressButton(/ to /);
     await captureState('flight_detail-default');
+    await app.pressButton('Delete flight');
+    await captureState('flight_detail-delete');
   },
 );
