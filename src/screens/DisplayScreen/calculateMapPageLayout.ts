@@ -41,6 +41,19 @@ function selectPanelFormat({
     : {columnCount: 2, readoutSize: 'large', height: 272};
 }
 
+/** The strips under a side notch and the home bar. */
+function listUnsafeAreas(
+  width: number,
+  height: number,
+  {left, right, bottom}: EdgeInsets,
+): Rect[] {
+  return [
+    {x: 0, y: 0, width: left, height},
+    {x: width - right, y: 0, width: right, height},
+    {x: 0, y: height - bottom, width, height: bottom},
+  ].filter(area => area.width > 0 && area.height > 0);
+}
+
 /** Positions the panels on a map page, and returns the insets of the area that they leave free. */
 export function calculateMapPageLayout(
   windowLayout: WindowLayout,
@@ -84,5 +97,12 @@ export function calculateMapPageLayout(
     left: hasSidePanel ? panel.x + panel.width : safeArea.left,
   };
 
-  return {panel, panelFormat, nearbyFeature, pageIndicator, insets};
+  const obstacles = [
+    panel,
+    nearbyFeature,
+    pageIndicator,
+    ...listUnsafeAreas(pageWidth, pageHeight, safeArea),
+  ];
+
+  return {panel, panelFormat, nearbyFeature, pageIndicator, insets, obstacles};
 }

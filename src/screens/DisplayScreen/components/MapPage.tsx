@@ -57,7 +57,7 @@ export function MapPage({zoom, flight, isActive}: Props) {
         }
         units={flight.units}
         insets={layout.insets}
-        obstacles={[layout.panel, layout.nearbyFeature, layout.pageIndicator]}
+        obstacles={layout.obstacles}
         nearbyFeature={nearbyFeature}
         sunTimeMs={sunTimeMs}
         isActive={isActive}
