@@ -84,7 +84,7 @@ export function calculateMapPageLayout(
     width: Math.min(NEARBY_FEATURE_MAX_WIDTH, width - indicatorWidth),
     height: topRowHeight,
   };
-  const pageIndicator: Rect = {
+  const rotationIndicator: Rect = {
     x: left + width - indicatorWidth,
     y: top,
     width: indicatorWidth,
@@ -100,9 +100,16 @@ export function calculateMapPageLayout(
   const obstacles = [
     panel,
     nearbyFeature,
-    pageIndicator,
+    rotationIndicator,
     ...listUnsafeAreas(pageWidth, pageHeight, safeArea),
   ];
 
-  return {panel, panelFormat, nearbyFeature, pageIndicator, insets, obstacles};
+  return {
+    panel,
+    panelFormat,
+    nearbyFeature,
+    rotationIndicator,
+    insets,
+    obstacles,
+  };
 }

@@ -9,7 +9,7 @@ import {getMapEndpoints} from '../getMapEndpoints';
 import {AirportLabel} from './AirportLabel';
 import {DestinationTimeReadout} from './DestinationTimeReadout';
 import {LiveReadout} from './LiveReadout';
-import {ProgressTrack} from './ProgressTrack';
+import {RouteProgressBar} from './RouteProgressBar';
 import {RouteEndpoints} from './RouteEndpoints';
 
 const VALUE_NAMES = ['timeLeft', 'distance', 'speed', 'altitude'] as const;
@@ -42,14 +42,14 @@ export function FlightProgressPanel({
         <View className="flex-row items-center gap-5">
           <AirportLabel airport={origin} />
           <View className="flex-1">
-            <ProgressTrack aircraftType={flight.icon} />
+            <RouteProgressBar aircraftType={flight.icon} />
           </View>
           <AirportLabel airport={destination} />
         </View>
       ) : (
         <View>
           <RouteEndpoints flight={flight} />
-          <ProgressTrack aircraftType={flight.icon} />
+          <RouteProgressBar aircraftType={flight.icon} />
         </View>
       )}
       <View className="flex-row flex-wrap justify-between gap-y-1">

@@ -15,7 +15,7 @@ import {useAtomValueWhile} from '../useAtomValueWhile';
 import {useNearbyFeature} from '../useNearbyFeature';
 import {FlightProgressPanel} from './FlightProgressPanel';
 import {NearbyFeatureBanner} from './NearbyFeatureBanner';
-import {PageIndicator} from './PageIndicator';
+import {RotationIndicator} from './RotationIndicator';
 import {PositionedView} from './PositionedView';
 
 interface Props {
@@ -68,8 +68,8 @@ export function MapPage({zoom, flight, isActive}: Props) {
         </PositionedView>
       )}
       {isActive && windowLayout.isLarge && (
-        <PositionedView rect={layout.pageIndicator}>
-          <PageIndicator currentPage={zoom} />
+        <PositionedView rect={layout.rotationIndicator}>
+          <RotationIndicator currentPage={zoom} />
         </PositionedView>
       )}
       {isActive && (

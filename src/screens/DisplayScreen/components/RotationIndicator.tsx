@@ -6,7 +6,7 @@ import {rotationPagesAtom} from '@/atoms/flightDisplay';
 import {DisplayPanel} from '@/components/display/DisplayPanel';
 import type {DisplayPage} from '@/features/flight/selectPage';
 
-export function PageIndicator({currentPage}: {currentPage: DisplayPage}) {
+export function RotationIndicator({currentPage}: {currentPage: DisplayPage}) {
   const pages = useAtomValue(rotationPagesAtom);
   if (pages.length < 2) {
     return null;

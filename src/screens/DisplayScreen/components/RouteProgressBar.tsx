@@ -13,7 +13,7 @@ const progressPercentAtom = atom(
   get => Math.round(get(flightMetricsAtom).progress * 1000) / 10,
 );
 
-export const ProgressTrack = memo(function ProgressTrack({
+export const RouteProgressBar = memo(function RouteProgressBar({
   aircraftType,
 }: {
   aircraftType: AircraftType;
