@@ -2,6 +2,7 @@ import {Presets, SingleBar} from 'cli-progress';
 import {zxyToTileId} from 'pmtiles';
 
 import {REGION_COVERAGE} from '@/constants/regions';
+import type {TileAddress} from '@/features/map/pack/tileAddress';
 import {
   GLOBE_LAYERS,
   LABEL_LAYER,
@@ -18,7 +19,6 @@ import {readElevationFile} from './sources/readElevationFile';
 import {readPeaksFile} from './sources/readPeaksFile';
 import {listTiles} from './tiles/listTiles';
 import {runTileWorkers} from './tiles/runTileWorkers';
-import type {TileAddress} from '@/features/map/pack/tileAddress';
 
 const ATTRIBUTION =
   '© OpenStreetMap contributors (ODbL), GeoNames (CC BY 4.0), GSHHG (LGPL), Natural Earth, NASA, NOAA, OurAirports';

@@ -81,7 +81,6 @@ export function createBoxFeature([west, south, east, north], properties) {
 function createCountryFeature(name, position, minZoom = 1) {
   return createFeature('point', [position], {
     kind: 'country',
-    id: 1,
     rank: 1,
     name,
     minZoom,

@@ -41,7 +41,7 @@ function createLabelFeatures(address, labels) {
       ? {
           type: 'point',
           paths: [path],
-          properties: {id: index, rank: index, minZoom: 0, ...properties},
+          properties: {rank: index, minZoom: 0, ...properties},
         }
       : [];
   });

@@ -9,7 +9,7 @@ import type {Position} from '@/models/Position';
 
 import {convertGeometry} from '../geometry/convertGeometry';
 import {roundPath, type Path} from '../geometry/path';
-import type {RankedLabel} from '../labels/buildLabelLayers';
+import type {Anchor} from '../labels/buildLabelLayers';
 import {clusterLights} from '../labels/buildLightLayers';
 import type {Label} from '../labels/label';
 import {readTopoJsonFile} from '../sources/dataFiles';
@@ -50,7 +50,7 @@ function buildBorderFeatures(): TileFeature[] {
   return batchPaths(lines).map(paths => ({type: 'line', paths}));
 }
 
-function buildLabelFeatures(labels: RankedLabel[]): TileFeature[] {
+function buildLabelFeatures(labels: Anchor[]): TileFeature[] {
   return labels
     .filter(({properties}) => properties.minZoom <= MAX_LABEL_MIN_ZOOM)
     .map(label => ({
@@ -85,7 +85,7 @@ function buildSeaFeatures(): TileFeature[] {
 
 /** Builds every globe layer but the tints. */
 export function buildGlobeOverlays(
-  labels: RankedLabel[],
+  labels: Anchor[],
   cityLabels: Label[],
 ): TileLayer[] {
   return [

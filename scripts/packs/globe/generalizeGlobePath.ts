@@ -3,7 +3,7 @@ import {GLOBE_UNITS_PER_DEGREE} from '@/features/map/tileSchema';
 import {densifyPath, roundPath, type Path} from '../geometry/path';
 import {simplifyPath} from '../geometry/simplifyPath';
 
-/** d3-geo joins vertices by great circles, which would leave a long parallel. */
+/** The renderer joins projected vertices by straight lines, which would cut across a long parallel. */
 const MAX_SEGMENT_LENGTH = 4 * GLOBE_UNITS_PER_DEGREE;
 
 export function generalizeGlobePath(path: Path, tolerance: number): Path {

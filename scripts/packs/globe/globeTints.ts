@@ -1,4 +1,4 @@
-import {DEPTH_BANDS} from '@/features/map/terrainBands';
+import {DEPTH_BANDS} from '@/features/map/depthBands';
 import type {GlobeTintProperties} from '@/features/map/tileSchema';
 
 import {getSeaColor} from '../terrain/paintSeabed';

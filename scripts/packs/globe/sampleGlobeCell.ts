@@ -1,5 +1,7 @@
 import {range} from 'd3-array';
 
+import {clamp} from '@/utils/clamp';
+
 import {blurGrid} from '../raster/gridFilters';
 import {sampleRaster, type Raster} from '../raster/sampleRaster';
 import {
@@ -11,7 +13,6 @@ import {
   calculateHillshade,
   LAND_SLOPE_GAIN,
 } from '../terrain/calculateHillshade';
-import {clamp} from '@/utils/clamp';
 
 /** The globe is cut into square cells, which keeps each feature small. */
 export const CELL_SIZE_DEG = 15;

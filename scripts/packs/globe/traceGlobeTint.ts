@@ -5,10 +5,11 @@ import {
   GLOBE_UNITS_PER_DEGREE,
   MAX_GLOBE_FEATURE_VERTEX_COUNT,
 } from '@/features/map/tileSchema';
+import {clamp} from '@/utils/clamp';
 
 import {calculateSignedArea, reversePath, type Path} from '../geometry/path';
-import {generalizeGlobePath} from './generalizeGlobePath';
 import type {Generalization} from '../tiles/generalizePaths';
+import {generalizeGlobePath} from './generalizeGlobePath';
 import type {GlobeTint} from './globeTints';
 import {
   CELL_SAMPLE_COUNT,
@@ -67,13 +68,7 @@ export function traceGlobeTint(
       reversePath(
         ring.flatMap(([column, row]) => [
           origin.x + (column - 0.5) * UNITS_PER_SAMPLE,
-          Math.max(
-            1,
-            Math.min(
-              SOUTH_POLE_Y - 1,
-              origin.y + (row - 0.5) * UNITS_PER_SAMPLE,
-            ),
-          ),
+          clamp(origin.y + (row - 0.5) * UNITS_PER_SAMPLE, 1, SOUTH_POLE_Y - 1),
         ]),
       ),
     ),

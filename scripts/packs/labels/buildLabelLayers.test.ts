@@ -1,3 +1,4 @@
+import {cross, range} from 'd3-array';
 import {tileIdToZxy} from 'pmtiles';
 
 import {buildLabelLayers, rankLabels} from './buildLabelLayers';
@@ -8,13 +9,13 @@ function createLabel(name, overrides) {
     lat: 46,
     lon: 7.5,
     minZoom: 5.5,
-    details: {kind: 'island'},
+    details: {kind: 'desert'},
     ...overrides,
   };
 }
 
 function listZooms(labels, name) {
-  return [...buildLabelLayers(rankLabels(labels))]
+  return [...buildLabelLayers(rankLabels(labels), () => [])]
     .filter(([, {features}]) =>
       features.some(({properties}) => properties.name === name),
     )
@@ -23,6 +24,12 @@ function listZooms(labels, name) {
 
 test('stores a label in one tile of each zoom from its minimum', () => {
   expect(listZooms([createLabel('A')], 'A')).toEqual([5, 6, 7, 8]);
+});
+
+test('stores an island one zoom early', () => {
+  const island = createLabel('A', {details: {kind: 'island'}});
+
+  expect(listZooms([island], 'A')[0]).toBe(4);
 });
 
 test('leaves a label out above its maximum zoom', () => {
@@ -51,4 +58,16 @@ test('keeps adjacent labels of different kinds', () => {
   ];
 
   expect(listZooms(labels, 'Minor')).toEqual([7, 8]);
+});
+
+test('keeps a remote village in a tile that larger towns fill', () => {
+  const details = {kind: 'city'};
+  const towns = cross(
+    range(45.1, 45.85, 0.05),
+    range(7.05, 8.4, 0.1),
+    (lat, lon) => createLabel('Town', {lat, lon, details}),
+  );
+  const village = createLabel('Village', {lat: 46.05, minZoom: 8, details});
+
+  expect(listZooms([...towns, village], 'Village')).toEqual([8]);
 });

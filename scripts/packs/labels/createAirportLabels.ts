@@ -14,14 +14,14 @@ export function createAirportLabels(airports: AirportRow[]): Label[] {
   return airports.flatMap(
     ({type, longestRunwayFt, ident, gpsCode, name, lat, lon}): Label[] => {
       const minZoom = MIN_ZOOM_BY_TYPE[type];
-      const code = [ident, gpsCode].find(
+      const hasIcaoCode = [ident, gpsCode].some(
         text => text && ICAO_CODE_PATTERN.test(text),
       );
       const isAirstrip =
         type === 'small_airport' &&
         (longestRunwayFt ?? 0) < MIN_SMALL_AIRPORT_RUNWAY_FT;
-      return minZoom && code && !isAirstrip
-        ? [{name, lat, lon, minZoom, details: {kind: 'airport', ident: code}}]
+      return minZoom && hasIcaoCode && !isAirstrip
+        ? [{name, lat, lon, minZoom, details: {kind: 'airport'}}]
         : [];
     },
   );

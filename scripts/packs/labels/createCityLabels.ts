@@ -60,8 +60,8 @@ export function createCityLabels(): Label[] {
       const majorCity = majorCityById.get(cityId);
       const isCapital = featureCode === CAPITAL_FEATURE_CODE;
       return {
-        // Drops alternative names, as in "Biel/Bienne" and "Halle (Saale)".
-        name: (majorCity?.name ?? name).replace(/\s*[/(].*/, ''),
+        // Drops alternative names, as in "Biel/Bienne" and "Halle (Saale)", and Japanese for "city".
+        name: (majorCity?.name ?? name).replace(/\s*[/(].*|-shi$/, ''),
         lon: loc.coordinates[0],
         lat: loc.coordinates[1],
         ...CORRECTED_POSITION_BY_ID[cityId],

@@ -4,6 +4,7 @@ import {readAirportDatabase} from '../../airports/readAirportDatabase';
 import {buildGlobeOverlays} from '../globe/buildGlobeOverlays';
 import type {Peak} from '../sources/readPeaks';
 import {encodeLayers} from '../tiles/encodeLayers';
+import {createAreaLookup, readAreas} from './areaLookup';
 import {buildLabelLayers, rankLabels} from './buildLabelLayers';
 import {buildLightLayers} from './buildLightLayers';
 import {createAirportLabels} from './createAirportLabels';
@@ -11,8 +12,10 @@ import {createCityLabels} from './createCityLabels';
 import {createFeatureLabels} from './createFeatureLabels';
 import {createLandmarkLabels} from './createLandmarkLabels';
 import {createPeakLabels} from './createPeakLabels';
+import {listGlobeAnchors, listSpareAnchors} from './spareAnchors';
 
 const ROOT_TILE_ID = 0;
+const MIN_STATE_ZOOM = 4;
 
 /** Encodes the labels and lights of the whole world, by PMTiles tile id. */
 export async function encodePointLayers(
@@ -27,12 +30,21 @@ export async function encodePointLayers(
     ...createAirportLabels(airports),
     ...createPeakLabels(peaks),
   ]);
-  const globeLayers = buildGlobeOverlays(labels, cityLabels).map(
+  const findArea = createAreaLookup([
+    ...readAreas('seas', ['ocean', 'sea'], labels).reverse(),
+    ...readAreas('countries', ['country'], labels),
+  ]);
+  const findState = createAreaLookup(readAreas('states', ['state'], labels));
+  const globeAnchors = [...labels, ...listGlobeAnchors(findArea)];
+  const globeLayers = buildGlobeOverlays(globeAnchors, cityLabels).map(
     layer => [ROOT_TILE_ID, layer] as const,
   );
   return rollup(
     [
-      ...buildLabelLayers(labels),
+      ...buildLabelLayers(labels, zoom => [
+        ...listSpareAnchors(findArea, zoom),
+        ...(zoom >= MIN_STATE_ZOOM ? listSpareAnchors(findState, zoom) : []),
+      ]),
       ...buildLightLayers(cityLabels),
       ...globeLayers,
     ],

@@ -1,10 +1,9 @@
 import {group} from 'd3-array';
 import {zxyToTileId} from 'pmtiles';
 
+import {convertToMercator} from '@/features/map/mercator';
 import {TILE_EXTENT} from '@/features/map/tileSchema';
 import type {Position} from '@/models/Position';
-
-import {convertToMercator} from '@/features/map/mercator';
 
 const MAX_MERCATOR_LATITUDE = 85;
 

@@ -1,10 +1,11 @@
 import {densifyPath, type Path} from '../geometry/path';
 
-/** Sets the cells inside the rings to 1. Cell centres have integer coordinates. */
+/** Sets the cells inside the rings to `value`. Cell centres have integer coordinates. */
 export function fillRings(
-  mask: Float32Array | Uint8Array,
+  mask: Float32Array | Uint8Array | Uint16Array,
   width: number,
   rings: Path[],
+  value = 1,
 ): void {
   const height = mask.length / width;
   const crossingsByRow = Array.from({length: height}, (): number[] => []);
@@ -28,7 +29,7 @@ export function fillRings(
       .sort((left, right) => left - right);
     for (let index = 1; index < columns.length; index += 2) {
       mask.fill(
-        1,
+        value,
         row * width + columns[index - 1],
         row * width + columns[index],
       );

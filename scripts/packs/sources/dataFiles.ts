@@ -2,6 +2,7 @@ import {readFileSync} from 'node:fs';
 import {join} from 'node:path';
 import {gunzipSync} from 'node:zlib';
 import {parse} from 'csv-parse/sync';
+import type {Feature, Geometry} from 'geojson';
 import {feature} from 'topojson-client';
 import type {GeometryCollection, Topology} from 'topojson-specification';
 import {z} from 'zod';
@@ -28,4 +29,10 @@ export function readTopoJsonFile<Properties extends Record<string, unknown>>(
   const topology: Topology<{features: GeometryCollection<Properties>}> =
     JSON.parse(gunzipSync(compressed).toString());
   return feature(topology, topology.objects.features).features;
+}
+
+export type ExtractFeature = Feature<Geometry, {minZoom: number}>;
+
+export function readExtract(baseName: string): ExtractFeature[] {
+  return readTopoJsonFile<ExtractFeature['properties']>(baseName);
 }

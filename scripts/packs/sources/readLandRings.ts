@@ -1,8 +1,9 @@
 import {readFileSync} from 'node:fs';
 
+import {convertToMercator} from '@/features/map/mercator';
+
 import {convertGeometry} from '../geometry/convertGeometry';
 import type {Path} from '../geometry/path';
-import {convertToMercator} from '@/features/map/mercator';
 
 // In world coordinates, which run from 0 to 1.
 const WORLD_EDGE_TOLERANCE = 1e-5;

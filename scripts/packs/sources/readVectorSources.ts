@@ -1,15 +1,16 @@
 import {groups} from 'd3-array';
 
+import {convertToMercator} from '@/features/map/mercator';
 import {MAX_TILE_ZOOM} from '@/features/map/tileSchema';
+import {calculateDistanceNm} from '@/utils/geo';
 
 import {readRunways, type RunwayRow} from '../../airports/readAirportDatabase';
 import {convertGeometry} from '../geometry/convertGeometry';
 import type {PathType} from '../geometry/path';
 import {createPathStore, type PathStore} from '../geometry/pathStore';
-import {convertToMercator} from '@/features/map/mercator';
-import {readTopoJsonFile} from './dataFiles';
+import {readExtract, type ExtractFeature} from './dataFiles';
+import {readLakes} from './readLakes';
 import {readLandRings} from './readLandRings';
-import {calculateDistanceNm} from '@/utils/geo';
 
 export type VectorLayerName =
   | 'land'
@@ -37,16 +38,14 @@ const MAX_OVERVIEW_RIVER_ZOOM = 6;
 /** Anything longer has a misplaced end. */
 const MAX_RUNWAY_LENGTH_NM = 3;
 
-function readExtract(
-  baseName: string,
+function createSources(
+  extract: ExtractFeature[],
   layer: VectorLayerName,
   type: PathType,
   maxZoom = MAX_TILE_ZOOM,
 ): VectorSource[] {
-  return groups(
-    readTopoJsonFile<{minZoom: number}>(baseName),
-    ({properties}) => properties.minZoom,
-  ).map(([minZoom, features]) => {
+  const featuresByZoom = groups(extract, ({properties}) => properties.minZoom);
+  return featuresByZoom.map(([minZoom, features]) => {
     const paths = features.flatMap(({geometry}) =>
       convertGeometry(geometry, convertToMercator),
     );
@@ -83,21 +82,21 @@ export async function readVectorSources(): Promise<VectorSource[]> {
       maxZoom: MAX_TILE_ZOOM,
       store: createPathStore(readLandRings(), 'polygon'),
     },
-    ...readExtract('lakes', 'lakes', 'polygon'),
-    ...readExtract('glaciers', 'glaciers', 'polygon'),
-    ...readExtract('urban-areas', 'urbanAreas', 'polygon'),
-    ...readExtract(
-      'overview-rivers',
+    ...createSources(readLakes(), 'lakes', 'polygon'),
+    ...createSources(readExtract('glaciers'), 'glaciers', 'polygon'),
+    ...createSources(readExtract('urban-areas'), 'urbanAreas', 'polygon'),
+    ...createSources(
+      readExtract('overview-rivers'),
       'streams',
       'line',
       MAX_OVERVIEW_RIVER_ZOOM,
     ),
-    ...readExtract('rivers', 'rivers', 'line'),
-    ...readExtract('streams', 'streams', 'line'),
-    ...readExtract('major-roads', 'majorRoads', 'line'),
-    ...readExtract('minor-roads', 'minorRoads', 'line'),
-    ...readExtract('country-borders', 'countryBorders', 'line'),
-    ...readExtract('state-borders', 'stateBorders', 'line'),
+    ...createSources(readExtract('rivers'), 'rivers', 'line'),
+    ...createSources(readExtract('streams'), 'streams', 'line'),
+    ...createSources(readExtract('major-roads'), 'majorRoads', 'line'),
+    ...createSources(readExtract('minor-roads'), 'minorRoads', 'line'),
+    ...createSources(readExtract('country-borders'), 'countryBorders', 'line'),
+    ...createSources(readExtract('state-borders'), 'stateBorders', 'line'),
     createRunwaySource(runways),
   ];
 }

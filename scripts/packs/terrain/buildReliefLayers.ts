@@ -1,7 +1,6 @@
 import type {TileAddress} from '@/features/map/pack/tileAddress';
-import {MAX_TILE_ZOOM, TILE_EXTENT} from '@/features/map/tileSchema';
+import {TILE_EXTENT} from '@/features/map/tileSchema';
 
-import {simplifyPath} from '../geometry/simplifyPath';
 import {halveGrid} from '../raster/gridFilters';
 import {sampleRaster} from '../raster/sampleRaster';
 import {
@@ -12,95 +11,73 @@ import type {TileSources} from '../tiles/buildTiles';
 import type {TileGeometry} from '../tiles/buildVectorLayers';
 import type {TileLayer} from '../tiles/encodeLayers';
 import {addAmbientOcclusion} from './addAmbientOcclusion';
-import {buildElevationBands} from './buildElevationBands';
+import {buildContourLayer} from './buildContourLayer';
 import {buildImageLayer, buildTintLayer} from './buildImageLayer';
 import {calculateHillshade, LAND_SLOPE_GAIN} from './calculateHillshade';
-import {castBandShadows} from './castBandShadows';
 import {paintRelief} from './paintRelief';
-import {MIN_BANDED_ZOOM, sampleTerrain} from './sampleTerrain';
-import {createTileGrid, type TileGrid} from './tileGrid';
-import {createPolygonLayer, traceBands} from './traceBands';
+import {sampleLandCover} from './sampleLandCover';
+import {MIN_CONTOUR_ZOOM, sampleTerrain, type Terrain} from './sampleTerrain';
+import {createTileGrid} from './tileGrid';
 
 const IMAGE_QUALITY = 84;
-const MAGNIFIED_IMAGE_QUALITY = 92;
-/** Sparse shadows that sharpen a magnified hillshade. */
-const SPARSE_BANDS = {intervalRootMeters: 3.5, tolerance: 3, shadowOffset: 6};
 
-async function buildHillshadeLayers(
-  zoom: number,
-  grid: TileGrid,
-  heights: Float32Array,
+function buildHillshadeLayer(
+  {grid, heights}: Terrain,
+  geometry: TileGeometry,
   {landCover}: RasterSources,
-): Promise<TileLayer[]> {
+): Promise<TileLayer> {
   const pixels = paintRelief(
     heights,
     calculateHillshade(heights, grid, LAND_SLOPE_GAIN),
-    sampleRaster(landCover, grid),
+    sampleLandCover(landCover, grid, geometry),
     grid,
   );
-  if (zoom < MIN_BANDED_ZOOM) {
-    return [await buildImageLayer('relief', pixels, grid, IMAGE_QUALITY)];
-  }
-  const {intervalRootMeters, tolerance, shadowOffset} = SPARSE_BANDS;
-  const rings = traceBands(heights, grid, intervalRootMeters)
-    .slice(1)
-    .flatMap(band => band.rings)
-    .map(ring => simplifyPath(ring, tolerance));
-  return [
-    await buildImageLayer('relief', pixels, grid, MAGNIFIED_IMAGE_QUALITY),
-    createPolygonLayer('bandShadows', castBandShadows(rings, shadowOffset)),
-  ];
+  return buildImageLayer('relief', pixels, grid, IMAGE_QUALITY);
 }
 
-/** The bands carry the detail, so their tint needs only half the resolution. */
-async function buildBandedLayers(
+/** The contours carry the detail, so their tint needs only half the resolution. */
+function buildContourTintLayer(
   tile: TileAddress,
-  grid: TileGrid,
-  heights: Float32Array,
+  terrain: Terrain,
+  geometry: TileGeometry,
   {landCover, meanElevation}: RasterSources,
-): Promise<TileLayer[]> {
-  const tintGrid = createTileGrid(
-    tile,
-    TILE_EXTENT / grid.cellSize / 2,
-    grid.buffer,
-  );
-  const tintHeights = halveGrid(heights);
-  const illuminations = calculateHillshade(
-    tintHeights,
-    tintGrid,
-    LAND_SLOPE_GAIN,
-  );
+): Promise<TileLayer> {
+  const {cellSize, buffer} = terrain.grid;
+  const grid = createTileGrid(tile, TILE_EXTENT / cellSize / 2, buffer);
+  const heights = halveGrid(terrain.heights);
+  const illuminations = calculateHillshade(heights, grid, LAND_SLOPE_GAIN);
   const [meanHeights] = sampleRaster(
     meanElevation,
-    tintGrid,
+    grid,
     ROOT_METERS_PER_ELEVATION_VALUE,
   );
   addAmbientOcclusion(
     illuminations,
-    tintHeights,
+    heights,
     meanHeights,
-    tintGrid.cellSize,
+    grid.cellSize,
+    tile.zoom,
   );
   const pixels = paintRelief(
-    tintHeights,
+    heights,
     illuminations,
-    sampleRaster(landCover, tintGrid),
-    tintGrid,
+    sampleLandCover(landCover, grid, geometry),
+    grid,
   );
-  const {layers, underlay} = buildElevationBands(heights, grid, {
-    pixels,
-    heights: tintHeights,
-  });
-  return [await buildTintLayer('relief', underlay, tintGrid), ...layers];
+  return buildTintLayer('relief', pixels, grid);
 }
 
-export function buildReliefLayers(
+export async function buildReliefLayers(
   tile: TileAddress,
   geometry: TileGeometry,
   sources: TileSources,
 ): Promise<TileLayer[]> {
-  const {grid, heights} = sampleTerrain(tile, geometry, sources);
-  return tile.zoom === MAX_TILE_ZOOM
-    ? buildBandedLayers(tile, grid, heights, sources.rasters)
-    : buildHillshadeLayers(tile.zoom, grid, heights, sources.rasters);
+  const terrain = sampleTerrain(tile, geometry, sources);
+  if (tile.zoom < MIN_CONTOUR_ZOOM) {
+    return [await buildHillshadeLayer(terrain, geometry, sources.rasters)];
+  }
+  return [
+    await buildContourTintLayer(tile, terrain, geometry, sources.rasters),
+    buildContourLayer(terrain, tile.zoom),
+  ];
 }

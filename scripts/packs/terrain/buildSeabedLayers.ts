@@ -1,7 +1,7 @@
 import {range} from 'd3-array';
 
+import {DEPTH_BANDS} from '@/features/map/depthBands';
 import type {TileAddress} from '@/features/map/pack/tileAddress';
-import {DEPTH_BANDS} from '@/features/map/terrainBands';
 
 import {blurGrid, mapSmoothstep} from '../raster/gridFilters';
 import {sampleRaster} from '../raster/sampleRaster';
@@ -19,13 +19,15 @@ import {
   SOURCE_BUFFER,
   type TileGrid,
 } from './tileGrid';
-import {createPolygonLayer, traceBands} from './traceBands';
+import {traceBands} from './traceBands';
 
 interface SeabedDetail {
   resolution: number;
   /** Finer, so that the seabed comes close to the shore. */
   coastalResolution: number;
   shoreBlurCells: number;
+  /** Rounds the shallows of an islet, which would have the shape of its cells. */
+  isletBlurCells?: number;
   /** Without it, the zoom has vector bands in place of an image. */
   imageQuality?: number;
 }
@@ -41,11 +43,13 @@ const DETAIL_BY_ZOOM: Partial<Record<number, SeabedDetail>> = {
   5: {resolution: 192, coastalResolution: 320, shoreBlurCells: 0.4, imageQuality: 90},
   6: {resolution: 128, coastalResolution: 192, shoreBlurCells: 0.6, imageQuality: 95},
   7: {resolution: 64, coastalResolution: 128, shoreBlurCells: 1, imageQuality: 97},
-  8: {resolution: 64, coastalResolution: 128, shoreBlurCells: 2.2},
+  8: {resolution: 64, coastalResolution: 128, shoreBlurCells: 2.2, isletBlurCells: 0.9},
 };
 /** The seabed ends where the blurred land mask exceeds this. */
 const MAX_LAND_FRACTION = 0.4;
+const ISLET_FRACTION_RANGE = [0.26, 0.03] as const;
 
+const BAND_DETAIL = {interval: 1, tolerance: 1.7, minRingArea: 1500};
 const LOOKUP_STEPS_PER_ROOT_METER = 200;
 const BAND_INDEX_LOOKUP = range(
   0,
@@ -64,29 +68,34 @@ function buildDepthBands(
     indexes[cell] =
       BAND_INDEX_LOOKUP[Math.floor(rootDepth * LOOKUP_STEPS_PER_ROOT_METER)];
   }
-  return traceBands(indexes, grid, 1)
+  return traceBands(indexes, grid, BAND_DETAIL)
     .filter(({index}) => index > DEPTH_BANDS.shoreIndex)
-    .map(({index, rings}) =>
-      createPolygonLayer(DEPTH_BANDS.getLayer(index), rings),
-    );
+    .map(({index, rings}) => ({
+      name: DEPTH_BANDS.getLayer(index),
+      features: [{type: 'polygon', paths: rings}],
+    }));
 }
 
 /** Returns 0 on land, however small, rising to 1 away from the shore. */
 function createOffshoreMask(
   grid: TileGrid,
   geometry: TileGeometry,
-  blurRadiusCells: number,
+  {shoreBlurCells, isletBlurCells}: SeabedDetail,
 ): Float32Array {
   const land = rasterizeLayers(grid, geometry, ['land']);
   const offshore = mapSmoothstep(
-    blurGrid(land.slice(), blurRadiusCells),
+    blurGrid(land.slice(), shoreBlurCells),
     MAX_LAND_FRACTION,
     0,
   );
+  const isletFactors = isletBlurCells
+    ? mapSmoothstep(
+        blurGrid(land.map(Math.ceil), isletBlurCells),
+        ...ISLET_FRACTION_RANGE,
+      )
+    : null;
   for (let cell = 0; cell < land.length; cell++) {
-    if (land[cell] > 0) {
-      offshore[cell] = 0;
-    }
+    offshore[cell] *= land[cell] > 0 ? 0 : (isletFactors?.[cell] ?? 1);
   }
   return offshore;
 }
@@ -96,8 +105,8 @@ export async function buildSeabedLayers(
   geometry: TileGeometry,
   {depth}: RasterSources,
 ): Promise<TileLayer[]> {
-  const {resolution, coastalResolution, shoreBlurCells, imageQuality} =
-    DETAIL_BY_ZOOM[tile.zoom] ?? OVERVIEW_DETAIL;
+  const detail = DETAIL_BY_ZOOM[tile.zoom] ?? OVERVIEW_DETAIL;
+  const {resolution, coastalResolution, imageQuality} = detail;
   const isCoastal = Boolean(geometry.get('land')?.paths.length);
   const grid = createTileGrid(
     tile,
@@ -106,7 +115,7 @@ export async function buildSeabedLayers(
   );
   const [heights] = sampleRaster(depth, grid, -ROOT_METERS_PER_DEPTH_VALUE);
   const offshore = isCoastal
-    ? createOffshoreMask(grid, geometry, shoreBlurCells)
+    ? createOffshoreMask(grid, geometry, detail)
     : new Float32Array(heights.length).fill(1);
   if (imageQuality === undefined) {
     return buildDepthBands(heights, offshore, grid);

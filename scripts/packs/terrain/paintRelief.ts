@@ -5,7 +5,7 @@ import {mapSmoothstep} from '../raster/gridFilters';
 import type {SampleAxes} from '../raster/sampleRaster';
 
 const ROCK = rgb('#98948C');
-const SNOW = rgb('#DDE5EC');
+const SNOW = rgb('#CFD9E4');
 const SUNLIGHT = rgb('#FFF6D6');
 const SHADOW = rgb('#04121E');
 const ROCK_OPACITY = 0.65;

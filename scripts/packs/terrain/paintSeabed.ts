@@ -2,7 +2,7 @@ import {range} from 'd3-array';
 import {rgb} from 'd3-color';
 import {scaleLinear} from 'd3-scale';
 
-import {DEPTH_BANDS} from '@/features/map/terrainBands';
+import {DEPTH_BANDS} from '@/features/map/depthBands';
 
 import type {SampleAxes} from '../raster/sampleRaster';
 import {calculateHillshade, type SlopeGain} from './calculateHillshade';

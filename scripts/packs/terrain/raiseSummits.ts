@@ -16,9 +16,9 @@ export interface Summit extends Position {
   rise: number;
 }
 
-const SUMMIT_RADIUS_DEG = 0.05;
+const SUMMIT_RADIUS_DEG = 0.06;
 /** Keeps a sea stack or a misplaced peak from becoming a dense stack of bands. */
-const MAX_RISE_ROOT_METERS = 11;
+const MAX_RISE_ROOT_METERS = 10;
 
 export function measureSummits(peaks: Peak[], elevation: Raster): Summit[] {
   return peaks.map(({lat, lon, elevationM}) => {

@@ -1,3 +1,5 @@
+import {MAX_TILE_ZOOM} from '@/features/map/tileSchema';
+
 import {blurGrid, mapSmoothstep} from '../raster/gridFilters';
 import {sampleRaster, type Raster} from '../raster/sampleRaster';
 import {PATCH_VALUE_SCALE} from '../sources/readRasterSources';
@@ -8,15 +10,38 @@ import {rasterizeLayers, type TileGrid} from './tileGrid';
 const SHORE_BLUR_RADIUS = 64;
 const VALLEY_BLUR_RADIUS = 64;
 const PATCH_BLUR_RADIUS = 48;
+const MAX_SHARPENING_BLUR_RADIUS = 64;
 
+/** The grid's source quantizes high ground coarsely, so more detail is lost there. */
+const SHARPENING_GAIN_PER_ROOT_METER = 0.07;
+/** The gain is halved for a detail of this many root metres, so that steep slopes do not ring. */
+const HALF_GAIN_DETAIL = 0.9;
 /** The blurred land fraction at which the ground reaches sea level. */
 const SEA_LEVEL_LAND_FRACTION = 0.2;
 const VALLEY_MASK_GAIN = 7;
-/** How much of its height the ground loses under a wide lake. */
+// Under a wide lake, the ground is lowered by the lesser of these.
 const MAX_VALLEY_DEPTH_FRACTION = 0.14;
+const MAX_VALLEY_DEPTH_M = 260;
+
+/** An unsharp mask, which restores the ridges and valleys that the built-in grid's cells flatten. */
+export function sharpenHeights(
+  heights: Float32Array,
+  {cellSize}: TileGrid,
+  zoom: number,
+): void {
+  const radius = MAX_SHARPENING_BLUR_RADIUS / 2 ** (MAX_TILE_ZOOM - zoom);
+  const blurred = blurGrid(heights.slice(), radius / cellSize);
+  for (let index = 0; index < heights.length; index++) {
+    const detail = heights[index] - blurred[index];
+    const gain =
+      (SHARPENING_GAIN_PER_ROOT_METER * blurred[index]) /
+      (1 + Math.abs(detail) / HALF_GAIN_DETAIL);
+    heights[index] = Math.max(0, heights[index] + gain * detail);
+  }
+}
 
 // The built-in grid is too coarse to know shores and rivers, so without these
-// two steps its bands would run across the water.
+// two steps its contours would run across the water.
 
 export function lowerShores(
   heights: Float32Array,
@@ -47,7 +72,12 @@ export function lowerValleys(
   );
   for (let index = 0; index < heights.length; index++) {
     const valley = water[index] * VALLEY_MASK_GAIN;
-    heights[index] *= 1 - (MAX_VALLEY_DEPTH_FRACTION * valley) / (1 + valley);
+    const metersPerRootMeter = 2 * heights[index];
+    const maxDepth = Math.min(
+      MAX_VALLEY_DEPTH_FRACTION * heights[index],
+      MAX_VALLEY_DEPTH_M / metersPerRootMeter,
+    );
+    heights[index] -= (maxDepth * valley) / (1 + valley);
   }
 }
 

@@ -14,10 +14,11 @@ import {
   hasPatchCoverage,
   lowerShores,
   lowerValleys,
+  sharpenHeights,
 } from './refineHeights';
-import {createTileGrid, SOURCE_BUFFER} from './tileGrid';
+import {createTileGrid, SOURCE_BUFFER, type TileGrid} from './tileGrid';
 
-export const MIN_BANDED_ZOOM = 7;
+export const MIN_CONTOUR_ZOOM = 7;
 
 const OVERVIEW_RESOLUTION = 512;
 /** Higher zooms need fewer cells to hold all that the built-in grid has. */
@@ -32,6 +33,12 @@ const MIN_PATCHED_RESOLUTION = 384;
 const MAX_ISLET_AREA = TILE_EXTENT ** 2 / 1000;
 const ISLET_RESOLUTION = 128;
 
+export interface Terrain {
+  grid: TileGrid;
+  /** In root metres. */
+  heights: Float32Array;
+}
+
 function selectResolution(zoom: number, geometry: TileGeometry): number {
   const landArea = sum(geometry.get('land')?.paths ?? [], calculateSignedArea);
   return landArea < MAX_ISLET_AREA
@@ -39,15 +46,14 @@ function selectResolution(zoom: number, geometry: TileGeometry): number {
     : (RESOLUTION_BY_ZOOM[zoom] ?? OVERVIEW_RESOLUTION);
 }
 
-/** Returns a tile's grid and its land heights, in root metres. */
 export function sampleTerrain(
   tile: TileAddress,
   geometry: TileGeometry,
   {rasters: {elevation, elevationPatch}, summits}: TileSources,
-) {
-  const isBanded = tile.zoom >= MIN_BANDED_ZOOM;
+): Terrain {
+  const hasContours = tile.zoom >= MIN_CONTOUR_ZOOM;
   const resolution = selectResolution(tile.zoom, geometry);
-  const buffer = isBanded ? SOURCE_BUFFER : 2 * IMAGE_BUFFER;
+  const buffer = hasContours ? SOURCE_BUFFER : 2 * IMAGE_BUFFER;
   const defaultGrid = createTileGrid(tile, resolution, buffer);
   const isPatched =
     elevationPatch && hasPatchCoverage(elevationPatch, defaultGrid);
@@ -60,7 +66,8 @@ export function sampleTerrain(
     grid,
     ROOT_METERS_PER_ELEVATION_VALUE,
   );
-  if (isBanded) {
+  if (hasContours) {
+    sharpenHeights(heights, grid, tile.zoom);
     raiseSummits(heights, grid, summits);
     lowerShores(heights, grid, geometry);
     lowerValleys(heights, grid, geometry);

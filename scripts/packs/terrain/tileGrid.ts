@@ -1,5 +1,7 @@
 import {range} from 'd3-array';
 
+import {convertFromMercator} from '@/features/map/mercator';
+import type {TileAddress} from '@/features/map/pack/tileAddress';
 import {IMAGE_BUFFER, TILE_EXTENT} from '@/features/map/tileSchema';
 
 import {transformPath, type Path} from '../geometry/path';
@@ -7,8 +9,6 @@ import {fillRings, strokePaths} from '../raster/rasterizePaths';
 import type {SampleAxes} from '../raster/sampleRaster';
 import type {VectorLayerName} from '../sources/readVectorSources';
 import type {TileGeometry} from '../tiles/buildVectorLayers';
-import {convertFromMercator} from '@/features/map/mercator';
-import type {TileAddress} from '@/features/map/pack/tileAddress';
 
 /** Tile units around a tile that blurs read, so that neighbouring tiles agree. */
 export const SOURCE_BUFFER = 256;

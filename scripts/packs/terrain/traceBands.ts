@@ -13,7 +13,7 @@ import {simplifyPath} from '../geometry/simplifyPath';
 import {smoothPath} from '../geometry/smoothPath';
 import {cropGrid} from '../raster/gridFilters';
 import {traceContours} from '../raster/traceContours';
-import type {TileLayer} from '../tiles/encodeLayers';
+import type {Generalization} from '../tiles/generalizePaths';
 import {SOURCE_BUFFER, type TileGrid} from './tileGrid';
 
 /** The area where a grid is at least `(index - 0.5) * interval`. */
@@ -23,16 +23,12 @@ export interface Band {
 }
 
 /** Encloses the tile, far enough out that its outline is never drawn. */
-export const OUTER_RING = createRectangleRing({
+const OUTER_RING = createRectangleRing({
   minX: -SOURCE_BUFFER,
   minY: -SOURCE_BUFFER,
   maxX: TILE_EXTENT + SOURCE_BUFFER,
   maxY: TILE_EXTENT + SOURCE_BUFFER,
 });
-
-// In tile units.
-const TOLERANCE = 1.7;
-const MIN_RING_AREA = 1500;
 
 /** Lowers the outermost cells to the grid's minimum, which closes every contour. */
 function lowerBorder(values: Float32Array): void {
@@ -48,7 +44,7 @@ function lowerBorder(values: Float32Array): void {
 export function traceBands(
   values: Float32Array,
   {cellSize, imageMargin}: TileGrid,
-  interval: number,
+  {interval, tolerance, minRingArea}: Generalization & {interval: number},
 ): Band[] {
   const bordered = cropGrid(values, imageMargin - 1);
   lowerBorder(bordered);
@@ -58,9 +54,9 @@ export function traceBands(
       index,
       rings: contours
         .map(contour => transformPath(contour, cellSize, origin, origin))
-        .filter(ring => Math.abs(calculateSignedArea(ring)) >= MIN_RING_AREA)
+        .filter(ring => Math.abs(calculateSignedArea(ring)) >= minRingArea)
         .map(ring =>
-          roundPath(simplifyPath(smoothPath(ring, cellSize), TOLERANCE)),
+          roundPath(simplifyPath(smoothPath(ring, cellSize), tolerance)),
         ),
     }),
   );
@@ -69,8 +65,4 @@ export function traceBands(
     rings: [OUTER_RING],
   };
   return [baseBand, ...sort(bands, ({index}) => index)];
-}
-
-export function createPolygonLayer(name: string, rings: Path[]): TileLayer {
-  return {name, features: [{type: 'polygon', paths: rings}]};
 }

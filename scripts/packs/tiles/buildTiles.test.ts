@@ -96,7 +96,7 @@ test('every layer of a tile has a paint rule', async () => {
   );
 });
 
-test.each(['bandShadows', 'majorRoads'])(
+test.each(['contours', 'majorRoads'])(
   'adds %s only at close zoom',
   async layerName => {
     expect(Object.keys(await buildLayers(SUMMIT, {zoom: 8}))).toContain(
@@ -118,12 +118,8 @@ test('no depth band reaches the land', async () => {
 });
 
 test('an elevation file above the snow line turns the green summit white', async () => {
-  // At zoom 7 the image has the final colours, with no band fills over it.
-  const builtIn = await buildLayers(SUMMIT, {zoom: 7});
-  const patched = await buildLayers(SUMMIT, {
-    zoom: 7,
-    elevationPatch: PLATEAU_PATCH,
-  });
+  const builtIn = await buildLayers(SUMMIT);
+  const patched = await buildLayers(SUMMIT, {elevationPatch: PLATEAU_PATCH});
 
   expect((await readMiddleRowPixel(builtIn.relief, 0.5)).blue).toBeLessThan(80);
   expect((await readMiddleRowPixel(patched.relief, 0.5)).blue).toBeGreaterThan(

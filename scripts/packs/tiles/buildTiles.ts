@@ -1,5 +1,6 @@
 import {constants, gzipSync} from 'node:zlib';
 
+import type {TileAddress} from '@/features/map/pack/tileAddress';
 import {OCEAN_LAYER, TILE_EXTENT} from '@/features/map/tileSchema';
 
 import {clipPaths} from '../geometry/clipPaths';
@@ -14,7 +15,6 @@ import type {Summit} from '../terrain/raiseSummits';
 import {SOURCE_BUFFER} from '../terrain/tileGrid';
 import {buildVectorLayers, type TileGeometry} from './buildVectorLayers';
 import {encodeLayers} from './encodeLayers';
-import type {TileAddress} from '@/features/map/pack/tileAddress';
 import {getWorldBounds} from './getWorldBounds';
 
 export interface TileSources {

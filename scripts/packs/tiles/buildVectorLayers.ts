@@ -58,7 +58,9 @@ export function buildVectorLayers(
   zoom: number,
 ): TileLayer[] {
   const isCloseZoom = zoom === MAX_TILE_ZOOM;
-  return [...geometry].flatMap(([sourceName, {type, paths: sourcePaths}]) => {
+  // Glaciers are part of the relief image.
+  const layers = [...geometry].filter(([name]) => name !== 'glaciers');
+  return layers.flatMap(([sourceName, {type, paths: sourcePaths}]) => {
     const isSmoothed = isCloseZoom && !UNSMOOTHED_LAYERS.includes(sourceName);
     const generalized = generalizePaths(
       isSmoothed ? sourcePaths.map(roundCorners) : sourcePaths,

@@ -22,7 +22,7 @@ export const ScaleBar = memo(function ScaleBar({
   const {t} = useTranslation();
   return (
     <View
-      className="flex-row items-center justify-center gap-2 rounded-[10px] bg-display-background/80"
+      className="flex-row items-center justify-center gap-2 rounded-[10px] bg-display-background/95"
       style={getRectStyle(box)}>
       <View
         className="h-2 border-x-2 border-b-2 border-white"

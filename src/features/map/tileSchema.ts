@@ -3,12 +3,7 @@
  * v3 archive of gzipped Mapbox Vector Tiles in Web Mercator.
  */
 
-import {
-  DEPTH_BANDS,
-  ELEVATION_BAND_COUNT,
-  LOWER_BAND_FILL,
-  UPPER_BAND_FILLS,
-} from './terrainBands';
+import {DEPTH_BANDS} from './depthBands';
 
 export const TILE_EXTENT = 4096;
 /** Geometry continues this many tile units past each tile edge. */
@@ -27,6 +22,18 @@ export const IMAGE_BUFFER = 64;
 /** The property of an image layer's only feature that holds its data URI. */
 export const IMAGE_PROPERTY = 'image';
 
+/** Lines with the higher ground on their right. */
+export const CONTOUR_LAYER = 'contours';
+/** Less than `TILE_BUFFER`, so that bevels continue across tile edges. */
+export const MAX_BEVEL_OFFSET = 26;
+
+/** The area that the contours on one side of the hills sweep when they move away from the light. */
+export interface Bevel {
+  side: 'lit' | 'shaded';
+  /** The move to the east and to the south, in tile units. */
+  offset: number;
+}
+
 /**
  * How to draw one tile layer. Each layer has a single feature, so a rule is one
  * `Image` or one `Path`. Fills use the nonzero rule; lines have round joins.
@@ -35,30 +42,21 @@ export const IMAGE_PROPERTY = 'image';
 export type PaintRule = {layer: string} & (
   | {type: 'image'}
   | {type: 'fill'; color: string; opacity: number}
+  | ({type: 'bevel'; color: string; opacity: number} & Bevel)
   | {
       type: 'line';
       color: string;
       opacity: number;
       widthPt: number;
-      dashPt?: readonly number[];
     }
 );
 
-const LAND_RIM = {
+const SEABED_RIM = {
   type: 'line',
-  color: '#10201C',
-  opacity: 0.19,
+  color: '#86C8F8',
+  opacity: 0.2,
   widthPt: 0.8,
 } as const;
-const SEABED_RIM = {...LAND_RIM, color: '#86C8F8', opacity: 0.2};
-
-const ELEVATION_BAND_RULES = [LOWER_BAND_FILL, ...UPPER_BAND_FILLS].flatMap(
-  ({name, color, opacity}) =>
-    Array.from({length: ELEVATION_BAND_COUNT}, (_, index): PaintRule[] => [
-      {layer: `${name}${index}`, type: 'fill', color, opacity},
-      {layer: `${name}${index}`, ...LAND_RIM},
-    ]).flat(),
-);
 
 const DEPTH_BAND_RULES = DEPTH_BANDS.colors.flatMap(
   (color, index): PaintRule[] => [
@@ -71,11 +69,12 @@ const DEPTH_BAND_RULES = DEPTH_BANDS.colors.flatMap(
 // prettier-ignore
 export const PAINT_RULES: readonly PaintRule[] = [
   {layer: 'relief', type: 'image'},
-  ...ELEVATION_BAND_RULES,
-  {layer: 'unfilledBands', ...LAND_RIM},
-  {layer: 'glaciers', type: 'fill', color: '#D2ECFF', opacity: 0.24},
   {layer: 'urbanAreas', type: 'fill', color: '#E8DCCC', opacity: 0.15},
-  {layer: 'bandShadows', type: 'fill', color: '#081410', opacity: 0.25},
+  {layer: CONTOUR_LAYER, type: 'bevel', side: 'lit', offset: MAX_BEVEL_OFFSET, color: '#FFFDF0', opacity: 0.075},
+  {layer: CONTOUR_LAYER, type: 'bevel', side: 'lit', offset: 7, color: '#FFFDF0', opacity: 0.17},
+  {layer: CONTOUR_LAYER, type: 'bevel', side: 'shaded', offset: 20, color: '#06121A', opacity: 0.1},
+  {layer: CONTOUR_LAYER, type: 'bevel', side: 'shaded', offset: 9, color: '#06121A', opacity: 0.16},
+  {layer: CONTOUR_LAYER, type: 'line', color: '#06121A', opacity: 0.2, widthPt: 0.8},
   {layer: 'majorRoads', type: 'line', color: '#4A3210', opacity: 0.2, widthPt: 2.8},
   {layer: 'minorRoads', type: 'line', color: '#FFF0C8', opacity: 0.32, widthPt: 0.8},
   {layer: 'majorRoads', type: 'line', color: '#FFE6AC', opacity: 0.5, widthPt: 1.3},
@@ -119,22 +118,17 @@ export type LandmarkKind = (typeof LANDMARK_KINDS)[number];
 
 export type LabelDetails =
   | {kind: 'country' | 'state' | 'ocean' | 'sea'}
-  | {kind: 'range' | 'desert' | 'island'}
+  | {kind: 'range' | 'desert' | 'island' | 'airport'}
   | {kind: 'city'; isCapital: boolean; population: number}
   | {kind: 'lake'; radiusNm: number}
   /** `angleDeg` turns the text clockwise on a north-up map, from -90 to 90. */
   | {kind: 'river'; angleDeg: number}
   /** `fame` is 1 for world-famous, 2 national, 3 regional and 4 local. */
   | {kind: 'peak'; elevationM: number; fame: number}
-  | {kind: 'landmark'; landmarkKind: LandmarkKind; fame: number}
-  | {kind: 'airport'; ident: string};
+  | {kind: 'landmark'; landmarkKind: LandmarkKind; fame: number};
 
+/** A large feature has several labels, its anchors, which share `kind` and `name`. */
 export type LabelProperties = LabelDetails & {
-  /**
-   * The same at every zoom and in every pack of one build. A large feature
-   * has several anchors that share `kind` and `name` but not `id`.
-   */
-  id: number;
   /** English where a source has it, and always in Latin script. */
   name: string;
   /** Placement priority across all kinds; the lowest is placed first. */
@@ -151,8 +145,7 @@ export interface LightProperties {
 /**
  * Extra layers of tile 0/0/0. They reach both poles, so they are not in Web
  * Mercator: longitude = x / GLOBE_UNITS_PER_DEGREE - 180 and
- * latitude = 90 - y / GLOBE_UNITS_PER_DEGREE. Exterior rings are clockwise and
- * precede their holes, as both `classifyRings` and d3-geo expect.
+ * latitude = 90 - y / GLOBE_UNITS_PER_DEGREE. Exterior rings are clockwise.
  */
 export const GLOBE_LAYERS = {
   /** Polygons with `GlobeTintProperties`, in draw order. */

@@ -1,14 +1,16 @@
 import type {DisplayTile, Shape} from '../DisplayTile';
 import {expandRect, type Rect} from '../geometry';
-import type {MapTile} from '../pack/MapSource';
+import type {MapTile, TileFeature} from '../pack/MapSource';
 import type {TileAddress} from '../pack/tileAddress';
 import type {GridCell} from '../tileGrid';
 import {
+  CONTOUR_LAYER,
   IMAGE_PROPERTY,
   PAINT_RULES,
   TILE_EXTENT,
   type PaintRule,
 } from '../tileSchema';
+import {buildBevelData, buildContourData, listContourRuns} from './bevels';
 import {buildPathData} from './buildPathData';
 
 /** Neighbours overlap, so that no seam opens when their edges fall between pixels. */
@@ -16,38 +18,50 @@ const OVERLAP_PT = 1;
 /** More than half of the widest line, so that clipping is never seen. */
 const CLIP_MARGIN_PT = 4;
 
-function buildShapeData(tile: MapTile, rule: PaintRule, clip: Rect): string {
-  const [feature] = tile.getFeatures(rule.layer);
-  if (!feature) {
-    return '';
-  }
-  if (rule.type !== 'image') {
-    return buildPathData(feature.parts, clip);
-  }
+function readImageUri({properties}: TileFeature): string {
+  const uri = String(properties[IMAGE_PROPERTY]);
   // Any other scheme would let a pack make the map use the network.
-  const uri = String(feature.properties[IMAGE_PROPERTY]);
   return uri.startsWith('data:image/') ? uri : '';
 }
 
-function buildShapes(tile: MapTile, clip: Rect): Shape[] {
-  const dataByLayer = new Map<string, string>();
+function buildShapes(
+  tile: MapTile,
+  clip: Rect,
+  unitsPerPoint: number,
+): Shape[] {
+  const [contours] = tile.getFeatures(CONTOUR_LAYER);
+  const contourRuns = listContourRuns(contours?.parts ?? [], clip);
+
+  function buildShapeData(rule: PaintRule): string {
+    const [feature] = tile.getFeatures(rule.layer);
+    if (!feature) {
+      return '';
+    }
+    switch (rule.type) {
+      case 'image':
+        return readImageUri(feature);
+      case 'bevel':
+        return buildBevelData(contourRuns, rule, unitsPerPoint);
+      default:
+        return feature === contours
+          ? buildContourData(contourRuns)
+          : buildPathData(feature.parts, clip);
+    }
+  }
+
   const shapes: Shape[] = [];
   for (const rule of PAINT_RULES) {
-    const data =
-      dataByLayer.get(rule.layer) ?? buildShapeData(tile, rule, clip);
-    if (!data) {
-      continue;
-    }
-    dataByLayer.set(rule.layer, data);
     const previous = shapes.at(-1);
-    if (
+    const isOutline =
       rule.type === 'line' &&
       previous?.rule.type === 'fill' &&
-      previous.rule.layer === rule.layer &&
-      !previous.outline
-    ) {
+      previous.rule.layer === rule.layer;
+    if (isOutline) {
       previous.outline = rule;
-    } else {
+      continue;
+    }
+    const data = buildShapeData(rule);
+    if (data) {
       shapes.push({rule, data});
     }
   }
@@ -74,6 +88,6 @@ export function buildDisplayTile(
   );
   const clip = expandRect(viewBox, CLIP_MARGIN_PT * unitsPerPoint);
 
-  const shapes = buildShapes(source, clip);
+  const shapes = buildShapes(source, clip, unitsPerPoint);
   return {key, bounds: expandRect(bounds, OVERLAP_PT), viewBox, shapes};
 }

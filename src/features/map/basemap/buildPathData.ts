@@ -38,19 +38,26 @@ function dropHiddenVertices(coordinates: Int16Array, clip: Rect): number[] {
   return kept;
 }
 
+function clipPart({coordinates, bounds}: GeometryPart, clip: Rect) {
+  return containsRect(clip, bounds)
+    ? coordinates
+    : dropHiddenVertices(coordinates, clip);
+}
+
+/** The coordinates that draw each of `parts` correctly inside `clip`. */
+export function clipParts(parts: readonly GeometryPart[], clip: Rect) {
+  return parts
+    .filter(part => intersectsRect(clip, part.bounds))
+    .map(part => ({...part, coordinates: clipPart(part, clip)}));
+}
+
 /** SVG path data that draws `parts` correctly inside `clip`, in tile units. */
 export function buildPathData(
   parts: readonly GeometryPart[],
   clip: Rect,
 ): string {
-  return parts
-    .filter(part => intersectsRect(clip, part.bounds))
-    .map(({coordinates, bounds, isClosed}) => {
-      const visible = containsRect(clip, bounds)
-        ? coordinates
-        : dropHiddenVertices(coordinates, clip);
-      // The pairs after the first pair of a moveto are implicit linetos.
-      return `M${visible.join(' ')}${isClosed ? 'Z' : ''}`;
-    })
+  // The pairs after the first pair of a moveto are implicit linetos.
+  return clipParts(parts, clip)
+    .map(part => `M${part.coordinates.join(' ')}${part.isClosed ? 'Z' : ''}`)
     .join('');
 }

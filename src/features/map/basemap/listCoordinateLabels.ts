@@ -1,12 +1,13 @@
 import {i18n} from '@/i18n';
 import type {Position} from '@/models/Position';
 
-import {measureDistance, type Rect} from '../geometry';
+import type {Rect} from '../geometry';
 import type {MapLabel} from '../labels/MapLabel';
 import type {FlatProjection} from '../viewport/projection';
 import {MINUTES_PER_DEGREE, selectGraticule} from './graticule';
+import {filterRemoteLabels} from './selectLabels';
 
-const MIN_DISTANCE_FROM_PLACES_PT = 400;
+const MIN_DISTANCE_FROM_FEATURES_PT = 700;
 
 function formatAngle(
   angleDeg: number,
@@ -35,21 +36,17 @@ export function createCoordinateLabel(position: Position): MapLabel {
   };
 }
 
-/** Labels every other crossing of the graticule that is far from all `placeLabels`, as over open sea. */
+/** Labels every other crossing of the graticule that is far from all `featureLabels`, as over open sea. */
 export function listCoordinateLabels(
   projection: FlatProjection,
   area: Rect,
-  placeLabels: readonly MapLabel[],
+  featureLabels: readonly MapLabel[],
 ): MapLabel[] {
   const {alternateCrossings} = selectGraticule(projection, area);
-  const placePoints = placeLabels.map(label =>
-    projection.project(label.position),
+  return filterRemoteLabels(
+    alternateCrossings.map(createCoordinateLabel),
+    featureLabels,
+    projection,
+    MIN_DISTANCE_FROM_FEATURES_PT,
   );
-  const isRemote = (position: Position) => {
-    const point = projection.project(position);
-    return placePoints.every(
-      place => measureDistance(place, point) >= MIN_DISTANCE_FROM_PLACES_PT,
-    );
-  };
-  return alternateCrossings.filter(isRemote).map(createCoordinateLabel);
 }

@@ -106,13 +106,23 @@ test('draws no image from the network', async () => {
   expect(new Set(listLayers(scene))).toEqual(new Set(['lakes', 'rivers']));
 });
 
-test('leaves out labels that need a closer zoom', async () => {
-  const [city, , peak] = ALPINE_LABELS;
-  const source = new FakeMapSource({labels: [{...city, minZoom: 8}, peak]});
+test('leaves out a town that needs a closer zoom', async () => {
+  const [city] = ALPINE_LABELS;
+  const town = {...city, name: 'Vex', minZoom: 8};
+  const source = new FakeMapSource({labels: [city, town]});
 
   const scene = await loadScene(source, createViewport({pointsPerNm: 1}), null);
 
-  expect(listNames(scene)).toEqual(['Matterhorn']);
+  expect(listNames(scene)).toEqual(['Sion']);
+});
+
+test('names a town before its zoom when no city is near', async () => {
+  const town = {...ALPINE_LABELS[0], name: 'Vex', minZoom: 8};
+  const source = new FakeMapSource({labels: [town]});
+
+  const scene = await loadScene(source, createViewport({pointsPerNm: 1}), null);
+
+  expect(listNames(scene)).toEqual(['Vex']);
 });
 
 test('labels a coordinate grid without a pack', async () => {

@@ -16,6 +16,7 @@ import type {FlatProjection} from '../viewport/projection';
 import {buildDisplayTile} from './buildDisplayTile';
 import {buildGridTiles} from './buildGridTiles';
 import {listCoordinateLabels} from './listCoordinateLabels';
+import {selectLabels} from './selectLabels';
 
 const TIME_SLICE_MS = 8;
 
@@ -116,9 +117,11 @@ export async function loadScene<V extends Viewport>(
     sourceTiles,
     isReusable ? previous.tiles : [],
   );
-  const labels: MapLabel[] = sourceTiles
-    .flatMap(tile => tile.labels)
-    .filter(label => label.minZoom <= mercator.labelZoom);
+  const labels = selectLabels(
+    sourceTiles.flatMap(tile => tile.labels),
+    projection,
+    mercator.labelZoom,
+  );
   if (mercator.sourceZoom === MAX_TILE_ZOOM) {
     labels.push(...listCoordinateLabels(projection, area, labels));
   }

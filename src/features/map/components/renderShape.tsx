@@ -8,7 +8,6 @@ function getStrokeProps(rule: LineRule, unitsPerPoint: number) {
     stroke: rule.color,
     strokeOpacity: rule.opacity,
     strokeWidth: rule.widthPt * unitsPerPoint,
-    strokeDasharray: rule.dashPt?.map(dashPt => dashPt * unitsPerPoint),
     strokeLinecap: 'round',
     strokeLinejoin: 'round',
   } as const;
@@ -33,6 +32,7 @@ export function renderShape(
         />
       );
     case 'fill':
+    case 'bevel':
       return (
         <Path
           key={index}

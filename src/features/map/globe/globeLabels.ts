@@ -22,17 +22,23 @@ const MIN_LABEL_DEPTH = 0.5;
 /** About how far a label's text reaches from its position. */
 const TEXT_REACH_PT = 20;
 const TEXT_REACH_PT_PER_CHARACTER = 3.6;
-/** An ocean outside the polar regions has a second anchor, this much nearer to the equator. */
-const SECOND_ANCHOR_OFFSET_DEG = 12;
-const MAX_SECOND_ANCHOR_LAT = 50;
 /** Even the smallest globe names the oceans and the largest countries and cities. */
 const MIN_LABEL_ZOOM = 1.2;
+/** A country with a longer name needs a proportionally larger globe. */
+const SHORT_NAME_LENGTH = 7;
+/** On a smaller globe, the name of a polar ocean would cover its shores. */
+const MIN_POLAR_OCEAN_RADIUS_PT = 300;
+const MIN_POLAR_OCEAN_LAT = 55;
 /** A sea is named only where its name fits between its coasts. */
 const SEA_ZOOM_MARGIN = 0.6;
 
 /** The view zoom to compare with the label's `minZoom`. The ground is foreshortened by `depth`. */
 function calculateLabelZoom(label: MapLabel, radiusPt: number, depth: number) {
   const zoom = Math.log2((2 * Math.PI * radiusPt * depth) / TILE_SIZE_PT);
+  if (label.kind === 'country') {
+    const lengthRatio = Math.max(1, label.name.length / SHORT_NAME_LENGTH);
+    return Math.max(MIN_LABEL_ZOOM, zoom - Math.log2(lengthRatio));
+  }
   if (label.kind !== 'sea') {
     return Math.max(MIN_LABEL_ZOOM, zoom);
   }
@@ -41,10 +47,17 @@ function calculateLabelZoom(label: MapLabel, radiusPt: number, depth: number) {
   return zoom + Math.log2(cosLat) - SEA_ZOOM_MARGIN;
 }
 
+function isPolarOcean({kind, position}: MapLabel): boolean {
+  return kind === 'ocean' && Math.abs(position.lat) > MIN_POLAR_OCEAN_LAT;
+}
+
 function fitsGlobe(
   label: MapLabel,
   {disc, getDepth, project}: GlobeProjection,
 ) {
+  if (isPolarOcean(label) && disc.radiusPt < MIN_POLAR_OCEAN_RADIUS_PT) {
+    return false;
+  }
   const depth = getDepth(label.position);
   const point = depth >= MIN_LABEL_DEPTH ? project(label.position) : null;
   if (!point) {
@@ -60,16 +73,6 @@ function fitsGlobe(
     textReachPt <= disc.radiusPt &&
     label.minZoom <= calculateLabelZoom(label, disc.radiusPt, depth)
   );
-}
-
-/** On a small globe, an endpoint's tag may cover an ocean's only anchor. */
-function listAnchors(label: MapLabel): MapLabel[] {
-  const {lat, lon} = label.position;
-  if (label.kind !== 'ocean' || Math.abs(lat) > MAX_SECOND_ANCHOR_LAT) {
-    return [label];
-  }
-  const position = {lat: lat - Math.sign(lat) * SECOND_ANCHOR_OFFSET_DEG, lon};
-  return [label, {...label, position, rank: label.rank + 1}];
 }
 
 export async function loadGlobeLabels(
@@ -92,9 +95,7 @@ export async function loadGlobeLabels(
     },
     onError,
   );
-  return labels
-    .flatMap(listAnchors)
-    .filter(label => fitsGlobe(label, projection));
+  return labels.filter(label => fitsGlobe(label, projection));
 }
 
 export function listGridLabels(projection: GlobeProjection): MapLabel[] {

@@ -73,6 +73,22 @@ describe('labels', () => {
     expect(listLines(layOutOverlay({labels}))).toEqual(['Po']);
   });
 
+  test('use the anchor of a sea that the aircraft will not pass over', () => {
+    const labels = [getPosition(640, 360), getPosition(900, 200)].map(
+      position => ({
+        kind: 'sea',
+        name: 'Sea',
+        rank: 0,
+        minZoom: 0,
+        position,
+      }),
+    );
+
+    const [placed] = layOutOverlay({labels}).annotations.labels;
+
+    expect(placed.label).toBe(labels[1]);
+  });
+
   test('stay out of the gap between a panel and the edge of the screen', () => {
     const panel = {...PANEL, y: 630};
     const labels = [createTown('Turin', 300, 806)];

@@ -26,6 +26,8 @@ const OTHER_KIND_CLEARANCE_RATIO = 0.45;
 /** The best-ranked names, one for each square of this side, need less clearance than the rest. */
 const MAJOR_LABEL_SPACING_PT = 240;
 const MAJOR_LABEL_CLEARANCE_RATIO = 0.35;
+/** The passing aircraft would hide a name that is anchored nearer to the route. */
+const ANCHOR_ROUTE_CLEARANCE_PT = 42;
 
 interface LabelLayoutOptions {
   projection: Projection;
@@ -40,24 +42,30 @@ interface LabelLayoutOptions {
   scale: number;
 }
 
-/** By rank. Of the anchors of one river or sea, the most central comes first. */
+/** By rank. Of the anchors of one feature, the most central that is clear of the route comes first. */
 function sortCandidates(
   labels: readonly MapLabel[],
-  {projection, bounds}: LabelLayoutOptions,
+  {projection, bounds, area}: LabelLayoutOptions,
 ) {
   const center = getCenter(bounds);
-  return labels
-    .flatMap(label => {
-      const point = projection.project(label.position);
-      return point && containsPoint(bounds, point)
-        ? {label, point, distance: measureDistance(center, point)}
-        : [];
-    })
-    .sort(
-      (first, second) =>
-        first.label.rank - second.label.rank ||
-        first.distance - second.distance,
+  const candidates = labels.flatMap(label => {
+    const point = projection.project(label.position);
+    if (!point || !containsPoint(bounds, point)) {
+      return [];
+    }
+    const isNearRoute = isCrossedByRoute(
+      createCenteredRect(point, 2 * ANCHOR_ROUTE_CLEARANCE_PT),
+      area,
     );
+    const distance = isNearRoute
+      ? Number.MAX_VALUE
+      : measureDistance(center, point);
+    return {label, point, distance};
+  });
+  return candidates.sort(
+    (first, second) =>
+      first.label.rank - second.label.rank || first.distance - second.distance,
+  );
 }
 
 function isCrowded(

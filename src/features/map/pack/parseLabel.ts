@@ -5,7 +5,6 @@ import {LANDMARK_KINDS, type LabelProperties} from '../tileSchema';
 const MAX_NAME_LENGTH = 100;
 
 const baseSchema = z.object({
-  id: z.number(),
   name: z.string().min(1).max(MAX_NAME_LENGTH),
   rank: z.number(),
   minZoom: z.number(),
@@ -13,7 +12,7 @@ const baseSchema = z.object({
 
 const labelSchema = z.discriminatedUnion('kind', [
   baseSchema.extend({kind: z.enum(['country', 'state', 'ocean', 'sea'])}),
-  baseSchema.extend({kind: z.enum(['range', 'desert', 'island'])}),
+  baseSchema.extend({kind: z.enum(['range', 'desert', 'island', 'airport'])}),
   baseSchema.extend({
     kind: z.literal('city'),
     isCapital: z.boolean(),
@@ -31,7 +30,6 @@ const labelSchema = z.discriminatedUnion('kind', [
     landmarkKind: z.enum(LANDMARK_KINDS),
     fame: z.number(),
   }),
-  baseSchema.extend({kind: z.literal('airport'), ident: z.string()}),
 ]);
 
 /** Returns null for a label that this version cannot draw, such as a new kind. */

@@ -1,29 +1,4 @@
-// The close zoom draws terrain as nested bands, one tile layer each.
-
-export const ELEVATION_BAND_COUNT = 40;
-
-/** A translucent fill of one elevation band, in layer `${name}${bandIndex}`. */
-export interface BandFill {
-  name: string;
-  color: string;
-  /** Exact in eight bits, since the pack builder inverts the blend. */
-  opacity: number;
-}
-
-/** Covers the ground below a band. */
-export const LOWER_BAND_FILL: BandFill = {
-  name: 'dark',
-  color: '#000000',
-  opacity: 14 / 255,
-};
-
-/** Cover a band and the ground above it. A tile uses one; the strongest is first. */
-export const UPPER_BAND_FILLS: BandFill[] = [
-  {name: 'bright', color: '#FFFFFF', opacity: 28 / 255},
-  {name: 'light', color: '#FFFFFF', opacity: 19 / 255},
-  {name: 'faint', color: '#FFFFFF', opacity: 12 / 255},
-];
-
+/** The last zoom draws the sea as nested bands, one tile layer each. */
 export const DEPTH_BANDS = {
   getLayer: (index: number) => `depth${index}`,
   /** The band that the ocean layer itself is painted as. */
