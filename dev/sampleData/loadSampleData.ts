@@ -40,7 +40,8 @@ export async function loadSampleData(services: Services): Promise<void> {
       name: `Sample ${position}`,
       position,
       photoPath: await importImage(services.fileStore, photoUri),
-      sortOrder: index,
+      // Negative values cannot collide with the order of members that were added in the app.
+      sortOrder: index - SAMPLE_CREW.length,
       isOnFlight: true,
     });
   }

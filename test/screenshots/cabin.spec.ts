@@ -1,5 +1,6 @@
 import {defineScenario} from './fixtures';
 
+const MAP_RENDER_DELAY_MS = 3000;
 const LONGEST_WELCOME_TEXT =
   'Welcome on board. Make yourself comfortable, and enjoy the view across the Alps.';
 const LONGEST_NAME = 'Sample Crew Member With The Longest Name';
@@ -58,7 +59,7 @@ defineScenario(
     await app.downloadRegion('Europe');
     await app.loadSampleData();
     await app.startPausedFlight('EGLF', 'LIRA');
-    await captureState('display-welcome');
+    await captureState('display-welcome', MAP_RENDER_DELAY_MS);
     await app.seekFlight(50);
     await app.waitForDisplayPage('Crew page');
     await captureState('display-crew');

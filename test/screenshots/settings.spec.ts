@@ -23,6 +23,8 @@ defineScenario('briefings', ALL_DEVICE_TYPES, async (app, captureState) => {
   await captureState('briefings-default');
   await app.enterText('Departure text', 'Welcome on board. '.repeat(35));
   await captureState('briefings-too_long');
+  await app.enterText('Departure text', '');
+  await captureState('briefings-empty_text');
   await app.pressButton(/voice/i);
   await captureState('briefings-voices');
 });

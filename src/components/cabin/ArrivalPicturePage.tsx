@@ -20,7 +20,7 @@ import {usePageLayout} from './usePageLayout';
 const BOTTOM_MARGIN = 24;
 /** Built-in pictures keep this part of a landscape window clear for the caption. */
 const LANDSCAPE_CAPTION_WIDTH_RATIO = 0.55;
-const MAX_FONT_SIZE_TO_HEIGHT_RATIO = 0.13;
+const MAX_HEADLINE_HEIGHT_RATIO = 0.15;
 /** Keeps the text readable over a white photo. */
 const SCRIM_STOPS = [
   {offset: 0, opacity: 0.8},
@@ -39,7 +39,8 @@ interface Props {
 
 export function ArrivalPicturePage({destination, children}: Props) {
   const {t} = useTranslation();
-  const {height, contentWidth, padding, isLandscape, isLarge} = usePageLayout();
+  const {height, contentWidth, padding, isLandscape, isLarge, onLayout} =
+    usePageLayout();
   const insets = useSafeAreaInsets();
   const photoPath = useAtomValue(photoPathsByAirportIdAtom).get(destination.id);
   const hasPhoto = photoPath !== undefined;
@@ -52,7 +53,8 @@ export function ArrivalPicturePage({destination, children}: Props) {
       style={{
         ...padding,
         paddingBottom: Math.max(insets.bottom, BOTTOM_MARGIN),
-      }}>
+      }}
+      onLayout={onLayout}>
       <AirportPicture airport={destination} photoPath={photoPath} />
       {hasPhoto && <GradientFill stops={SCRIM_STOPS} />}
       <View>
@@ -61,10 +63,8 @@ export function ArrivalPicturePage({destination, children}: Props) {
         </DisplayText>
         <Headline
           text={getDisplayCity(destination)}
-          maxFontSize={Math.min(
-            isLarge ? 116 : 64,
-            height * MAX_FONT_SIZE_TO_HEIGHT_RATIO,
-          )}
+          maxFontSize={isLarge ? 116 : 64}
+          maxHeight={height * MAX_HEADLINE_HEIGHT_RATIO}
           maxWidth={contentWidth * captionWidthRatio}
           maxLineCount={1}
         />

@@ -15,16 +15,14 @@ import {Readout} from '../display/Readout';
 import {WeatherReadouts} from './WeatherReadouts';
 import type {WelcomePlan} from './WelcomePlan';
 
-/** In points. A narrower window needs compact readouts for two columns. */
-const MIN_WIDTH_FOR_DEFAULT_SIZE = 360;
-
 export function DestinationPanel({plan}: {plan: WelcomePlan}) {
   const {origin, destination, units} = plan;
   const {t} = useTranslation();
-  const {width, isLandscape, isLarge, isWide} = useWindowLayout();
+  const {isLandscape, isLarge, isNarrow, isWide} = useWindowLayout();
   const localTime = useLocalTime(destination.timeZone);
   const distanceNm = calculateDistanceNm(origin, destination);
-  const size = width < MIN_WIDTH_FOR_DEFAULT_SIZE ? 'compact' : undefined;
+  const size = isNarrow ? 'compact' : undefined;
+  const labelLength = isWide ? 'long' : 'short';
   const groupClasses = twJoin(
     'grow',
     isWide && isLandscape ? 'flex-row justify-around gap-6' : 'gap-4',
@@ -39,7 +37,7 @@ export function DestinationPanel({plan}: {plan: WelcomePlan}) {
       <View className={twJoin('shrink', groupClasses)}>
         <Readout
           icon={Clock}
-          label={t('cabin.welcome.localTime', {
+          label={t(`cabin.welcome.localTime.${labelLength}`, {
             city: getDisplayCity(destination),
           })}
           quantity={{value: localTime, unit: ''}}
@@ -48,7 +46,7 @@ export function DestinationPanel({plan}: {plan: WelcomePlan}) {
         />
         <Readout
           icon={Route}
-          label={t('cabin.welcome.distance')}
+          label={t(`cabin.welcome.distance.${labelLength}`)}
           quantity={formatDistance(distanceNm, units.distanceUnit)}
           size={size}
         />

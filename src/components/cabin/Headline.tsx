@@ -10,8 +10,11 @@ interface Props extends TextLimits {
 }
 
 /** The title of a cabin page, as large as its limits allow. */
-export function Headline({text, ...limits}: Props) {
-  const {fontSize} = fitText(text, limits);
+export function Headline({text, maxHeight = Infinity, ...limits}: Props) {
+  const {fontSize} = fitText(text, {
+    ...limits,
+    maxHeight: maxHeight / LINE_HEIGHT_RATIO,
+  });
   return (
     <DisplayText
       role="heading"

@@ -12,6 +12,7 @@ import {WelcomeMessage} from './WelcomeMessage';
 import type {WelcomePlan} from './WelcomePlan';
 
 const LANDSCAPE_TEXT_WIDTH_RATIO = 0.48;
+const PORTRAIT_TEXT_HEIGHT_RATIO = 0.3;
 
 interface Props {
   plan: WelcomePlan;
@@ -23,6 +24,13 @@ export function WelcomeLayout({plan, branding}: Props) {
   const {height, contentWidth, padding, isLandscape, isLarge, onLayout} =
     usePageLayout();
   const [freeArea, setFreeArea] = useState<LayoutRectangle | null>(null);
+  const [landscapeTextHeight, setLandscapeTextHeight] = useState(height);
+  const textLimits = isLandscape
+    ? {
+        width: contentWidth * LANDSCAPE_TEXT_WIDTH_RATIO,
+        maxHeight: landscapeTextHeight,
+      }
+    : {width: contentWidth, maxHeight: height * PORTRAIT_TEXT_HEIGHT_RATIO};
 
   return (
     <View
@@ -46,15 +54,16 @@ export function WelcomeLayout({plan, branding}: Props) {
           <OperatorLogo logo={branding.logo} />
           <View
             className={twJoin(
-              'grow justify-center',
-              isLarge && !isLandscape ? 'pt-12' : 'py-4',
-            )}>
+              isLandscape && 'flex-1 justify-center',
+              isLarge && !isLandscape ? 'mt-12' : 'my-5',
+            )}
+            onLayout={event =>
+              setLandscapeTextHeight(event.nativeEvent.layout.height)
+            }>
             <WelcomeMessage
               welcomeText={branding.welcomeText}
               plan={plan}
-              width={
-                contentWidth * (isLandscape ? LANDSCAPE_TEXT_WIDTH_RATIO : 1)
-              }
+              {...textLimits}
             />
           </View>
         </View>

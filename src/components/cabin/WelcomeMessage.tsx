@@ -1,49 +1,48 @@
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {twJoin} from 'tailwind-merge';
 
 import {getRouteNames} from '@/features/airports/getDisplayCity';
-import {useWindowLayout} from '@/hooks/useWindowLayout';
 
 import {DisplayText} from '../display/DisplayText';
 import {Headline} from './Headline';
+import {usePageLayout} from './usePageLayout';
 import type {WelcomePlan} from './WelcomePlan';
 
 const CHARACTERS_PER_LINE = 22;
-/** In points. The headline takes a share of the height that `reservedHeight` leaves. */
-const LARGE_HEADLINE = {landscape: 104, portrait: 82, reservedHeight: 380};
-const COMPACT_HEADLINE = {landscape: 48, portrait: 48, reservedHeight: 280};
-const HEADLINE_HEIGHT_RATIO = 0.5;
+const HEADLINE_FONT_SIZES = {landscape: 104, portrait: 82, compact: 56};
 
 interface Props {
   welcomeText: string;
   plan: WelcomePlan;
   width: number;
+  maxHeight: number;
 }
 
-export function WelcomeMessage({welcomeText, plan, width}: Props) {
+export function WelcomeMessage({welcomeText, plan, width, maxHeight}: Props) {
   const {t} = useTranslation();
-  const {height, isLandscape, isLarge} = useWindowLayout();
-  const headline = isLarge ? LARGE_HEADLINE : COMPACT_HEADLINE;
+  const {isLandscape, isLarge} = usePageLayout();
+  const [routeTextHeight, setRouteTextHeight] = useState(0);
+  const orientation = isLandscape ? 'landscape' : 'portrait';
   const maxLineCount = Math.max(
     2,
     Math.ceil(welcomeText.length / CHARACTERS_PER_LINE),
   );
-  const maxFontSize = Math.min(
-    isLandscape ? headline.landscape : headline.portrait,
-    ((height - headline.reservedHeight) * HEADLINE_HEIGHT_RATIO) / maxLineCount,
-  );
   const destinationSize = isLarge ? 'text-3xl' : 'text-xl';
 
   return (
-    <View className={isLarge ? 'gap-6' : 'gap-3'} style={{width}}>
+    <View style={{width}}>
       <Headline
         text={welcomeText || t('cabin.welcome.defaultText')}
-        maxFontSize={maxFontSize}
+        maxFontSize={HEADLINE_FONT_SIZES[isLarge ? orientation : 'compact']}
+        maxHeight={maxHeight - routeTextHeight}
         maxWidth={width}
         maxLineCount={maxLineCount}
       />
-      <View className="gap-1.5">
+      <View
+        className={twJoin('gap-1.5', isLarge ? 'pt-6' : 'pt-3')}
+        onLayout={event => setRouteTextHeight(event.nativeEvent.layout.height)}>
         <DisplayText
           numberOfLines={2}
           className={twJoin('font-light', destinationSize)}>

@@ -4,6 +4,8 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {useWindowLayout} from '@/hooks/useWindowLayout';
 
+/** In points. A 7-inch tablet has no room for the large margins and text. */
+const LARGE_PAGE_MIN_SIZE = 700;
 const LARGE_MARGINS = {horizontal: 64, top: 56, bottom: 48};
 const COMPACT_MARGINS = {horizontal: 20, top: 32, bottom: 20};
 
@@ -15,7 +17,9 @@ export function usePageLayout() {
   const insets = useSafeAreaInsets();
   const windowLayout = useWindowLayout();
   const [height, setHeight] = useState(windowLayout.height);
-  const margins = windowLayout.isLarge ? LARGE_MARGINS : COMPACT_MARGINS;
+  const isLarge =
+    Math.min(windowLayout.width, windowLayout.height) >= LARGE_PAGE_MIN_SIZE;
+  const margins = isLarge ? LARGE_MARGINS : COMPACT_MARGINS;
   const padding = {
     paddingTop: insets.top + margins.top,
     paddingRight: insets.right + margins.horizontal,
@@ -25,6 +29,7 @@ export function usePageLayout() {
   return {
     ...windowLayout,
     height,
+    isLarge,
     padding,
     contentWidth:
       windowLayout.width - padding.paddingLeft - padding.paddingRight,

@@ -25,6 +25,13 @@ describe('fitText', () => {
     expect(fitText('ようこそ'.repeat(6), LIMITS).lineCount).toBe(3);
   });
 
+  it('uses fewer lines when the height is limited', () => {
+    expect(fitText('Welcome on board', {...LIMITS, maxHeight: 50})).toEqual({
+      fontSize: 50,
+      lineCount: 1,
+    });
+  });
+
   it('adds lines instead of going below the minimum size', () => {
     expect(fitText('W'.repeat(120), LIMITS)).toEqual({
       fontSize: 13,

@@ -10,6 +10,8 @@ export interface TextLimits {
   maxFontSize: number;
   maxWidth: number;
   maxLineCount: number;
+  /** For lines that are as high as the font size. */
+  maxHeight?: number;
 }
 
 /**
@@ -18,7 +20,7 @@ export interface TextLimits {
  */
 export function fitText(
   text: string,
-  {maxFontSize, maxWidth, maxLineCount}: TextLimits,
+  {maxFontSize, maxWidth, maxLineCount, maxHeight = Infinity}: TextLimits,
 ) {
   const wordWidthsEm = text.split(LINE_BREAK_PATTERN).map(measureWidthEm);
   const widestWordFontSize = maxWidth / Math.max(...wordWidthsEm);
@@ -27,7 +29,10 @@ export function fitText(
     Math.floor(Math.min(maxFontSize, widestWordFontSize)),
   );
   let lineCount = countLines(wordWidthsEm, maxWidth / fontSize);
-  while (lineCount > maxLineCount && fontSize > MIN_FONT_SIZE) {
+  while (
+    lineCount > Math.min(maxLineCount, maxHeight / fontSize) &&
+    fontSize > MIN_FONT_SIZE
+  ) {
     fontSize--;
     lineCount = countLines(wordWidthsEm, maxWidth / fontSize);
   }

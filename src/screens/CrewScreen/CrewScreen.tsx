@@ -60,8 +60,7 @@ export function CrewScreen() {
           />
         )
       }>
-      <View
-        className={isWide && isLandscape ? 'flex-1 flex-row' : 'flex-1 gap-4'}>
+      <View className={isWide && isLandscape ? 'flex-1 flex-row' : 'flex-1'}>
         <CrewPageSettings />
         <CrewList hasMoveButtons={canReorder && isReordering} />
       </View>

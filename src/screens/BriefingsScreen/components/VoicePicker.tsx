@@ -46,9 +46,7 @@ export function VoicePicker({slot, control}: Props) {
           <Text className="text-2xs text-gray-600">
             {t(`briefings.voice.${isVoiceMissing ? 'missing' : 'title'}`)}
           </Text>
-          <Text numberOfLines={1} className="font-medium text-sm">
-            {voiceName}
-          </Text>
+          <Text className="font-medium text-sm">{voiceName}</Text>
         </View>
         <ChevronDown size={18} color={colors.gray[600]} />
       </Touchable>

@@ -1,12 +1,13 @@
+import {useAtomValue} from 'jotai';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {ScrollView, View} from 'react-native';
 import {twJoin} from 'tailwind-merge';
 
+import {flightCrewAtom} from '@/atoms/crew';
 import {CrewPage} from '@/components/cabin/CrewPage';
 import {PagePreview} from '@/components/cabin/PagePreview';
 import {Notice} from '@/components/Notice';
 import {SwitchRow} from '@/components/SwitchRow';
-import {useHasCrewPage} from '@/hooks/useHasCrewPage';
 import {useSettings} from '@/hooks/useSettings';
 import {useWindowLayout} from '@/hooks/useWindowLayout';
 
@@ -15,12 +16,16 @@ const PORTRAIT_PREVIEW_HEIGHT_RATIO = 0.3;
 export function CrewPageSettings() {
   const {t} = useTranslation();
   const {settings, updateSettings} = useSettings();
-  const hasCrewPage = useHasCrewPage();
+  const flightCrew = useAtomValue(flightCrewAtom);
+  const hasCrewPage = settings.crewPageEnabled && flightCrew.length > 0;
   const {height, isWide, isLandscape} = useWindowLayout();
   const isRow = isWide && !isLandscape;
 
   return (
-    <View className={twJoin('px-5 pt-2', isWide && isLandscape && 'w-1/2')}>
+    <ScrollView
+      className={isWide && isLandscape ? 'flex-1' : 'grow-0'}
+      contentContainerClassName="grow px-5 pb-4 pt-2"
+      alwaysBounceVertical={false}>
       <View
         className={twJoin(
           'grow justify-center rounded-xl bg-gray-50',
@@ -58,6 +63,6 @@ export function CrewPageSettings() {
           )}
         </View>
       </View>
-    </View>
+    </ScrollView>
   );
 }

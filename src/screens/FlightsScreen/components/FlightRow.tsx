@@ -16,6 +16,8 @@ import {useSettings} from '@/hooks/useSettings';
 import type {PastFlight} from '@/models/Flight';
 import {joinQuantity} from '@/utils/formatQuantity';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 interface Props {
   flight: PastFlight;
   isSelected: boolean;
@@ -30,7 +32,7 @@ export function FlightRow({flight, isSelected, onPress}: Props) {
     getFlightOutcome(flight) === 'not_flown'
       ? t('flights.outcome.not_flown')
       : Object.values(formatSummary(flight, units))
-          .map(joinQuantity)
+          .map(quantity => joinQuantity(quantity).replace(' ', NO_BREAK_SPACE))
           .join(' · ');
   const label = [
     t('flights.spokenRoute', names),
@@ -59,9 +61,7 @@ export function FlightRow({flight, isSelected, onPress}: Props) {
         </Text>
       </View>
       <View className="flex-1">
-        <Text numberOfLines={2} className="font-semibold">
-          {t('flights.route', names)}
-        </Text>
+        <Text className="font-semibold">{t('flights.route', names)}</Text>
         <Text className="text-xs text-gray-600">{caption}</Text>
       </View>
       <ChevronRight size={18} color={colors.gray[400]} />
