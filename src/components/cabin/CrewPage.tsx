@@ -3,7 +3,10 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {flightCrewAtom} from '@/atoms/crew';
-import {calculateCrewGrid, CARD_GAP} from '@/features/crew/calculateCrewGrid';
+import {
+  calculateCrewGrid,
+  CREW_CARD_GAP_PT,
+} from '@/features/crew/calculateCrewGrid';
 
 import {DisplayBackground} from '../display/DisplayBackground';
 import {CrewCard} from './CrewCard';
@@ -24,7 +27,7 @@ export function CrewPage() {
     height: contentHeight - title.height,
   });
   const startIndex = useGroupIndex(groupCount) * groupSize;
-  const gridWidth = grid.columnCount * (grid.cardWidth + CARD_GAP);
+  const gridWidth = grid.columnCount * (grid.cardWidth + CREW_CARD_GAP_PT);
 
   return (
     <View className="flex-1" onLayout={onLayout}>
@@ -39,7 +42,7 @@ export function CrewPage() {
         </View>
         <View
           className="flex-row flex-wrap justify-center"
-          style={{width: gridWidth, gap: CARD_GAP}}>
+          style={{width: gridWidth, gap: CREW_CARD_GAP_PT}}>
           {members.slice(startIndex, startIndex + groupSize).map(member => (
             <CrewCard key={member.id} member={member} grid={grid} />
           ))}

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import {calculateCardLayout} from './calculateCardLayout';
-import {calculateCrewGrid, CARD_GAP} from './calculateCrewGrid';
+import {calculateCrewGrid, CREW_CARD_GAP_PT} from './calculateCrewGrid';
 
 const LANDSCAPE_AREA = {width: 1066, height: 626};
 const SHORT_TEXT = {name: 'Member', position: 'Captain'};
@@ -44,10 +44,11 @@ describe('calculateCrewGrid', () => {
             calculateCardLayout(cardText, grid.cardWidth).heightWithoutPhoto;
 
           expect(
-            grid.columnCount * (grid.cardWidth + CARD_GAP) - CARD_GAP,
+            grid.columnCount * (grid.cardWidth + CREW_CARD_GAP_PT) -
+              CREW_CARD_GAP_PT,
           ).toBeLessThanOrEqual(area.width);
           expect(
-            rowCount * (cardHeight + CARD_GAP) - CARD_GAP,
+            rowCount * (cardHeight + CREW_CARD_GAP_PT) - CREW_CARD_GAP_PT,
           ).toBeLessThanOrEqual(area.height);
         },
       ),

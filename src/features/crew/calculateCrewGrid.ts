@@ -4,7 +4,7 @@ import type {Size} from '../map/geometry';
 import {calculateCardLayout, type CardText} from './calculateCardLayout';
 
 /** Sizes are in points. */
-export const CARD_GAP = 16;
+export const CREW_CARD_GAP_PT = 16;
 const MAX_CARD_WIDTH = 420;
 const MIN_CARD_WIDTH = 124;
 const MIN_PHOTO_SIZE = 80;
@@ -76,5 +76,5 @@ function createGrid(
 }
 
 function divideLength(length: number, cardCount: number): number {
-  return Math.floor((length - CARD_GAP * (cardCount - 1)) / cardCount);
+  return Math.floor((length - CREW_CARD_GAP_PT * (cardCount - 1)) / cardCount);
 }
