@@ -1,5 +1,5 @@
 import type {ReactNode} from 'react';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import Animated, {useAnimatedStyle} from 'react-native-reanimated';
 
 import type {CloseCamera} from '@/features/map/viewport/closeCamera';
@@ -18,16 +18,20 @@ interface Props {
 /** Slides its children, which are in plane coordinates, under the aircraft. */
 export function PanningPlane({camera, layout, children}: Props) {
   const {x, y} = useAnimatedPoint(camera.to.point, layout.pixelRatio);
-  const {x: focusX, y: focusY} = getFocusPoint(layout);
   const panStyle = useAnimatedStyle(() => ({
-    transform: [{translateX: focusX - x.get()}, {translateY: focusY - y.get()}],
+    transform: [{translateX: -x.get()}, {translateY: -y.get()}],
   }));
+  // React applies this offset, so that it changes in the same frame as the aircraft's.
+  const focus = getFocusPoint(layout);
+  const transform = [{translateX: focus.x}, {translateY: focus.y}];
 
   return (
-    <Animated.View
-      testID="panning-plane"
-      style={[StyleSheet.absoluteFill, panStyle]}>
-      {children(<TrailConnector from={camera.from.point} toX={x} toY={y} />)}
-    </Animated.View>
+    <View className="absolute inset-0" style={{transform}}>
+      <Animated.View
+        testID="panning-plane"
+        style={[StyleSheet.absoluteFill, panStyle]}>
+        {children(<TrailConnector from={camera.from.point} toX={x} toY={y} />)}
+      </Animated.View>
+    </View>
   );
 }
