@@ -1,10 +1,11 @@
 import type {AirportRow} from '../../airports/readAirportDatabase';
 import type {Label} from './label';
 
+/** These rank a regional airport after the town that it serves. */
 const MIN_ZOOM_BY_TYPE: Partial<Record<AirportRow['type'], number>> = {
   large_airport: 6.8,
-  medium_airport: 7.3,
-  small_airport: 7.9,
+  medium_airport: 8.2,
+  small_airport: 8.7,
 };
 /** Leaves out the private strips that outnumber towns in much of the Americas. */
 const ICAO_CODE_PATTERN = /^[A-Z]{4}$/;

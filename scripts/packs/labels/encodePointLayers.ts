@@ -16,6 +16,8 @@ import {listGlobeAnchors, listSpareAnchors} from './spareAnchors';
 
 const ROOT_TILE_ID = 0;
 const MIN_STATE_ZOOM = 4;
+/** At higher zooms, the anchors in feature-names.csv are enough. */
+const MAX_SEA_ZOOM = 4;
 
 /** Encodes the labels and lights of the whole world, by PMTiles tile id. */
 export async function encodePointLayers(
@@ -30,21 +32,25 @@ export async function encodePointLayers(
     ...createAirportLabels(airports),
     ...createPeakLabels(peaks),
   ]);
-  const findArea = createAreaLookup([
-    ...readAreas('seas', ['ocean', 'sea'], labels).reverse(),
-    ...readAreas('countries', ['country'], labels),
-  ]);
+  const countries = readAreas('countries', ['country'], labels);
+  const seas = readAreas('seas', ['ocean', 'sea'], labels).reverse();
+  const findCountry = createAreaLookup(countries);
+  const findCountryOrSea = createAreaLookup([...seas, ...countries]);
   const findState = createAreaLookup(readAreas('states', ['state'], labels));
-  const globeAnchors = [...labels, ...listGlobeAnchors(findArea)];
+  const listTileAnchors = (zoom: number) => [
+    ...listSpareAnchors(
+      zoom <= MAX_SEA_ZOOM ? findCountryOrSea : findCountry,
+      zoom,
+    ),
+    ...(zoom >= MIN_STATE_ZOOM ? listSpareAnchors(findState, zoom) : []),
+  ];
+  const globeAnchors = [...labels, ...listGlobeAnchors(findCountryOrSea)];
   const globeLayers = buildGlobeOverlays(globeAnchors, cityLabels).map(
     layer => [ROOT_TILE_ID, layer] as const,
   );
   return rollup(
     [
-      ...buildLabelLayers(labels, zoom => [
-        ...listSpareAnchors(findArea, zoom),
-        ...(zoom >= MIN_STATE_ZOOM ? listSpareAnchors(findState, zoom) : []),
-      ]),
+      ...buildLabelLayers(labels, listTileAnchors),
       ...buildLightLayers(cityLabels),
       ...globeLayers,
     ],
