@@ -49,3 +49,8 @@ textarea {
 [data-testid='panning-plane'] {
   will-change: transform;
 }
+
+/* A phone draws each map tile into a bitmap of its own. This makes Chromium do the same, or rounding darkens a tile's edge. */
+[role='img'] svg[width='100%'] {
+  opacity: 0.999;
+}

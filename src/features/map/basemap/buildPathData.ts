@@ -48,7 +48,10 @@ function clipPart({coordinates, bounds}: GeometryPart, clip: Rect) {
 export function clipParts(parts: readonly GeometryPart[], clip: Rect) {
   return parts
     .filter(part => intersectsRect(clip, part.bounds))
-    .map(part => ({...part, coordinates: clipPart(part, clip)}));
+    .map(part => ({
+      coordinates: clipPart(part, clip),
+      isClosed: part.isClosed,
+    }));
 }
 
 /** SVG path data that draws `parts` correctly inside `clip`, in tile units. */

@@ -6,8 +6,8 @@ import {createCenteredRect, getRelativeRect} from '../geometry';
 import type {PlacedLabel} from '../labels/listPlacements';
 import {FadingView} from './FadingView';
 import {getRectStyle} from './getRectStyle';
+import {HaloText} from './HaloText';
 import {LabelSymbol} from './LabelSymbol';
-import {LabelText} from './LabelText';
 
 interface Props {
   placed: PlacedLabel;
@@ -24,7 +24,7 @@ export const Label = memo(function Label({placed, isVisible}: Props) {
           <LabelSymbol label={label} style={style} />
         </View>
       )}
-      <LabelText placed={placed} box={getRelativeRect(textBox, bounds)} />
+      <HaloText placed={placed} box={getRelativeRect(textBox, bounds)} />
     </FadingView>
   );
 }, dequal);

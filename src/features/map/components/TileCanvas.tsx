@@ -19,6 +19,7 @@ export function TileCanvas({
       <Svg
         width="100%"
         height="100%"
+        preserveAspectRatio="none"
         viewBox={`${viewBox.x} ${viewBox.y} ${viewBox.width} ${viewBox.height}`}>
         {children}
       </Svg>

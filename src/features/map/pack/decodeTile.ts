@@ -36,6 +36,9 @@ export function decodeTile(bytes: Uint8Array, address: TileAddress): MapTile {
   }
 
   function getFeatures(layerName: string): TileFeature[] {
+    if (!geometryIndex.has(layerName)) {
+      return [];
+    }
     const features = decodedLayers.get(layerName) ?? [
       ...readFeatures(layerName),
     ];

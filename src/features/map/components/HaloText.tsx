@@ -18,7 +18,7 @@ interface Props {
   box: Rect;
 }
 
-export function LabelText({placed, box}: Props) {
+export function HaloText({placed, box}: Props) {
   const {lines, style, textAnchor, angleDeg} = placed;
   const canvas = expandRect(box, PADDING_PT);
   const text = lines.map((line, index) => (
