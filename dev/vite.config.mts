@@ -95,6 +95,7 @@ export default defineConfig({
   optimizeDeps: {
     // Babel, SVGR and the icons import these out of sight of the dependency scan.
     include: [
+      'react/jsx-runtime',
       'react-native-css-interop',
       'react-native-css-interop/jsx-runtime',
       'react-native-svg',
