@@ -99,7 +99,12 @@ function repeatsTag(
 
 function updateHighlight(
   previous: Annotations | null,
-  {settings, highlightedLabel: label, aircraftPoint}: AnnotationInput,
+  {
+    settings,
+    highlightedLabel: label,
+    aircraftPoint,
+    obstacles,
+  }: AnnotationInput,
   tags: readonly EndpointTag[],
   area: PlacementArea,
   bounds: Rect,
@@ -107,8 +112,10 @@ function updateHighlight(
   if (!label || repeatsTag(label, tags, settings)) {
     return null;
   }
+  // Text that a panel pushed away from its symbol returns when the panel moves.
   const previousPlacement =
-    previous?.input.highlightedLabel === label
+    previous?.input.highlightedLabel === label &&
+    dequal(previous.input.obstacles, obstacles)
       ? previous.labels.find(placed => placed.label.isHighlighted)
       : null;
   const panels = [...area.panels, ...tags.flatMap(listTagRects)];
@@ -134,7 +141,11 @@ export function updateAnnotations(
   input: AnnotationInput,
 ): Annotations {
   const {settings, view, aircraftPoint} = input;
-  const reusable = dequal(previous?.input.settings, settings) ? previous : null;
+  const reusable =
+    previous?.input.view.width === view.width &&
+    dequal(previous.input.settings, settings)
+      ? previous
+      : null;
   if (reusable && isCurrent(reusable.input, input)) {
     return reusable;
   }

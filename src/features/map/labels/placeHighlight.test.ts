@@ -35,6 +35,18 @@ describe('the nearby feature', () => {
     expect(intersectsRect(textBounds, overlay.aircraftBox)).toBe(false);
   });
 
+  test('returns to its best side when a panel has moved away', () => {
+    const nearbyFeature = createFeature(createTown('Zermatt', 800, 200));
+    const panel = {x: 790, y: 100, width: 300, height: 200};
+    const covered = layOutOverlay({nearbyFeature, obstacles: [panel]});
+
+    const overlay = layOutOverlay({nearbyFeature}, covered);
+
+    expect(listHighlights(overlay)).toEqual(
+      listHighlights(layOutOverlay({nearbyFeature})),
+    );
+  });
+
   test('takes the highlight from the previous feature', () => {
     const first = layOutOverlay({
       nearbyFeature: createFeature(createTown('Sion', 400, 400)),

@@ -25,7 +25,7 @@ import {RectIndex} from './RectIndex';
 const OTHER_KIND_CLEARANCE_RATIO = 0.45;
 /** The best-ranked names, one for each square of this side, need less clearance than the rest. */
 const MAJOR_LABEL_SPACING_PT = 240;
-const MAJOR_LABEL_CLEARANCE_RATIO = 0.35;
+const MAJOR_LABEL_CLEARANCE_RATIO = 0.25;
 /** The passing aircraft would hide a name that is anchored nearer to the route. */
 const ANCHOR_ROUTE_CLEARANCE_PT = 42;
 
