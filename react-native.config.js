@@ -1,6 +1,7 @@
 module.exports = {
   project: {
-    // `npm run ios` installs the pods when the native dependencies have changed.
-    ios: {automaticPodsInstallation: true},
+    // The CLI's pod installation skips codegen, so it fails in a new checkout.
+    // The `preios` script runs `pod install` instead.
+    ios: {automaticPodsInstallation: false},
   },
 };
