@@ -2,7 +2,7 @@ const {colors} = require('./src/constants/colors');
 const {fonts} = require('./src/constants/fonts');
 
 module.exports = {
-  content: ['./App.tsx', './src/**/*.tsx', './dev/**/*.tsx'],
+  content: ['./App.tsx', './src/**/*.{ts,tsx}', './dev/**/*.tsx'],
   presets: [require('nativewind/preset')],
   darkMode: 'class',
   // Android selects a font file by family name, so `font-bold` sets a family, not a weight.
