@@ -3,7 +3,7 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Modal, Pressable, ScrollView, StyleSheet, View} from 'react-native';
 import {KeyboardAvoidingView} from 'react-native-keyboard-controller';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {SafeAreaView, useSafeAreaInsets} from 'react-native-safe-area-context';
 import {twJoin} from 'tailwind-merge';
 
 import {useWindowLayout} from '@/hooks/useWindowLayout';
@@ -43,6 +43,7 @@ export function BottomSheet({
   const {isLarge, isWide} = useWindowLayout();
   // Above a landscape phone's keyboard, a header would leave a list no room.
   const hasSideHeader = !isScrollable && isWide && !isLarge;
+  const bottomInset = isLarge ? 0 : insets.bottom;
 
   return (
     <Modal
@@ -60,59 +61,67 @@ export function BottomSheet({
         onPress={onClose}
         className="absolute inset-0 bg-black/50"
       />
-      <KeyboardAvoidingView
-        behavior="padding"
+      {/* On Android, `insets` omits a side navigation bar, which a modal extends under. */}
+      <SafeAreaView
+        edges={['left', 'right']}
         pointerEvents="box-none"
         style={styles.fill}>
-        <View
+        <KeyboardAvoidingView
+          behavior="padding"
+          // The keyboard's height includes the bottom inset.
+          keyboardVerticalOffset={-bottomInset}
           pointerEvents="box-none"
-          className={twJoin(
-            'flex-1 items-center',
-            isLarge ? 'justify-center pb-3' : 'justify-end',
-          )}
-          style={{paddingTop: insets.top + 12}}>
+          style={styles.fill}>
           <View
-            onTouchStart={onTouchStart}
+            pointerEvents="box-none"
             className={twJoin(
-              'w-full shrink overflow-hidden bg-white',
-              hasSideHeader ? 'max-w-[700px] flex-row' : 'max-w-[520px]',
-              isLarge ? 'rounded-[20px]' : 'rounded-t-[20px]',
-              !isScrollable && 'h-[760px]',
+              'flex-1 items-center',
+              isLarge ? 'justify-center pb-3' : 'justify-end',
             )}
-            style={{paddingBottom: isLarge ? 0 : insets.bottom}}>
+            style={{paddingTop: insets.top + 12}}>
             <View
+              onTouchStart={onTouchStart}
               className={twJoin(
-                'items-start gap-2',
-                hasSideHeader
-                  ? 'w-56 flex-row-reverse pl-2.5 pt-2.5'
-                  : 'flex-row pb-1 pl-5 pr-2.5 pt-3.5',
-              )}>
-              <Text role="heading" className="flex-1 pt-2 font-bold text-xl">
-                {title}
-              </Text>
-              <IconButton
-                icon={X}
-                label={t('common.close')}
-                onPress={onClose}
-              />
-            </View>
-            {isScrollable ? (
-              <ScrollView
-                keyboardShouldPersistTaps="handled"
-                contentContainerClassName="gap-5 px-5 pb-5 pt-1">
-                {children}
-              </ScrollView>
-            ) : (
-              <View className="flex-1">{children}</View>
-            )}
-            {footer ? (
-              <View className="border-t border-gray-100 px-5 py-3">
-                {footer}
+                'w-full shrink overflow-hidden bg-white',
+                hasSideHeader ? 'max-w-[700px] flex-row' : 'max-w-[520px]',
+                isLarge ? 'rounded-[20px]' : 'rounded-t-[20px]',
+                !isScrollable && 'h-[760px]',
+              )}
+              style={{paddingBottom: bottomInset}}>
+              <View
+                className={twJoin(
+                  'items-start gap-2',
+                  hasSideHeader
+                    ? 'w-56 flex-row-reverse pl-2.5 pt-2.5'
+                    : 'flex-row pb-1 pl-5 pr-2.5 pt-3.5',
+                )}>
+                <Text role="heading" className="flex-1 pt-2 font-bold text-xl">
+                  {title}
+                </Text>
+                <IconButton
+                  icon={X}
+                  label={t('common.close')}
+                  onPress={onClose}
+                />
               </View>
-            ) : null}
+              {isScrollable ? (
+                <ScrollView
+                  keyboardShouldPersistTaps="handled"
+                  contentContainerClassName="gap-5 px-5 pb-5 pt-1">
+                  {children}
+                </ScrollView>
+              ) : (
+                <View className="flex-1">{children}</View>
+              )}
+              {footer ? (
+                <View className="border-t border-gray-100 px-5 py-3">
+                  {footer}
+                </View>
+              ) : null}
+            </View>
           </View>
-        </View>
-      </KeyboardAvoidingView>
+        </KeyboardAvoidingView>
+      </SafeAreaView>
       <ToastHost />
     </Modal>
   );
