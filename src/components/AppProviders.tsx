@@ -37,7 +37,8 @@ export function AppProviders({
           <I18nextProvider i18n={i18n}>
             <GestureHandlerRootView>
               <SafeAreaProvider>
-                <KeyboardProvider>
+                {/* Preloading can show the iOS keyboard during the launch. */}
+                <KeyboardProvider preload={false}>
                   {children}
                   <ToastHost />
                 </KeyboardProvider>
