@@ -39,7 +39,8 @@ export function CrewFormScreen({route}: RouteProps<'CrewForm'>) {
             onCapture={form.importPhoto}
           />
         </View>
-        <View className={twJoin('gap-6', isSideBySide && 'flex-1')}>
+        <View
+          className={twJoin('gap-6', isSideBySide && 'flex-1 justify-center')}>
           <FormTextField
             control={control}
             name="name"
