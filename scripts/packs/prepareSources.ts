@@ -14,14 +14,15 @@ interface PreparedSources {
 }
 
 export async function prepareSources(
+  tileIds: Set<number>,
   elevationPatch: Raster | undefined,
   additionalPeaks: Peak[],
 ): Promise<PreparedSources> {
   const peaks = readPeaks(additionalPeaks);
-  const labelWorker = startWorker(
-    require.resolve('./labels/labelWorker'),
+  const labelWorker = startWorker(require.resolve('./labels/labelWorker'), {
     peaks,
-  );
+    tileIds,
+  });
   const [[pointLayersByTileId], rasters, vectors] = await Promise.all([
     once(labelWorker, 'message'),
     readRasterSources(),

@@ -1,3 +1,4 @@
+import type {Worker} from 'node:worker_threads';
 import {Presets, SingleBar} from 'cli-progress';
 import {zxyToTileId} from 'pmtiles';
 
@@ -18,7 +19,7 @@ import {prepareSources} from './prepareSources';
 import {readElevationFile} from './sources/readElevationFile';
 import {readPeaksFile} from './sources/readPeaksFile';
 import {listTiles} from './tiles/listTiles';
-import {runTileWorkers} from './tiles/runTileWorkers';
+import {runTileWorkers, startTileWorkers} from './tiles/runTileWorkers';
 
 const ATTRIBUTION =
   '© OpenStreetMap contributors (ODbL), GeoNames (CC BY 4.0), GSHHG (LGPL), Natural Earth, NASA, NOAA, OurAirports';
@@ -65,26 +66,12 @@ async function readAdditionalPeaks(peaksFile: string) {
   return peaks;
 }
 
-export async function runBuild({
-  regionIds,
-  outputDirectory,
-  elevationFile,
-  peaksFile,
-}: BuildOptions): Promise<void> {
-  const elevationPatch =
-    elevationFile === undefined
-      ? undefined
-      : await readElevationFile(elevationFile);
-  const additionalPeaks =
-    peaksFile === undefined ? [] : await readAdditionalPeaks(peaksFile);
-  await prepareOutputDirectory(outputDirectory);
-
-  console.log('Reading map sources');
-  const {sources, pointLayersByTileId} = await prepareSources(
-    elevationPatch,
-    additionalPeaks,
-  );
-
+async function buildRegions(
+  regionIds: RegionId[],
+  outputDirectory: string,
+  workers: Worker[],
+  pointLayersByTileId: Map<number, Uint8Array>,
+): Promise<void> {
   // Regions overlap, and each tile is built once.
   const builtTiles = new Map<number, Uint8Array>();
   for (const regionId of regionIds) {
@@ -98,7 +85,7 @@ export async function runBuild({
 
     const progressBar = createProgressBar(regionId);
     progressBar.start(requests.length, 0);
-    await runTileWorkers(requests, sources, ({tile}, data) => {
+    await runTileWorkers(workers, requests, ({tile}, data) => {
       builtTiles.set(getTileId(tile), data);
       progressBar.increment();
     }).finally(() => progressBar.stop());
@@ -117,5 +104,42 @@ export async function runBuild({
     console.log(
       `Published ${fileName} (${(sizeBytes / BYTES_PER_MB).toFixed(1)} MB)`,
     );
+  }
+}
+
+export async function runBuild({
+  regionIds,
+  outputDirectory,
+  elevationFile,
+  peaksFile,
+}: BuildOptions): Promise<void> {
+  const elevationPatch =
+    elevationFile === undefined
+      ? undefined
+      : await readElevationFile(elevationFile);
+  const additionalPeaks =
+    peaksFile === undefined ? [] : await readAdditionalPeaks(peaksFile);
+  await prepareOutputDirectory(outputDirectory);
+
+  console.log('Reading map sources');
+  const tiles = regionIds.flatMap(regionId =>
+    listTiles(REGION_COVERAGE[regionId]),
+  );
+  const {sources, pointLayersByTileId} = await prepareSources(
+    new Set(tiles.map(getTileId)),
+    elevationPatch,
+    additionalPeaks,
+  );
+
+  const workers = startTileWorkers(sources);
+  try {
+    await buildRegions(
+      regionIds,
+      outputDirectory,
+      workers,
+      pointLayersByTileId,
+    );
+  } finally {
+    await Promise.all(workers.map(worker => worker.terminate()));
   }
 }

@@ -27,3 +27,9 @@ test('a clipped hole is still a hole', () => {
     [-25],
   );
 });
+
+test('drops a ring that wraps around a corner without entering the bounds', () => {
+  const ring = [-5, -5, 5, -5, 5, -2, -2, -2, -2, 5, -5, 5, -5, -5];
+
+  expect(clipPaths([ring], 'polygon', BOUNDS)).toEqual([]);
+});

@@ -1,4 +1,13 @@
-import {calculateBounds, type Bounds, type Path, type PathType} from './path';
+import {
+  calculateBounds,
+  calculateSignedArea,
+  type Bounds,
+  type Path,
+  type PathType,
+} from './path';
+
+/** A clipped ring with less of the bounds' area than this has only rounding error. */
+const MIN_CLIPPED_AREA_FRACTION = 1e-9;
 
 /** Returns the parts of `path` where `direction * (path[axis] - limit) >= 0`. */
 function splitAtLimit(
@@ -38,6 +47,12 @@ function joinRingParts([firstPart, ...otherParts]: number[][]): Path[] {
     : [];
 }
 
+/** A ring that only wraps around the bounds is clipped to a line along them. */
+function hasArea(ring: Path, {minX, minY, maxX, maxY}: Bounds): boolean {
+  const minArea = (maxX - minX) * (maxY - minY) * MIN_CLIPPED_AREA_FRACTION;
+  return Math.abs(calculateSignedArea(ring)) > minArea;
+}
+
 function clipPath(path: Path, type: PathType, bounds: Bounds): Path[] {
   const {minX, minY, maxX, maxY} = calculateBounds(path);
   if (
@@ -54,16 +69,17 @@ function clipPath(path: Path, type: PathType, bounds: Bounds): Path[] {
     {isCrossed: minY < bounds.minY, axis: 1, limit: bounds.minY, direction: 1},
     {isCrossed: maxY > bounds.maxY, axis: 1, limit: bounds.maxY, direction: -1},
   ] as const;
+  const crossedEdges = edges.filter(({isCrossed}) => isCrossed);
   let clipped = [path];
-  for (const {isCrossed, axis, limit, direction} of edges) {
-    if (isCrossed) {
-      const parts = clipped.flatMap(part =>
-        splitAtLimit(part, axis, limit, direction),
-      );
-      clipped = type === 'polygon' ? joinRingParts(parts) : parts;
-    }
+  for (const {axis, limit, direction} of crossedEdges) {
+    const parts = clipped.flatMap(part =>
+      splitAtLimit(part, axis, limit, direction),
+    );
+    clipped = type === 'polygon' ? joinRingParts(parts) : parts;
   }
-  return clipped;
+  return type === 'polygon' && crossedEdges.length > 0
+    ? clipped.filter(ring => hasArea(ring, bounds))
+    : clipped;
 }
 
 /** Rings keep their winding, so holes remain holes under the nonzero rule. */

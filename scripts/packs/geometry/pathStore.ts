@@ -26,6 +26,44 @@ export function createPathStore(paths: Path[], type: PathType): PathStore {
   return {type, coordinates, offsets, bounds};
 }
 
+/** The Cohen-Sutherland code: one bit for each side of `bounds` that a point is beyond. */
+function calculateOutcode(x: number, y: number, bounds: Bounds): number {
+  return (
+    (x < bounds.minX ? 1 : 0) +
+    (x > bounds.maxX ? 2 : 0) +
+    (y < bounds.minY ? 4 : 0) +
+    (y > bounds.maxY ? 8 : 0)
+  );
+}
+
+/**
+ * Keeps only the ends of each run of vertices with one nonzero outcode. The
+ * result clips to the same shape, without copying a continent once per side.
+ */
+function dropOutsideVertices(path: Float32Array, bounds: Bounds): Path {
+  const kept = [path[0], path[1]];
+  let previousOutcode = calculateOutcode(path[0], path[1], bounds);
+  let outcode = calculateOutcode(path[2], path[3], bounds);
+  for (let index = 2; index < path.length - 2; index += 2) {
+    const nextOutcode = calculateOutcode(
+      path[index + 2],
+      path[index + 3],
+      bounds,
+    );
+    if (
+      outcode === 0 ||
+      outcode !== previousOutcode ||
+      outcode !== nextOutcode
+    ) {
+      kept.push(path[index], path[index + 1]);
+    }
+    previousOutcode = outcode;
+    outcode = nextOutcode;
+  }
+  kept.push(path[path.length - 2], path[path.length - 1]);
+  return kept;
+}
+
 /** Returns the stored paths, clipped to the given bounds. */
 export function queryPathStore(
   {type, coordinates, offsets, bounds}: PathStore,
@@ -39,7 +77,8 @@ export function queryPathStore(
       bounds[index * 4 + 2] >= query.minX &&
       bounds[index * 4 + 3] >= query.minY
     ) {
-      paths.push(coordinates.subarray(offsets[index], offsets[index + 1]));
+      const path = coordinates.subarray(offsets[index], offsets[index + 1]);
+      paths.push(dropOutsideVertices(path, query));
     }
   }
   return clipPaths(paths, type, query);

@@ -19,9 +19,10 @@ const MIN_STATE_ZOOM = 4;
 /** At higher zooms, the anchors in feature-names.csv are enough. */
 const MAX_SEA_ZOOM = 4;
 
-/** Encodes the labels and lights of the whole world, by PMTiles tile id. */
+/** Encodes the labels and lights of the tiles with the given PMTiles ids. */
 export async function encodePointLayers(
   peaks: Peak[],
+  tileIds: Set<number>,
 ): Promise<Map<number, Uint8Array>> {
   const {airports} = await readAirportDatabase();
   const cityLabels = createCityLabels();
@@ -53,7 +54,7 @@ export async function encodePointLayers(
       ...buildLabelLayers(labels, listTileAnchors),
       ...buildLightLayers(cityLabels),
       ...globeLayers,
-    ],
+    ].filter(([tileId]) => tileIds.has(tileId)),
     entries => encodeLayers(entries.map(([, layer]) => layer)),
     ([tileId]) => tileId,
   );

@@ -2,4 +2,6 @@ import {parentPort, workerData} from 'node:worker_threads';
 
 import {encodePointLayers} from './encodePointLayers';
 
-encodePointLayers(workerData).then(layers => parentPort?.postMessage(layers));
+encodePointLayers(workerData.peaks, workerData.tileIds).then(layers =>
+  parentPort?.postMessage(layers),
+);

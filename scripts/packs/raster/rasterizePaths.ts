@@ -8,7 +8,7 @@ export function fillRings(
   value = 1,
 ): void {
   const height = mask.length / width;
-  const crossingsByRow = Array.from({length: height}, (): number[] => []);
+  const crossingsByRow = new Array<number[]>(height);
   for (const ring of rings) {
     for (let index = 2; index < ring.length; index += 2) {
       const startY = ring[index - 1];
@@ -17,16 +17,14 @@ export function fillRings(
       const endRow = Math.min(height, Math.max(startY, endY));
       for (let row = firstRow; row < endRow; row++) {
         const fraction = (row - startY) / (endY - startY);
-        crossingsByRow[row].push(
-          ring[index - 2] + (ring[index] - ring[index - 2]) * fraction,
-        );
+        const x = ring[index - 2] + (ring[index] - ring[index - 2]) * fraction;
+        crossingsByRow[row] ??= [];
+        crossingsByRow[row].push(Math.max(0, Math.min(width, Math.ceil(x))));
       }
     }
   }
-  crossingsByRow.forEach((crossings, row) => {
-    const columns = crossings
-      .map(x => Math.max(0, Math.min(width, Math.ceil(x))))
-      .sort((left, right) => left - right);
+  crossingsByRow.forEach((columns, row) => {
+    columns.sort((left, right) => left - right);
     for (let index = 1; index < columns.length; index += 2) {
       mask.fill(
         value,

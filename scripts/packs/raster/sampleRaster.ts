@@ -25,6 +25,8 @@ interface FilterTaps {
 
 /** The loops below are unrolled by this many taps for speed. */
 const KERNEL_WIDTH = 4;
+/** This many source rows are filtered together, and stay in the CPU cache. */
+const BLOCK_ROW_COUNT = 32;
 /** Narrows the downsampling kernel, trading a little aliasing for detail. */
 const SHARPNESS_FACTOR = 0.75;
 
@@ -57,13 +59,14 @@ function createFilterTaps(
   const weights = new Float32Array(positions.length * tapCount);
   positions.forEach((position, sampleIndex) => {
     const firstCell = Math.floor(position) - tapCount / 2 + 1;
+    const firstIndex = ((firstCell % period) + period) % period;
     const offset = sampleIndex * tapCount;
     let weightSum = 0;
     for (let tap = 0; tap < tapCount; tap++) {
       const weight = calculateKernelWeight(
         (firstCell + tap - position) / scales[sampleIndex],
       );
-      const index = (((firstCell + tap) % period) + period) % period;
+      const index = (firstIndex + tap) % period;
       weightSum += weight;
       if (index < cellCount) {
         indexes[offset + tap] = index;
@@ -77,64 +80,66 @@ function createFilterTaps(
   return {tapCount, indexes, weights};
 }
 
-function resampleRow(
-  {values, width, channelCount}: Raster,
-  rowIndex: number,
-  channel: number,
+/** Filters the source rows that start at `rowOffsets` to the output's width. */
+function resampleHorizontally(
+  {values, channelCount}: Raster,
+  rowOffsets: Int32Array,
   {tapCount, indexes, weights}: FilterTaps,
-  row: Float32Array,
-): void {
-  const offset = rowIndex * width * channelCount + channel;
-  for (let column = 0; column < row.length; column++) {
-    let sum = 0;
-    for (
-      let tap = column * tapCount;
-      tap < (column + 1) * tapCount;
-      tap += KERNEL_WIDTH
-    ) {
-      sum +=
-        values[offset + indexes[tap] * channelCount] * weights[tap] +
-        values[offset + indexes[tap + 1] * channelCount] * weights[tap + 1] +
-        values[offset + indexes[tap + 2] * channelCount] * weights[tap + 2] +
-        values[offset + indexes[tap + 3] * channelCount] * weights[tap + 3];
+): Float32Array {
+  const width = indexes.length / tapCount;
+  const rows = new Float32Array(rowOffsets.length * width);
+  for (
+    let startRow = 0;
+    startRow < rowOffsets.length;
+    startRow += BLOCK_ROW_COUNT
+  ) {
+    const endRow = Math.min(startRow + BLOCK_ROW_COUNT, rowOffsets.length);
+    for (let tap = 0; tap < indexes.length; tap += KERNEL_WIDTH) {
+      const column = Math.floor(tap / tapCount);
+      const offset0 = indexes[tap] * channelCount;
+      const offset1 = indexes[tap + 1] * channelCount;
+      const offset2 = indexes[tap + 2] * channelCount;
+      const offset3 = indexes[tap + 3] * channelCount;
+      const weight0 = weights[tap];
+      const weight1 = weights[tap + 1];
+      const weight2 = weights[tap + 2];
+      const weight3 = weights[tap + 3];
+      for (let row = startRow; row < endRow; row++) {
+        const rowOffset = rowOffsets[row];
+        rows[row * width + column] +=
+          values[rowOffset + offset0] * weight0 +
+          values[rowOffset + offset1] * weight1 +
+          values[rowOffset + offset2] * weight2 +
+          values[rowOffset + offset3] * weight3;
+      }
     }
-    row[column] = sum;
   }
+  return rows;
 }
 
-function resampleChannel(
-  raster: Raster,
-  channel: number,
-  columnTaps: FilterTaps,
+function resampleVertically(
+  rows: Float32Array,
+  width: number,
   {tapCount, indexes, weights}: FilterTaps,
   scale: number,
 ): Float32Array {
-  const width = columnTaps.indexes.length / columnTaps.tapCount;
-  const sourceRowIndexes = [...new Set(indexes)];
-  const rows = new Float32Array(sourceRowIndexes.length * width);
-  sourceRowIndexes.forEach((rowIndex, slot) =>
-    resampleRow(
-      raster,
-      rowIndex,
-      channel,
-      columnTaps,
-      rows.subarray(slot * width, (slot + 1) * width),
-    ),
-  );
-  const offsets = indexes.map(
-    rowIndex => sourceRowIndexes.indexOf(rowIndex) * width,
-  );
-
   const samples = new Float32Array((indexes.length / tapCount) * width);
   for (let tap = 0; tap < indexes.length; tap += KERNEL_WIDTH) {
     const sampleOffset = Math.floor(tap / tapCount) * width;
+    const offset0 = indexes[tap] * width;
+    const offset1 = indexes[tap + 1] * width;
+    const offset2 = indexes[tap + 2] * width;
+    const offset3 = indexes[tap + 3] * width;
+    const weight0 = weights[tap] * scale;
+    const weight1 = weights[tap + 1] * scale;
+    const weight2 = weights[tap + 2] * scale;
+    const weight3 = weights[tap + 3] * scale;
     for (let column = 0; column < width; column++) {
       samples[sampleOffset + column] +=
-        scale *
-        (rows[offsets[tap] + column] * weights[tap] +
-          rows[offsets[tap + 1] + column] * weights[tap + 1] +
-          rows[offsets[tap + 2] + column] * weights[tap + 2] +
-          rows[offsets[tap + 3] + column] * weights[tap + 3]);
+        rows[offset0 + column] * weight0 +
+        rows[offset1 + column] * weight1 +
+        rows[offset2 + column] * weight2 +
+        rows[offset3 + column] * weight3;
     }
   }
   return samples;
@@ -159,7 +164,20 @@ export function sampleRaster(
     raster.height,
     Math.round(360 / raster.cellHeightDeg),
   );
-  return Array.from({length: raster.channelCount}, (_, channel) =>
-    resampleChannel(raster, channel, columnTaps, rowTaps, scale),
-  );
+  const sourceRows = [...new Set(rowTaps.indexes)];
+  const slotBySourceRow = new Int32Array(raster.height);
+  sourceRows.forEach((row, slot) => {
+    slotBySourceRow[row] = slot;
+  });
+  const slotTaps = {
+    ...rowTaps,
+    indexes: rowTaps.indexes.map(row => slotBySourceRow[row]),
+  };
+  return Array.from({length: raster.channelCount}, (_, channel) => {
+    const rowOffsets = new Int32Array(
+      sourceRows.map(row => row * raster.width * raster.channelCount + channel),
+    );
+    const rows = resampleHorizontally(raster, rowOffsets, columnTaps);
+    return resampleVertically(rows, lons.length, slotTaps, scale);
+  });
 }

@@ -24,10 +24,12 @@ const SEGMENT_SIDES = [
 ];
 
 /**
- * Maps each segment's start edge to its end edge. Edge `2 * i` joins sample `i`
- * to the next column, and edge `2 * i + 1` joins it to the next row.
+ * The start edge and end edge of each segment in turn. Edge `2 * i` joins sample
+ * `i` to the next column, and edge `2 * i + 1` joins it to the next row.
  */
-type Segments = Map<number, number>;
+type Segments = number[];
+
+const NO_EDGE = -1;
 
 function findSegmentsByBand(
   values: Float32Array,
@@ -63,10 +65,13 @@ function findSegmentsByBand(
               (bottomRight >= band ? 4 : 0) +
               (bottomLeft >= band ? 8 : 0)
           ];
-        const segments: Segments = segmentsByBand.get(band) ?? new Map();
-        segmentsByBand.set(band, segments);
+        let segments = segmentsByBand.get(band);
+        if (!segments) {
+          segments = [];
+          segmentsByBand.set(band, segments);
+        }
         for (let side = 0; side < sides.length; side += 2) {
-          segments.set(
+          segments.push(
             2 * index + edgeOffsets[sides[side]],
             2 * index + edgeOffsets[sides[side + 1]],
           );
@@ -77,19 +82,24 @@ function findSegmentsByBand(
   return segmentsByBand;
 }
 
-/** Consumes `segments` and returns the edges that each ring crosses. */
-function joinSegments(segments: Segments): number[][] {
+/** Returns the edges that each ring crosses. `nextEdges` is all NO_EDGE before and after. */
+function joinSegments(segments: Segments, nextEdges: Int32Array): number[][] {
+  for (let index = 0; index < segments.length; index += 2) {
+    nextEdges[segments[index]] = segments[index + 1];
+  }
   const rings: number[][] = [];
-  for (const startEdge of segments.keys()) {
-    const edges = [];
-    let edge: number | undefined = startEdge;
-    while (edge !== undefined) {
-      edges.push(edge);
-      const nextEdge = segments.get(edge);
-      segments.delete(edge);
-      edge = nextEdge;
+  for (let index = 0; index < segments.length; index += 2) {
+    let edge = segments[index];
+    if (nextEdges[edge] !== NO_EDGE) {
+      const edges = [];
+      while (edge !== NO_EDGE) {
+        edges.push(edge);
+        const nextEdge = nextEdges[edge];
+        nextEdges[edge] = NO_EDGE;
+        edge = nextEdge;
+      }
+      rings.push(edges);
     }
-    rings.push(edges);
   }
   return rings;
 }
@@ -124,12 +134,13 @@ export function traceContours(
   interval: number,
 ): Map<number, number[][]> {
   const size = Math.round(Math.sqrt(values.length));
+  const nextEdges = new Int32Array(2 * values.length).fill(NO_EDGE);
   const ringsByBand = new Map<number, number[][]>();
   for (const [band, segments] of findSegmentsByBand(values, size, interval)) {
     const threshold = (band - 0.5) * interval;
     ringsByBand.set(
       band,
-      joinSegments(segments).map(edges =>
+      joinSegments(segments, nextEdges).map(edges =>
         interpolateRing(edges, values, size, threshold),
       ),
     );

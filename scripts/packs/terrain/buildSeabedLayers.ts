@@ -3,7 +3,8 @@ import {range} from 'd3-array';
 import {DEPTH_BANDS} from '@/features/map/depthBands';
 import type {TileAddress} from '@/features/map/pack/tileAddress';
 
-import {blurGrid, mapSmoothstep} from '../raster/gridFilters';
+import {blurMask} from '../raster/blurMask';
+import {mapSmoothstep} from '../raster/gridFilters';
 import {sampleRaster} from '../raster/sampleRaster';
 import {
   ROOT_METERS_PER_DEPTH_VALUE,
@@ -76,6 +77,14 @@ function buildDepthBands(
     }));
 }
 
+function binarizeMask(mask: Float32Array): Float32Array {
+  const binarized = new Float32Array(mask.length);
+  for (let cell = 0; cell < mask.length; cell++) {
+    binarized[cell] = Math.ceil(mask[cell]);
+  }
+  return binarized;
+}
+
 /** Returns 0 on land, however small, rising to 1 away from the shore. */
 function createOffshoreMask(
   grid: TileGrid,
@@ -84,13 +93,13 @@ function createOffshoreMask(
 ): Float32Array {
   const land = rasterizeLayers(grid, geometry, ['land']);
   const offshore = mapSmoothstep(
-    blurGrid(land.slice(), shoreBlurCells),
+    blurMask(land, shoreBlurCells),
     MAX_LAND_FRACTION,
     0,
   );
   const isletFactors = isletBlurCells
     ? mapSmoothstep(
-        blurGrid(land.map(Math.ceil), isletBlurCells),
+        blurMask(binarizeMask(land), isletBlurCells),
         ...ISLET_FRACTION_RANGE,
       )
     : null;

@@ -1,5 +1,6 @@
 import {MAX_TILE_ZOOM} from '@/features/map/tileSchema';
 
+import {blurMask} from '../raster/blurMask';
 import {blurGrid, mapSmoothstep} from '../raster/gridFilters';
 import {sampleRaster, type Raster} from '../raster/sampleRaster';
 import {PATCH_VALUE_SCALE} from '../sources/readRasterSources';
@@ -51,7 +52,7 @@ export function lowerShores(
   const land = rasterizeLayers(grid, geometry, ['land']);
   if (land.includes(0)) {
     const factors = mapSmoothstep(
-      blurGrid(land, SHORE_BLUR_RADIUS / grid.cellSize),
+      blurMask(land, SHORE_BLUR_RADIUS / grid.cellSize),
       SEA_LEVEL_LAND_FRACTION,
       1,
     );
@@ -66,7 +67,7 @@ export function lowerValleys(
   grid: TileGrid,
   geometry: TileGeometry,
 ): void {
-  const water = blurGrid(
+  const water = blurMask(
     rasterizeLayers(grid, geometry, ['lakes', 'rivers', 'streams']),
     VALLEY_BLUR_RADIUS / grid.cellSize,
   );

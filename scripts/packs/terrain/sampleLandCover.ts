@@ -1,6 +1,6 @@
 import {rgb} from 'd3-color';
 
-import {blurGrid} from '../raster/gridFilters';
+import {blurMask} from '../raster/blurMask';
 import {sampleRaster, type Raster} from '../raster/sampleRaster';
 import type {TileGeometry} from '../tiles/buildVectorLayers';
 import {rasterizeLayers, type TileGrid} from './tileGrid';
@@ -20,14 +20,16 @@ export function sampleLandCover(
   if (!geometry.get('glaciers')?.paths.length) {
     return channels;
   }
-  const mask = blurGrid(
+  const mask = blurMask(
     rasterizeLayers(grid, geometry, ['glaciers']),
     GLACIER_BLUR_CELLS,
   );
-  return [GLACIER.r, GLACIER.g, GLACIER.b].map((glacierValue, channel) =>
-    channels[channel].map(
-      (value, index) =>
-        value + (glacierValue - value) * mask[index] * GLACIER_OPACITY,
-    ),
-  );
+  [GLACIER.r, GLACIER.g, GLACIER.b].forEach((glacierValue, channel) => {
+    const values = channels[channel];
+    for (let index = 0; index < values.length; index++) {
+      values[index] +=
+        (glacierValue - values[index]) * mask[index] * GLACIER_OPACITY;
+    }
+  });
+  return channels;
 }

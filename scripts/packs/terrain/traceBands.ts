@@ -33,10 +33,16 @@ const OUTER_RING = createRectangleRing({
 /** Lowers the outermost cells to the grid's minimum, which closes every contour. */
 function lowerBorder(values: Float32Array): void {
   const size = Math.sqrt(values.length);
-  const minValue = values.reduce((min, value) => Math.min(min, value));
+  let minValue = Infinity;
+  for (let index = 0; index < values.length; index++) {
+    if (values[index] < minValue) {
+      minValue = values[index];
+    }
+  }
   values.fill(minValue, 0, size).fill(minValue, -size);
   for (let index = size; index < values.length; index += size) {
-    values.fill(minValue, index - 1, index + 1);
+    values[index - 1] = minValue;
+    values[index] = minValue;
   }
 }
 

@@ -1,21 +1,17 @@
 import {constants, gzipSync} from 'node:zlib';
 
 import type {TileAddress} from '@/features/map/pack/tileAddress';
-import {OCEAN_LAYER, TILE_EXTENT} from '@/features/map/tileSchema';
+import {OCEAN_LAYER} from '@/features/map/tileSchema';
 
-import {clipPaths} from '../geometry/clipPaths';
-import {calculateBounds, transformPath, type Path} from '../geometry/path';
-import {queryPathStore} from '../geometry/pathStore';
 import {buildGlobeTintLayer} from '../globe/buildGlobeTintLayer';
 import type {RasterSources} from '../sources/readRasterSources';
 import type {VectorSource} from '../sources/readVectorSources';
 import {buildReliefLayers} from '../terrain/buildReliefLayers';
 import {buildSeabedLayers} from '../terrain/buildSeabedLayers';
 import type {Summit} from '../terrain/raiseSummits';
-import {SOURCE_BUFFER} from '../terrain/tileGrid';
 import {buildVectorLayers, type TileGeometry} from './buildVectorLayers';
+import {createGeometryReader} from './createGeometryReader';
 import {encodeLayers} from './encodeLayers';
-import {getWorldBounds} from './getWorldBounds';
 
 export interface TileSources {
   rasters: RasterSources;
@@ -29,38 +25,11 @@ export interface TileRequest {
   pointLayers?: Uint8Array;
 }
 
-type QueriedSource = VectorSource & {paths: Path[]};
-
 /**
  * Lower zooms are mostly image data, and a view reads many of their tiles.
  * Stored gzip blocks spare the phone from inflating them in JavaScript.
  */
 const MIN_DEFLATED_ZOOM = 5;
-
-function extractTileGeometry(
-  sources: QueriedSource[],
-  tile: TileAddress,
-): TileGeometry {
-  const bounds = getWorldBounds(tile, SOURCE_BUFFER);
-  const geometry: TileGeometry = new Map();
-  for (const {layer, minZoom, maxZoom, store, paths} of sources) {
-    if (tile.zoom >= minZoom && tile.zoom <= maxZoom) {
-      const tilePaths = clipPaths(paths, store.type, bounds).map(path =>
-        transformPath(
-          path,
-          TILE_EXTENT * 2 ** tile.zoom,
-          -tile.x * TILE_EXTENT,
-          -tile.y * TILE_EXTENT,
-        ),
-      );
-      geometry.set(layer, {
-        type: store.type,
-        paths: [...(geometry.get(layer)?.paths ?? []), ...tilePaths],
-      });
-    }
-  }
-  return geometry;
-}
 
 async function buildTile(
   {tile, pointLayers = new Uint8Array()}: TileRequest,
@@ -91,28 +60,18 @@ async function buildTile(
 }
 
 /** Builds a batch of gzipped tiles, which should be near each other. */
-export async function buildTiles(
+export function buildTiles(
   requests: TileRequest[],
   sources: TileSources,
 ): Promise<Uint8Array[]> {
-  const bounds = calculateBounds(
-    requests
-      .map(({tile}) => getWorldBounds(tile, SOURCE_BUFFER))
-      .flatMap(({minX, minY, maxX, maxY}) => [minX, minY, maxX, maxY]),
-  );
   const maxZoom = Math.max(...requests.map(({tile}) => tile.zoom));
-  const queriedSources = sources.vectors
-    .filter(({minZoom}) => minZoom <= maxZoom)
-    .map(source => ({...source, paths: queryPathStore(source.store, bounds)}));
-  const tiles: Uint8Array[] = [];
-  for (const request of requests) {
-    tiles.push(
-      await buildTile(
-        request,
-        extractTileGeometry(queriedSources, request.tile),
-        sources,
-      ),
-    );
-  }
-  return tiles;
+  const readGeometry = createGeometryReader(
+    sources.vectors.filter(({minZoom}) => minZoom <= maxZoom),
+  );
+  // Concurrent, so that this thread paints one tile while sharp encodes another.
+  return Promise.all(
+    requests.map(request =>
+      buildTile(request, readGeometry(request.tile), sources),
+    ),
+  );
 }
