@@ -6,19 +6,24 @@ import {
   type NightViewport,
 } from '@/features/map/night/loadNightScene';
 import type {RouteViewport} from '@/features/map/night/RouteViewport';
+import type {MapSource} from '@/features/map/pack/MapSource';
 
 import {useSceneLoader} from './useScene';
 
 /**
- * Pairs a route view's scene with its night at `timeMs`, if there is a time. A
- * new scene is held back until its night has loaded, so daylight never flashes.
+ * Pairs a route view's scene with its night at `sunTimeMs`, if there is a time.
+ * A new scene is held back until its night has loaded, so daylight never flashes.
  */
-export function useSceneWithNight<S extends {viewport: RouteViewport}>(
+export function useSceneWithNight<
+  S extends {viewport: RouteViewport; source: MapSource | null},
+>(
   scene: S | null,
-  timeMs: number | undefined,
+  sunTimeMs: number | undefined,
   isActive: boolean,
 ): {scene: S; night: NightScene | null} | null {
   type SceneViewport = NightViewport & {scene: S};
+  // Without a pack, the shade would hide the coordinate grid.
+  const timeMs = scene?.source === null ? undefined : sunTimeMs;
   const viewport = useMemo(
     () =>
       scene && timeMs !== undefined ? {...scene.viewport, timeMs, scene} : null,

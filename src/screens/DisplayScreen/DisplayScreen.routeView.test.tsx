@@ -83,6 +83,16 @@ it('shades the night by the time of the fix while the clock says day', async () 
   expect(screen.getByTestId('night-shade')).toBeOnTheScreen();
 });
 
+it('leaves the coordinate grid unshaded at night', async () => {
+  jest.setSystemTime(MIDNIGHT_MS);
+
+  await renderDisplay({pageLock: 'far'});
+  await layOutMaps();
+
+  expect(listMapTexts()).toContainEqual(expect.stringMatching(/°N/));
+  expect(screen.queryByTestId('night-shade')).toBeNull();
+});
+
 it('keeps the welcome page’s map in daylight', async () => {
   jest.setSystemTime(MIDNIGHT_MS);
 
