@@ -11,6 +11,9 @@ import {formatLocalTime} from '@/utils/formatTime';
 
 import {useDestinationTime} from '../useDestinationTime';
 
+/** On a phone, two names with more characters than this in total get a smaller font. */
+const MAX_FULL_SIZE_NAMES_LENGTH = 24;
+
 /** Both cities, with the take-off and arrival times. */
 export const RouteEndpoints = memo(function RouteEndpoints({
   flight,
@@ -31,11 +34,16 @@ export const RouteEndpoints = memo(function RouteEndpoints({
         });
   const names = getRouteNames(flight);
   const maxNameLength = Math.max(names.origin.length, names.destination.length);
+  const hasLongNames =
+    names.origin.length + names.destination.length > MAX_FULL_SIZE_NAMES_LENGTH;
+  const phoneSizeClasses = hasLongNames
+    ? 'text-[13px] leading-5'
+    : 'text-[16px] leading-5';
   // The longer name is truncated first.
   const getNameClasses = (name: string) =>
     twJoin(
       'font-semibold',
-      isLarge ? 'text-2xl' : 'text-base leading-5',
+      isLarge ? 'text-2xl' : phoneSizeClasses,
       name.length === maxNameLength ? 'shrink' : 'max-w-[48%] shrink-0',
     );
   const captionClasses = twJoin(

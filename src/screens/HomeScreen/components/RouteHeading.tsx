@@ -24,12 +24,12 @@ export function RouteHeading({plan}: {plan: FlightPlan}) {
       role="heading"
       aria-label={t('home.route', {origin, destination})}
       className="flex-row flex-wrap items-center gap-x-2">
-      <Text numberOfLines={1} className={cityClasses}>
+      <Text numberOfLines={2} className={cityClasses}>
         {origin}
       </Text>
       <View className="shrink flex-row items-center gap-2">
         <ArrowRight size={18} color={colors.gray[500]} />
-        <Text numberOfLines={1} className={cityClasses}>
+        <Text numberOfLines={2} className={cityClasses}>
           {destination}
         </Text>
       </View>
