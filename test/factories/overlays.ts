@@ -44,7 +44,7 @@ export const OVERLAY_INPUT = {
   scale: 1,
 };
 
-export const layOutOverlay = (changes = {}, previous = null) =>
-  updateOverlay(previous, {...OVERLAY_INPUT, ...changes});
-export const listLines = overlay =>
+export const layOutOverlay = (overrides = {}, previous = null) =>
+  updateOverlay(previous, {...OVERLAY_INPUT, ...overrides});
+export const listLabelLines = overlay =>
   overlay.annotations.labels.flatMap(placed => placed.lines);

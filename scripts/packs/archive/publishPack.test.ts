@@ -26,13 +26,21 @@ test('hashes each chunk, including the short last one', async () => {
   );
 });
 
-test('the version depends on the content alone', async () => {
-  const first = await publishText('europe', 'a');
+test('changed content gets a new version', async () => {
+  const original = await publishText('europe', 'a');
+
   const changed = await publishText('europe', 'b');
+
+  expect(changed.version).not.toBe(original.version);
+});
+
+test('restored content gets its original version', async () => {
+  const original = await publishText('europe', 'a');
+  await publishText('europe', 'b');
+
   const restored = await publishText('europe', 'a');
 
-  expect(changed.version).not.toBe(first.version);
-  expect(restored.version).toBe(first.version);
+  expect(restored.version).toBe(original.version);
 });
 
 test('keeps the manifest entries of other regions', async () => {
@@ -43,12 +51,19 @@ test('keeps the manifest entries of other regions', async () => {
   expect(await readPackEntries(getPath())).toEqual([asia, europe]);
 });
 
-test('removes superseded packs and the partial files of an interrupted build', async () => {
+test('removes a superseded pack', async () => {
   await publishText('europe', 'old');
+
+  const {fileName} = await publishText('europe', 'new');
+
+  expect(readdirSync(getPath())).toEqual([fileName, 'manifest.json']);
+});
+
+test('removes the partial files of an interrupted build', async () => {
   writeFile('world-0123abcd.pmtiles.partial', '');
   writeFile('manifest.json.partial', '');
 
-  const {fileName} = await publishText('europe', 'new');
+  const {fileName} = await publishText('europe', 'a');
 
   expect(readdirSync(getPath())).toEqual([fileName, 'manifest.json']);
 });
@@ -61,7 +76,7 @@ test('keeps files that the builder did not write', async () => {
   expect(readdirSync(getPath())).toContain('europe-backup.pmtiles');
 });
 
-test('names a corrupt manifest instead of overwriting it', async () => {
+test('names the path of a corrupt manifest', async () => {
   const filePath = writeFile('manifest.json', '{"packs": 1}');
 
   await expect(prepareOutputDirectory(getPath())).rejects.toThrow(filePath);

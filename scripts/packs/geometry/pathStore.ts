@@ -38,10 +38,10 @@ function calculateOutcode(x: number, y: number, bounds: Bounds): number {
 
 /**
  * Keeps only the ends of each run of vertices with one nonzero outcode. The
- * result clips to the same shape, without copying a continent once per side.
+ * result clips to the same shape, without copying a long path once per side.
  */
 function dropOutsideVertices(path: Float32Array, bounds: Bounds): Path {
-  const kept = [path[0], path[1]];
+  const keptCoordinates = [path[0], path[1]];
   let previousOutcode = calculateOutcode(path[0], path[1], bounds);
   let outcode = calculateOutcode(path[2], path[3], bounds);
   for (let index = 2; index < path.length - 2; index += 2) {
@@ -55,13 +55,13 @@ function dropOutsideVertices(path: Float32Array, bounds: Bounds): Path {
       outcode !== previousOutcode ||
       outcode !== nextOutcode
     ) {
-      kept.push(path[index], path[index + 1]);
+      keptCoordinates.push(path[index], path[index + 1]);
     }
     previousOutcode = outcode;
     outcode = nextOutcode;
   }
-  kept.push(path[path.length - 2], path[path.length - 1]);
-  return kept;
+  keptCoordinates.push(path[path.length - 2], path[path.length - 1]);
+  return keptCoordinates;
 }
 
 /** Returns the stored paths, clipped to the given bounds. */

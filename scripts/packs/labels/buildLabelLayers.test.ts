@@ -32,7 +32,7 @@ test('stores an island one zoom early', () => {
   expect(listZooms([island], 'A')[0]).toBe(4);
 });
 
-test('leaves a label out above its maximum zoom', () => {
+test('omits a label above its maximum zoom', () => {
   expect(listZooms([createLabel('A', {maxTileZoom: 6})], 'A')).toEqual([5, 6]);
 });
 

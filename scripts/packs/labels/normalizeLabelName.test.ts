@@ -11,10 +11,10 @@ test.each([
   ['Ḩamāh', 'Hamah'],
   ['Hà Nội', 'Ha Noi'],
   ['Gəncə', 'Ganca'],
-])('spells %s as %s', (name, expected) => {
+])('transliterates %s as %s', (name, expected) => {
   expect(normalizeLabelName(name)).toBe(expected);
 });
 
-test.each(['Москва', '東京', ' '])('rejects "%s"', name => {
+test.each(['Москва', '東京', ' '])('returns null for "%s"', name => {
   expect(normalizeLabelName(name)).toBeNull();
 });

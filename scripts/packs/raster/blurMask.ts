@@ -5,8 +5,8 @@ const BOX_PASS_COUNT = 3;
 
 /** What a blur adds to the cells on both sides of a step from 0 to 1. */
 function calculateStepResponse(radius: number): Float64Array {
-  const reach = BOX_PASS_COUNT * Math.ceil(radius);
-  const step = new Float64Array(2 * reach).fill(1, reach);
+  const kernelRadius = BOX_PASS_COUNT * Math.ceil(radius);
+  const step = new Float64Array(2 * kernelRadius).fill(1, kernelRadius);
   const blurredStep = blur(step.slice(), radius);
   return step.map((value, index) => blurredStep[index] - value);
 }
@@ -19,7 +19,7 @@ function blurAxis(
   const size = Math.round(Math.sqrt(values.length));
   const isVertical = axis === 'y';
   const stride = isVertical ? size : 1;
-  const reach = stepResponse.length / 2;
+  const kernelRadius = stepResponse.length / 2;
   const blurred = values.slice();
   for (let row = isVertical ? 1 : 0; row < size; row++) {
     for (let column = isVertical ? 0 : 1; column < size; column++) {
@@ -27,14 +27,14 @@ function blurAxis(
       const step = values[index] - values[index - stride];
       if (step !== 0) {
         const position = isVertical ? row : column;
-        const endOffset = Math.min(reach, size - position);
+        const endOffset = Math.min(kernelRadius, size - position);
         for (
-          let offset = -Math.min(reach, position);
+          let offset = -Math.min(kernelRadius, position);
           offset < endOffset;
           offset++
         ) {
           blurred[index + offset * stride] +=
-            step * stepResponse[offset + reach];
+            step * stepResponse[offset + kernelRadius];
         }
       }
     }

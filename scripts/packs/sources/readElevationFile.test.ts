@@ -31,16 +31,24 @@ function getChannel({values}, channel) {
     .map(value => value / PATCH_VALUE_SCALE);
 }
 
-test('converts metres to root metres, with land below sea level at 0', async () => {
-  expect(getChannel(await readGeoTiff([100, 400, 2500, -28]), 0)).toEqual([
-    10, 20, 50, 0,
+test('converts metres to root metres', async () => {
+  expect(getChannel(await readGeoTiff([100, 400, 900, 2500]), 0)).toEqual([
+    10, 20, 30, 50,
   ]);
 });
 
-test('reads the position and the cell size', async () => {
+test('clamps land below sea level to 0', async () => {
+  expect(getChannel(await readGeoTiff([100, 100, 100, -28]), 0)).toEqual([
+    10, 10, 10, 0,
+  ]);
+});
+
+test('reads the north-west corner', async () => {
+  expect(await readGeoTiff([1, 1, 1, 1])).toMatchObject({west: 11, north: 48});
+});
+
+test('reads the cell size', async () => {
   expect(await readGeoTiff([1, 1, 1, 1])).toMatchObject({
-    west: 11,
-    north: 48,
     cellWidthDeg: 0.5,
     cellHeightDeg: 0.25,
   });

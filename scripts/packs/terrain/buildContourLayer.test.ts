@@ -22,6 +22,6 @@ test('every contour has the higher ground on its right', () => {
   expect(new Set(directions)).toEqual(new Set(['north']));
 });
 
-test('an overview has fewer contours than the last zoom', () => {
+test('an overview has fewer contours than the maximum zoom', () => {
   expect(listContours(7).length).toBeLessThan(listContours(8).length);
 });

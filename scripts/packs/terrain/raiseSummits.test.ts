@@ -17,6 +17,6 @@ test('raises the ground to the height of a peak, only around it', () => {
   expect(raiseProfile(3600)).toEqual([2500, 3600, 2500]);
 });
 
-test('a peak below the grid digs no pit', () => {
+test('does not lower the ground to a peak below it', () => {
   expect(raiseProfile(2000)).toEqual([2500, 2500, 2500]);
 });

@@ -83,14 +83,18 @@ test('land is a hole in the ocean that ends at the coast', async () => {
   expect(Math.max(...hole.map(([lon]) => lon))).toBeCloseTo(EAST_COAST.lon, 3);
 });
 
-test('the seabed image is transparent on land and opaque offshore', async () => {
+test.each([
+  ['transparent on land', 0.54, 0],
+  ['opaque offshore', 0.6, 255],
+])('the seabed image is %s', async (_name, widthFraction, expectedAlpha) => {
   const {seabed} = await buildLayers(EAST_COAST, {zoom: 6});
 
-  expect((await readMiddleRowPixel(seabed, 0.54)).alpha).toBe(0);
-  expect((await readMiddleRowPixel(seabed, 0.6)).alpha).toBe(255);
+  expect((await readMiddleRowPixel(seabed, widthFraction)).alpha).toBe(
+    expectedAlpha,
+  );
 });
 
-test('every layer of a tile has a paint rule', async () => {
+test('every layer of a coastal tile has a paint rule', async () => {
   expect(PAINT_RULES.map(({layer}) => layer)).toEqual(
     expect.arrayContaining(Object.keys(await buildLayers(EAST_COAST))),
   );
@@ -127,7 +131,7 @@ test('an elevation file above the snow line turns the green summit white', async
   );
 });
 
-test('an elevation file changes nothing outside its coverage', async () => {
+test('an elevation file does not change the relief outside its coverage', async () => {
   const builtIn = await buildLayers(EAST_COAST);
   const patched = await buildLayers(EAST_COAST, {
     elevationPatch: PLATEAU_PATCH,
@@ -136,7 +140,7 @@ test('an elevation file changes nothing outside its coverage', async () => {
   expect(getImageUri(patched.relief)).toBe(getImageUri(builtIn.relief));
 });
 
-test('carries labels with their properties', async () => {
+test('stores labels with their properties', async () => {
   const properties = {name: 'Zürich', rank: -3, minZoom: 4.5, isCapital: false};
   const pointLayers = encodeLayers([
     {

@@ -30,7 +30,7 @@ const AIRCRAFT_NEAR_PISA = {
   isStale: false,
 };
 
-function createMap(changes = {}) {
+function createMap(overrides = {}) {
   return (
     <CloseMap
       origin={{name: 'Evolène', ...ALPINE_POSITION}}
@@ -41,18 +41,18 @@ function createMap(changes = {}) {
       insets={{top: 0, right: 0, bottom: 0, left: 0}}
       obstacles={[]}
       isActive
-      {...changes}
+      {...overrides}
     />
   );
 }
 
-async function renderMap(changes) {
+async function renderMap(overrides) {
   const services = createFakeServices();
   seedInstalledRegion(services, {
     bytes: createPackBytes({labels: [...ALPINE_LABELS, PISA]}),
   });
   const readBytes = jest.spyOn(services.fileStore, 'readBytes');
-  await renderAsync(createMap(changes), {
+  await renderAsync(createMap(overrides), {
     wrapper: ({children}) => (
       <AppProviders services={services}>{children}</AppProviders>
     ),
@@ -79,7 +79,7 @@ test('reads no tile while it is inactive', async () => {
   expect(readBytes).not.toHaveBeenCalled();
 });
 
-test('keeps the previous picture while the tiles after a jump load', async () => {
+test('keeps the previous scene while the tiles after a jump load', async () => {
   const {readBytes} = await renderMap();
   readBytes.mockReturnValue(new Promise(() => {}));
 

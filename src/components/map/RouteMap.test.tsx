@@ -22,7 +22,7 @@ import {
 import {advanceTime} from '../../../test/renderApp';
 import {RouteMap} from './RouteMap';
 
-describe('a globe that has just been rotated', () => {
+describe('the globe just after an orientation change', () => {
   beforeEach(async () => {
     const services = createFakeServices();
     seedInstalledRegion(services, {

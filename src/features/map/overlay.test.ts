@@ -7,7 +7,7 @@ import {
 } from '../../../test/factories/overlays';
 
 describe('the dotted course', () => {
-  test('stays in place as the aircraft flies along it', () => {
+  test('keeps its dot positions as the aircraft flies along it', () => {
     const [, position] = sampleGreatCircle(
       OVERLAY_INPUT.origin,
       OVERLAY_INPUT.destination,
@@ -16,6 +16,7 @@ describe('the dotted course', () => {
 
     const {courseDots} = layOutOverlay({position});
 
+    expect(courseDots).not.toHaveLength(0);
     expect(courseDots).toEqual(
       layOutOverlay().courseDots.slice(-courseDots.length),
     );

@@ -5,7 +5,7 @@ const POSITION = {lat: 0, lon: 0};
 const DESTINATION = {lat: 0, lon: 10};
 const PROJECTION = createScreenProjection(POSITION, 20);
 
-function turnTo(previousDeg, trackDeg) {
+function getNextHeadingDeg(previousDeg, trackDeg) {
   return updateHeadingDeg(
     previousDeg,
     {position: POSITION, trackDeg},
@@ -20,16 +20,16 @@ test.each([
 ])(
   'turns from %d° to %d° the short way through north',
   (previousDeg, trackDeg, expectedDeg) => {
-    expect(turnTo(previousDeg, trackDeg)).toBeCloseTo(expectedDeg);
+    expect(getNextHeadingDeg(previousDeg, trackDeg)).toBeCloseTo(expectedDeg);
   },
 );
 
 test('keeps the last heading while the track is unknown', () => {
-  expect(turnTo(200, null)).toBe(200);
+  expect(getNextHeadingDeg(200, null)).toBe(200);
 });
 
 test('points at the destination before the first track', () => {
-  expect(turnTo(null, null)).toBeCloseTo(90);
+  expect(getNextHeadingDeg(null, null)).toBeCloseTo(90);
 });
 
 test('keeps pointing up the screen after crossing the pole', () => {

@@ -106,7 +106,7 @@ test('draws no image from the network', async () => {
   expect(new Set(listLayers(scene))).toEqual(new Set(['lakes', 'rivers']));
 });
 
-test('leaves out a town that needs a closer zoom', async () => {
+test('omits a town below its minZoom', async () => {
   const [city] = ALPINE_LABELS;
   const town = {...city, name: 'Vex', minZoom: 8};
   const source = new FakeMapSource({labels: [city, town]});
@@ -116,7 +116,7 @@ test('leaves out a town that needs a closer zoom', async () => {
   expect(listNames(scene)).toEqual(['Sion']);
 });
 
-test('names a town before its zoom when no city is near', async () => {
+test('labels a town below its minZoom when no city is near', async () => {
   const town = {...ALPINE_LABELS[0], name: 'Vex', minZoom: 8};
   const source = new FakeMapSource({labels: [town]});
 

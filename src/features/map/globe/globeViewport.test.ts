@@ -29,7 +29,7 @@ function isInFreeArea({viewport, frame: {layout}}, position) {
   );
 }
 
-function flyThrough(waypoints, input) {
+function simulateFlight(waypoints, input) {
   const positions = pairs(waypoints).flatMap(([from, to]) =>
     sampleGreatCircle(from, to, 50),
   );
@@ -48,7 +48,7 @@ describe.each(cross(LONG_ROUTE_NAMES, Object.keys(LAYOUTS)))(
   '%s on a %s',
   (routeName, deviceName) => {
     const input = createFitInput(routeName, {layout: LAYOUTS[deviceName]});
-    const steps = flyThrough([input.origin, input.destination], input);
+    const steps = simulateFlight([input.origin, input.destination], input);
 
     it('keeps the aircraft clear of the panels', () => {
       expect(steps.filter(step => !step.isVisible)).toHaveLength(0);
@@ -61,23 +61,23 @@ describe.each(cross(LONG_ROUTE_NAMES, Object.keys(LAYOUTS)))(
 );
 
 describe('a flight far off the great circle', () => {
-  const steps = flyThrough(PACIFIC_WAYPOINTS, createFitInput('WSSS-KEWR'));
+  const steps = simulateFlight(PACIFIC_WAYPOINTS, createFitInput('WSSS-KEWR'));
 
   it('keeps the aircraft clear of the panels', () => {
     expect(steps.filter(step => !step.isVisible)).toHaveLength(0);
   });
 
-  it('projects the globe only a few times', () => {
+  it('projects the globe at most 4 times', () => {
     expect(new Set(steps.map(step => step.viewport)).size).toBeLessThanOrEqual(
       4,
     );
   });
 });
 
-it('turns the globe with the aircraft between antipodal airports', () => {
+it('keeps the aircraft visible between antipodal airports', () => {
   const input = createFitInput('LEMD-NZWN');
 
-  const steps = flyThrough([input.origin, input.destination], input);
+  const steps = simulateFlight([input.origin, input.destination], input);
 
   expect(steps.filter(step => !step.isVisible)).toHaveLength(0);
 });

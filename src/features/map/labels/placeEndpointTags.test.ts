@@ -6,7 +6,7 @@ import {
   createTown,
   getPosition,
   layOutOverlay,
-  listLines,
+  listLabelLines,
   OVERLAY_INPUT,
 } from '../../../../test/factories/overlays';
 import {containsPoint, containsRect, intersectsRect} from '../geometry';
@@ -24,7 +24,7 @@ describe('endpoint tags', () => {
     ).toEqual([]);
   });
 
-  test('slide a long name into a narrow map', () => {
+  test('keep a long name inside a narrow view', () => {
     const view = {...TABLET_SCREEN, width: 330};
     const origin = {name: 'Santiago de Compostela', ...getPosition(110, 300)};
 
@@ -50,7 +50,7 @@ describe('the city of an airport', () => {
   const routeProjection = createScreenProjection(origin, 5);
 
   test('has its own label in a close view', () => {
-    expect(listLines(layOutOverlay({origin, labels}))).toEqual(['Geneva']);
+    expect(listLabelLines(layOutOverlay({origin, labels}))).toEqual(['Geneva']);
   });
 
   test('is followed by the ident on the tag of a close view', () => {
@@ -61,23 +61,25 @@ describe('the city of an airport', () => {
 
   test('is named only by the tag in a route view', () => {
     expect(
-      listLines(layOutOverlay({origin, labels, projection: routeProjection})),
+      listLabelLines(
+        layOutOverlay({origin, labels, projection: routeProjection}),
+      ),
     ).toEqual([]);
   });
 
   test('is named only by the tag of an airfield without an ident', () => {
     expect(
-      listLines(layOutOverlay({origin: {...origin, ident: null}, labels})),
+      listLabelLines(layOutOverlay({origin: {...origin, ident: null}, labels})),
     ).toEqual([]);
   });
 
-  test('does not hide a distant namesake', () => {
+  test('does not hide a distant city of the same name', () => {
     const overlay = layOutOverlay({
       origin,
       labels: [createTown('Geneva', -1600, 150)],
       projection: routeProjection,
     });
 
-    expect(listLines(overlay)).toEqual(['Geneva']);
+    expect(listLabelLines(overlay)).toEqual(['Geneva']);
   });
 });

@@ -1,7 +1,7 @@
 import {
   createTown,
   layOutOverlay,
-  listLines,
+  listLabelLines,
 } from '../../../../test/factories/overlays';
 import {intersectsRect} from '../geometry';
 
@@ -10,14 +10,14 @@ describe('the nearby feature', () => {
   const listHighlights = overlay =>
     overlay.annotations.labels.filter(placed => placed.label.isHighlighted);
 
-  test('displaces the label that stood on its position', () => {
-    const first = layOutOverlay();
-    const [{label, point}] = first.annotations.labels;
+  test('replaces the label at its position', () => {
+    const previous = layOutOverlay();
+    const [{label, point}] = previous.annotations.labels;
     const nearbyFeature = createFeature(
       createTown('Zermatt', point.x, point.y),
     );
 
-    const lines = listLines(layOutOverlay({nearbyFeature}, first));
+    const lines = listLabelLines(layOutOverlay({nearbyFeature}, previous));
 
     expect(lines).toContain('Zermatt');
     expect(lines).not.toContain(label.name);
@@ -48,13 +48,13 @@ describe('the nearby feature', () => {
   });
 
   test('takes the highlight from the previous feature', () => {
-    const first = layOutOverlay({
+    const previous = layOutOverlay({
       nearbyFeature: createFeature(createTown('Sion', 400, 400)),
     });
 
     const overlay = layOutOverlay(
       {nearbyFeature: createFeature(createTown('Zermatt', 600, 300))},
-      first,
+      previous,
     );
 
     expect(listHighlights(overlay).map(placed => placed.label.name)).toEqual([

@@ -8,7 +8,7 @@ import {
   createTown,
   getPosition,
   layOutOverlay,
-  listLines,
+  listLabelLines,
   PANEL,
   PROJECTION,
 } from '../../../../test/factories/overlays';
@@ -43,19 +43,19 @@ describe('labels', () => {
     ).toEqual([]);
   });
 
-  test('give way to a lower rank', () => {
+  test('are omitted when they collide with a lower rank number', () => {
     const labels = [
       createTown('Minor', 800, 200, 2),
       createTown('Major', 805, 200, 1),
     ];
 
-    expect(listLines(layOutOverlay({labels}))).toEqual(['Major']);
+    expect(listLabelLines(layOutOverlay({labels}))).toEqual(['Major']);
   });
 
   test('wrap a long name near its middle', () => {
     const labels = [createTown('La Chapelle-Saint-Mesmin-sur-Loire', 800, 200)];
 
-    expect(listLines(layOutOverlay({labels}))).toEqual([
+    expect(listLabelLines(layOutOverlay({labels}))).toEqual([
       'La Chapelle-Saint-',
       'Mesmin-sur-Loire',
     ]);
@@ -70,7 +70,7 @@ describe('labels', () => {
       position: getPosition(x, 300),
     }));
 
-    expect(listLines(layOutOverlay({labels}))).toEqual(['Po']);
+    expect(listLabelLines(layOutOverlay({labels}))).toEqual(['Po']);
   });
 
   test('use the anchor of a sea that the aircraft will not pass over', () => {
@@ -93,16 +93,18 @@ describe('labels', () => {
     const panel = {...PANEL, y: 630};
     const labels = [createTown('Turin', 300, 806)];
 
-    expect(listLines(layOutOverlay({labels, obstacles: [panel]}))).toEqual([]);
+    expect(listLabelLines(layOutOverlay({labels, obstacles: [panel]}))).toEqual(
+      [],
+    );
   });
 
-  test('stand closer together when they are the most important in view', () => {
+  test('may be 45 points apart when they are the most important in view', () => {
     const labels = [
       createTown('Aosta', 800, 200),
       createTown('Zermatt', 800, 245),
     ];
 
-    expect(listLines(layOutOverlay({labels}))).toHaveLength(2);
+    expect(listLabelLines(layOutOverlay({labels}))).toHaveLength(2);
   });
 
   test('take the side away from the route', () => {
@@ -126,7 +128,7 @@ describe('labels', () => {
       },
     ];
 
-    expect(listLines(layOutOverlay({labels, altUnit}))).toEqual([
+    expect(listLabelLines(layOutOverlay({labels, altUnit}))).toEqual([
       'Matterhorn',
       expected,
     ]);

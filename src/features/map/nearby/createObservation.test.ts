@@ -3,7 +3,7 @@ import {createObservation} from './createObservation';
 
 const HIGH_AIRPORT = {...ROME_CIAMPINO, elevationFt: 7800};
 
-function observeAtDestination(state, fixOverrides = {}) {
+function createArrivalObservation(state, fixOverrides = {}) {
   const {lat, lon} = HIGH_AIRPORT;
   const fix = {
     lat,
@@ -21,24 +21,31 @@ function observeAtDestination(state, fixOverrides = {}) {
 }
 
 it('measures the height above the nearer airport', () => {
-  expect(observeAtDestination('airborne').heightFt).toBe(1500);
+  expect(createArrivalObservation('airborne').heightFt).toBe(1500);
 });
 
-it('has no height on the ground, whatever the GPS altitude', () => {
-  expect(observeAtDestination('arrived').heightFt).toBe(0);
+it('has a height of 0 on the ground, whatever the GPS altitude', () => {
+  expect(createArrivalObservation('arrived').heightFt).toBe(0);
 });
 
 it('assumes low flight when the altitude is unknown', () => {
-  expect(observeAtDestination('airborne', {altitudeFt: null}).heightFt).toBe(
-    1000,
-  );
+  expect(
+    createArrivalObservation('airborne', {altitudeFt: null}).heightFt,
+  ).toBe(1000);
 });
 
 it('has no track in a hover', () => {
-  expect(observeAtDestination('airborne', {speedKt: 2}).trackDeg).toBeNull();
+  expect(
+    createArrivalObservation('airborne', {speedKt: 2}).trackDeg,
+  ).toBeNull();
 });
 
-it('names the airport’s city only at the airport', () => {
-  expect(observeAtDestination('arrived').airportCity).toBe('Rome');
-  expect(observeAtDestination('airborne', {lat: 42.2}).airportCity).toBeNull();
+it('names the airport’s city at the airport', () => {
+  expect(createArrivalObservation('arrived').airportCity).toBe('Rome');
+});
+
+it('has no airport city away from the airport', () => {
+  expect(
+    createArrivalObservation('airborne', {lat: 42.2}).airportCity,
+  ).toBeNull();
 });

@@ -86,7 +86,7 @@ describe('sights', () => {
   it.each([
     [41_000, 'Metropolis'],
     [1500, 'Castle'],
-  ])('from %d ft, picks the %s', async (heightFt, name) => {
+  ])('from %d ft, selects the %s', async (heightFt, name) => {
     const labels = [
       CASTLE,
       createCity('Metropolis', offsetPosition(280, 10), 2_000_000),
@@ -98,14 +98,14 @@ describe('sights', () => {
     });
   });
 
-  it('sees a peak 50 NM away from cruise but not from 1,500 ft', async () => {
+  it('finds a peak 50 NM away from cruise but not from 1,500 ft', async () => {
     const labels = [createPeak('Peak', offsetPosition(45, 50))];
 
     expect(await findFeature(labels)).toMatchObject({name: 'Peak'});
     expect(await findFeature(labels, {heightFt: 1500})).toBeNull();
   });
 
-  it('sees a peak across the antimeridian', async () => {
+  it('finds a peak across the antimeridian', async () => {
     const labels = [createPeak('Peak', {lat: -17, lon: -179.8})];
 
     expect(
@@ -113,7 +113,7 @@ describe('sights', () => {
     ).toMatchObject({name: 'Peak'});
   });
 
-  it('ignores labels of other kinds', async () => {
+  it('ignores a country label', async () => {
     const labels = [
       {kind: 'country', name: 'Country', position: offsetPosition(0, 2)},
     ];
@@ -126,7 +126,7 @@ describe('without a sight', () => {
   it.each([
     [41_000, 'Town'],
     [1500, 'Village'],
-  ])('from %d ft, is near the %s', async (heightFt, name) => {
+  ])('from %d ft, selects the %s', async (heightFt, name) => {
     const labels = [
       VILLAGE,
       createCity('Town', offsetPosition(90, 10), 18_000),
@@ -166,7 +166,7 @@ describe('on the ground', () => {
     });
   });
 
-  it('is never over the sea', async () => {
+  it('names the town instead of the sea', async () => {
     expect(
       await findFeature([VILLAGE], {heightFt: 0}, [SEAS, WATER]),
     ).toMatchObject({name: 'Village'});

@@ -24,7 +24,7 @@ describe.each([
     [150, 'right'],
     [180, 'behind'],
   ])(
-    'calls %d° from the track %s on every heading',
+    'classifies %d° from the track as %s on every heading',
     (offsetDeg, expectedSide) => {
       const sides = range(360).map(trackDeg => {
         const target = offsetPosition(trackDeg + offsetDeg, 20, position);
@@ -43,7 +43,7 @@ it.each([
   [0, 'right'],
   [180, 'left'],
 ])(
-  'on track %d°, sees a sight east of the antimeridian on the %s',
+  'on track %d°, locates a sight east of the antimeridian on the %s',
   (trackDeg, expectedSide) => {
     const observation = createCruiseObservation({
       position: {lat: -17, lon: 179.9},
@@ -65,10 +65,13 @@ it('gives no side when the track is unknown', () => {
 it.each([
   [41_000, 'below'],
   [1500, 'right'],
-])('from %d ft, calls a sight 1 NM abeam %s', (heightFt, expectedSide) => {
-  const observation = createCruiseObservation({heightFt});
+])(
+  'from %d ft, classifies a sight 1 NM abeam as %s',
+  (heightFt, expectedSide) => {
+    const observation = createCruiseObservation({heightFt});
 
-  expect(locateSight(offsetPosition(90, 1), observation).side).toBe(
-    expectedSide,
-  );
-});
+    expect(locateSight(offsetPosition(90, 1), observation).side).toBe(
+      expectedSide,
+    );
+  },
+);

@@ -60,7 +60,7 @@ it('drops a feature at once when the position jumps away', async () => {
   ).toBeUndefined();
 });
 
-it('reads no tile until the aircraft has moved a few miles', async () => {
+it('reads no tile after a move of only 4 NM', async () => {
   const {source, selectName} = await startSelection();
   const getTiles = jest.spyOn(source, 'getTiles');
 

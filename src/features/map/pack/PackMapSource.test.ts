@@ -72,7 +72,7 @@ test('reads a tile once for concurrent views', async () => {
   expect(readTile).toHaveBeenCalledTimes(1);
 });
 
-test('evicts the least recently used tile', async () => {
+test('evicts an old tile when the cache is full', async () => {
   const {readTile, source} = createSource();
   const spanDeg = (2 * CACHED_TILE_COUNT * 360) / 2 ** 8;
   await source.getTiles(SION_BBOX, 8);

@@ -42,7 +42,7 @@ async function findUntypedError(packBytes) {
   }
 }
 
-function corruptBytes(bytes) {
+function createCorruptedBytesArbitrary(bytes) {
   const change = fc.tuple(fc.nat(bytes.length - 1), fc.nat(255));
   return fc.array(change, {minLength: 1, maxLength: 6}).map(changes => {
     const corrupted = new Uint8Array(bytes);
@@ -133,27 +133,34 @@ test('refuses a small tile that inflates past the size limit', async () => {
   ).rejects.toMatchObject({code: 'too_large'});
 });
 
-const storeTile = tileBytes => encodePack([[ADDRESS, gzipSync(tileBytes)]]);
+const encodeTilePack = tileBytes =>
+  encodePack([[ADDRESS, gzipSync(tileBytes)]]);
 
 test.each([
   ['arbitrary file', fc.uint8Array({maxLength: 400, size: 'max'})],
-  ['corrupted pack', corruptBytes(storeTile(createTileBytes(ADDRESS)))],
+  [
+    'corrupted pack',
+    createCorruptedBytesArbitrary(encodeTilePack(createTileBytes(ADDRESS))),
+  ],
   [
     'truncated pack',
     fc
       .nat(600)
-      .map(length => storeTile(createTileBytes(ADDRESS)).slice(0, length)),
+      .map(length => encodeTilePack(createTileBytes(ADDRESS)).slice(0, length)),
   ],
   [
     'arbitrary tile',
-    fc.uint8Array({maxLength: 400, size: 'max'}).map(storeTile),
+    fc.uint8Array({maxLength: 400, size: 'max'}).map(encodeTilePack),
   ],
-  ['corrupted tile', corruptBytes(createTileBytes(ADDRESS)).map(storeTile)],
+  [
+    'corrupted tile',
+    createCorruptedBytesArbitrary(createTileBytes(ADDRESS)).map(encodeTilePack),
+  ],
 ])(
   'gives a drawable tile, null or a PackError for any %s',
-  async (_, packs) => {
+  async (_, anyPackBytes) => {
     await fc.assert(
-      fc.asyncProperty(packs, async packBytes => {
+      fc.asyncProperty(anyPackBytes, async packBytes => {
         expect(await findUntypedError(packBytes)).toBeNull();
       }),
       PROPERTY_OPTIONS,

@@ -7,16 +7,16 @@ import {decodeTile} from './decodeTile';
 
 const WORLD_ADDRESS = {zoom: 0, x: 0, y: 0};
 
-const coordinate = fc.integer({min: -64, max: 4160});
-const path = fc
-  .array(fc.tuple(coordinate, coordinate), {minLength: 4})
+const anyCoordinate = fc.integer({min: -64, max: 4160});
+const anyPath = fc
+  .array(fc.tuple(anyCoordinate, anyCoordinate), {minLength: 4})
   .map(points => points.flat());
 
 test.each(['line', 'polygon'])(
   'decodes a %s as the vector-tile package does',
   type => {
     fc.assert(
-      fc.property(fc.array(path, {minLength: 1}), paths => {
+      fc.property(fc.array(anyPath, {minLength: 1}), paths => {
         const bytes = encodeLayers([
           {name: 'shapes', features: [{type, paths}]},
         ]);

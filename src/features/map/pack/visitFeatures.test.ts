@@ -2,20 +2,26 @@ import {yieldToEventLoop} from '@/utils/yieldToEventLoop';
 
 import {visitFeatures} from './visitFeatures';
 
-it('lets other tasks run while it visits a large layer', async () => {
-  const feature = {parts: [{coordinates: new Int16Array(3000)}]};
-  const features = Array(100).fill(feature);
+const FEATURES = Array(100).fill({
+  parts: [{coordinates: new Int16Array(3000)}],
+});
+const TILE = {readFeatures: () => FEATURES};
+
+it('visits every feature of a large layer', async () => {
   const visit = jest.fn();
 
-  const completion = visitFeatures(
-    {readFeatures: () => features},
-    'layer',
-    visit,
-  );
+  await visitFeatures(TILE, 'layer', visit);
+
+  expect(visit).toHaveBeenCalledTimes(FEATURES.length);
+});
+
+it('yields to the event loop while it visits a large layer', async () => {
+  const visit = jest.fn();
+
+  const completion = visitFeatures(TILE, 'layer', visit);
   await yieldToEventLoop();
-  const firstTaskCount = visit.mock.calls.length;
+  const visitCountAtFirstYield = visit.mock.calls.length;
   await completion;
 
-  expect(firstTaskCount).toBeLessThan(10);
-  expect(visit).toHaveBeenCalledTimes(features.length);
+  expect(visitCountAtFirstYield).toBeLessThan(10);
 });

@@ -38,7 +38,7 @@ test('projects only the appended position of a long trail', () => {
   expect(projection.project).toHaveBeenCalledTimes(1);
 });
 
-test('draws an extended trail as it draws the whole', () => {
+test('gives the same paths incrementally as in one pass', () => {
   const previous = projectTrail(null, POSITIONS.slice(0, 1000));
 
   expect(projectTrail(previous, POSITIONS).paths).toEqual(
@@ -46,7 +46,7 @@ test('draws an extended trail as it draws the whole', () => {
   );
 });
 
-test('starts again when the trail was thinned', () => {
+test('reprojects the whole trail after it was thinned', () => {
   const thinned = POSITIONS.filter((_, index) => index % 7 === 0);
 
   expect(projectTrail(projectTrail(null, POSITIONS), thinned).paths).toEqual(

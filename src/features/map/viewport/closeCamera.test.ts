@@ -26,7 +26,7 @@ test('ignores GPS noise while parked', () => {
   expect(camera.to).toBe(CAMERA.to);
 });
 
-test('keeps the picture until the tiles of a distant position are loaded', () => {
+test('keeps the camera until the tiles of a distant position are loaded', () => {
   expect(
     updateCloseCamera(CAMERA, FIT.viewport, createSnapshot(12), TABLET_LAYOUT),
   ).toBe(CAMERA);

@@ -36,7 +36,7 @@ test('shows a radius of about 20 NM from the equator over the pole', () => {
   );
 });
 
-test('asks for new tiles on under 3% of the fixes at 480 kt', () => {
+test('changes the viewport on under 3% of the fixes at 480 kt', () => {
   const fits = listFits(
     sampleGreatCircle({lat: 48, lon: 4}, {lat: 45, lon: 9}, 480 / 3600),
   );

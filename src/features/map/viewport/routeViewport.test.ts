@@ -52,7 +52,7 @@ describe.each([
   });
 
   test.each(ROUTES)(
-    'draws the ends of %s well apart',
+    'projects the endpoints of %s over 200 points apart',
     (_, origin, destination) => {
       const fit = updateRouteFit(null, {...INPUT, layout, origin, destination});
 
@@ -66,15 +66,15 @@ describe.each([
 
 test('keeps one viewport for a flight along the route', () => {
   const route = sampleGreatCircle(LONDON, ROME, 5);
-  const first = updateRouteFit(null, INPUT);
+  const initialFit = updateRouteFit(null, INPUT);
 
-  const last = route.reduce(
+  const finalFit = route.reduce(
     (fit, position, index) =>
       updateRouteFit(fit, {...INPUT, position, trail: route.slice(0, index)}),
-    first,
+    initialFit,
   );
 
-  expect(last.viewport).toBe(first.viewport);
+  expect(finalFit.viewport).toBe(initialFit.viewport);
 });
 
 test('fits an aircraft that is off route', () => {
@@ -96,7 +96,7 @@ test('fits a detour that was flown while the page was hidden', () => {
   expect(listHiddenPositions([MADRID], fit)).toEqual([]);
 });
 
-test('fits only a few times while the aircraft flies 700 NM off route', () => {
+test('creates fewer than 8 viewports while the aircraft flies 700 NM off route', () => {
   const viewports = new Set();
   let fit = updateRouteFit(null, INPUT);
 
