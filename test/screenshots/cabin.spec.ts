@@ -59,7 +59,7 @@ defineScenario(
     await app.downloadRegion('Europe');
     await app.loadSampleData();
     await app.startPausedFlight('EGLF', 'LIRA');
-    await captureState('display-welcome', MAP_RENDER_DELAY_MS);
+    await captureState('display-welcome', {renderDelayMs: MAP_RENDER_DELAY_MS});
     await app.seekFlight(50);
     await app.waitForDisplayPage('Crew page');
     await captureState('display-crew');
@@ -68,3 +68,29 @@ defineScenario(
     await captureState('display-arrival_picture');
   },
 );
+
+defineScenario('destination weather', ['tablet'], async (app, captureState) => {
+  const metarLabel = 'Destination METAR (optional)';
+  await app.setTime('2027-06-21T10:30:00Z');
+  await app.downloadRegion('Europe');
+  await app.setDevice({network: 'offline', playbackRate: 0});
+  await app.pressButton('Start Flight');
+  await app.chooseRoute('EGLF', 'LIRA');
+
+  await app.enterText(
+    metarLabel,
+    'LIRA 211020Z 24012KT 9999 FEW030 27/16 Q1015',
+  );
+  await captureState('flight_setup-metar', {
+    scrollTarget: app.page.getByText(/^Observed at/),
+  });
+  await app.enterText(metarLabel, 'EGLF 211020Z 24012KT CAVOK 19/11 Q1018');
+  await captureState('flight_setup-metar_error', {
+    scrollTarget: app.page.getByText(/^That METAR is for/),
+  });
+
+  await app.enterText(metarLabel, '');
+  await app.pressButton('Start');
+  await app.waitForText('Weather unavailable');
+  await captureState('display-weather_unavailable');
+});

@@ -14,9 +14,9 @@ defineScenario(
     await captureState('display-on_ground');
     await app.seekFlight(58);
     await app.lockPage('Far');
-    await captureState('display-route', MAP_RENDER_DELAY_MS);
+    await captureState('display-route', {renderDelayMs: MAP_RENDER_DELAY_MS});
     await app.lockPage('Close');
-    await captureState('display-close', MAP_RENDER_DELAY_MS);
+    await captureState('display-close', {renderDelayMs: MAP_RENDER_DELAY_MS});
     await app.lockPage('Info');
     await captureState('display-info');
 
@@ -29,7 +29,7 @@ defineScenario(
 
     await app.seekFlight(100);
     await app.waitForDisplayPage('Arrival summary');
-    await captureState('display-arrived', MAP_RENDER_DELAY_MS);
+    await captureState('display-arrived', {renderDelayMs: MAP_RENDER_DELAY_MS});
     await app.longPressDisplay();
     await app.pressButton('End flight');
     await captureState('display-end_flight');
@@ -48,7 +48,7 @@ defineScenario(
     await app.startPausedFlight('KTEB', 'EGLF');
     await app.seekFlight(45);
     await app.lockPage('Far');
-    await captureState('display-globe', MAP_RENDER_DELAY_MS);
+    await captureState('display-globe', {renderDelayMs: MAP_RENDER_DELAY_MS});
   },
 );
 
@@ -61,7 +61,7 @@ defineScenario(
     await app.startPausedFlight('LPPT', 'LGAV');
     await app.seekFlight(35);
     await app.lockPage('Far');
-    await captureState('display-night', MAP_RENDER_DELAY_MS);
+    await captureState('display-night', {renderDelayMs: MAP_RENDER_DELAY_MS});
   },
 );
 

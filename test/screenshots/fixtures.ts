@@ -27,10 +27,14 @@ export function defineScenario(title, deviceTypes, driveApp) {
       appTest(title, async ({app, page}) => {
         await driveApp(
           app,
-          async (stateName, renderDelayMs = DEFAULT_RENDER_DELAY_MS) => {
+          async (
+            stateName,
+            {renderDelayMs = DEFAULT_RENDER_DELAY_MS, scrollTarget} = {},
+          ) => {
             for (const [deviceName, viewport] of viewports) {
               await page.setViewportSize(viewport);
               await page.waitForTimeout(renderDelayMs);
+              await scrollTarget?.scrollIntoViewIfNeeded();
               await page.screenshot({
                 path: `screenshots/${stateName}-${deviceName}.png`,
                 style: '#controls {visibility: hidden}',

@@ -21,7 +21,9 @@ defineScenario(
     await app.chooseRoute('EGLF', 'EGLF');
     await captureState('flight_setup-same_airport');
     await app.chooseRoute('EGLF', 'OMDB');
-    await captureState('flight_setup-outside_map', GLOBE_RENDER_DELAY_MS);
+    await captureState('flight_setup-outside_map', {
+      renderDelayMs: GLOBE_RENDER_DELAY_MS,
+    });
     await app.chooseRoute('EGLF', 'LIRA');
     await captureState('flight_setup-ready');
     await app.setDevice({locationPermission: 'denied'});
