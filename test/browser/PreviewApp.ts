@@ -120,6 +120,7 @@ export class PreviewApp {
     await this.longPressDisplay();
     await this.chooseOption(optionName);
     await this.pressButton('Close');
+    await expect(this.page.getByText('Page lock')).toHaveCount(0);
   }
 
   private async toggleControls() {

@@ -45,8 +45,15 @@ test('Display Mode has no serious accessibility finding', async ({
 }) => {
   await app.setDevice({playbackRate: 0});
   await app.seekFlight(58);
-  for (const pageLock of ['Far', 'Close', 'Info']) {
+  const pageNames = {
+    Far: 'Route view',
+    Close: 'Close view',
+    Info: 'Flight Info',
+  };
+  for (const [pageLock, pageName] of Object.entries(pageNames)) {
     await app.lockPage(pageLock);
+    // Contrast is measured once the page has faded in.
+    await app.waitForDisplayPage(pageName);
     await expectAccessible(page);
   }
 });
