@@ -23,13 +23,13 @@ export function useFlightActions() {
   const getBriefingUtterance = useSetAtom(getBriefingUtteranceAtom);
   const runAction = useGuardedAction();
   const {settings, updateSettings} = useSettings();
-  const {speakingId, speak, stop} = useSpeechControls();
+  const {speakingId, speakUtterance, stop} = useSpeechControls();
 
   /** Plays even when the slot is switched off or the device is muted. */
   function playBriefing(slot: BriefingSlot) {
     const utterance = getBriefingUtterance(slot);
     if (utterance) {
-      speak(utterance);
+      speakUtterance(utterance);
     } else {
       showToast(t('briefings.nothingToSay'));
     }

@@ -16,7 +16,7 @@ export function useSpeechControls() {
   const enqueueSpeech = useSetAtom(enqueueSpeechAtom);
   const stop = useSetAtom(stopSpeechAtom);
 
-  function speak(utterance: Utterance) {
+  function speakUtterance(utterance: Utterance) {
     stop();
     enqueueSpeech({
       ...utterance,
@@ -24,5 +24,5 @@ export function useSpeechControls() {
     });
   }
 
-  return {speakingId, speak, stop};
+  return {speakingId, speakUtterance, stop};
 }

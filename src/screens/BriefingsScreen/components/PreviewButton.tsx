@@ -27,7 +27,7 @@ export function PreviewButton({slot, control}: Props) {
   const {clock} = useServices();
   const {altUnit} = useSettings().settings.units;
   const {text, voiceId} = useWatch({control, name: slot});
-  const {speakingId, speak, stop} = useSpeech();
+  const {speakingId, speakUtterance, stop} = useSpeech();
   const isSpeaking = speakingId === slot;
   const action = isSpeaking ? 'stop' : 'preview';
 
@@ -37,7 +37,7 @@ export function PreviewButton({slot, control}: Props) {
     if (spokenText === '') {
       showToast(t('briefings.nothingToSay'));
     } else {
-      speak({id: slot, text: spokenText, voiceId});
+      speakUtterance({id: slot, text: spokenText, voiceId});
     }
   }
 

@@ -13,12 +13,16 @@ const SPEECH_ID = 'speakerTest';
 
 export function SpeakerTestRow() {
   const {t} = useTranslation();
-  const {speakingId, speak, stop} = useSpeech();
+  const {speakingId, speakUtterance, stop} = useSpeech();
   const {voiceId} = useAtomValue(briefingsAtom).departure;
   const isSpeaking = speakingId === SPEECH_ID;
 
   const startTest = () =>
-    speak({id: SPEECH_ID, text: t('flightSetup.speaker.spokenText'), voiceId});
+    speakUtterance({
+      id: SPEECH_ID,
+      text: t('flightSetup.speaker.spokenText'),
+      voiceId,
+    });
 
   return (
     <View className="flex-row flex-wrap items-center gap-3">
