@@ -50,3 +50,12 @@ it('does not throw when the store is full', () => {
   services.keyValueStore.isFull = true;
   expect(() => store.set(logErrorAtom, 'crew.save', new Error())).not.toThrow();
 });
+
+it('does not throw when the store is unreadable', () => {
+  jest.spyOn(services.keyValueStore, 'getString').mockImplementation(() => {
+    throw new Error();
+  });
+  expect(() =>
+    createAppStore(services).set(logErrorAtom, 'app.render', new Error()),
+  ).not.toThrow();
+});

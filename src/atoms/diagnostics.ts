@@ -26,21 +26,20 @@ export const errorLogAtom = createRecordAtom(
 export const logErrorAtom = atom(
   null,
   (get, set, operation: string, error: unknown) => {
-    if (!get(settingsAtom).diagnostics) {
-      return;
-    }
     const entry = {
       loggedAt: get(servicesAtom).clock.getTimeMs(),
       operation,
       errorName: error instanceof Error ? error.name : typeof error,
     };
     try {
-      set(
-        errorLogAtom,
-        [...get(errorLogAtom), entry].slice(-MAX_LOG_ENTRY_COUNT),
-      );
+      if (get(settingsAtom).diagnostics) {
+        set(
+          errorLogAtom,
+          [...get(errorLogAtom), entry].slice(-MAX_LOG_ENTRY_COUNT),
+        );
+      }
     } catch {
-      // The caller is already handling a failure, which may be a full store.
+      // The caller is already handling a failure, which may be a full or unreadable store.
     }
   },
 );
