@@ -18,6 +18,10 @@ export interface PreviewSettings {
   isUnplugged: boolean;
   freeSpaceGb: number;
   network: 'online' | 'slow' | 'offline';
+  /** The key-value store. */
+  storage: 'available' | 'full' | 'unreadable';
+  /** Speech, keychain, camera capture, photo library and sharing. */
+  systemServices: 'available' | 'slow' | 'failing';
 }
 
 const DEFAULT_PREVIEW_SETTINGS: PreviewSettings = {
@@ -29,6 +33,8 @@ const DEFAULT_PREVIEW_SETTINGS: PreviewSettings = {
   isUnplugged: false,
   freeSpaceGb: 41.2,
   network: 'online',
+  storage: 'available',
+  systemServices: 'available',
 };
 
 const overridesAtom = atomWithStorage<Partial<PreviewSettings>>(

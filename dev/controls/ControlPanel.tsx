@@ -84,6 +84,16 @@ export function ControlPanel({services, fixPlayer}: Props) {
             name="network"
             options={['online', 'slow', 'offline']}
           />
+          <SettingSelect
+            label="Storage"
+            name="storage"
+            options={['available', 'full', 'unreadable']}
+          />
+          <SettingSelect
+            label="System services"
+            name="systemServices"
+            options={['available', 'slow', 'failing']}
+          />
           <button onClick={restartWithSampleData}>Load sample data</button>
           {activityLog.map((message, index) => (
             <p key={index}>{message}</p>

@@ -8,6 +8,7 @@ import {
   renderSampleImage,
   SAMPLE_IMAGE_URLS,
 } from '../sampleData/renderSampleImage';
+import {simulateSystemCall} from './simulateSystemCall';
 
 const SCENE_URLS = {
   front: SAMPLE_IMAGE_URLS.firstOfficer,
@@ -16,7 +17,10 @@ const SCENE_URLS = {
 
 export function FakeCameraView({ref, facing, onUnavailable}: CameraViewProps) {
   useImperativeHandle(ref, () => ({
-    capturePhoto: () => renderSampleImage(SCENE_URLS[facing]),
+    async capturePhoto() {
+      await simulateSystemCall('capturePhoto');
+      return renderSampleImage(SCENE_URLS[facing]);
+    },
   }));
 
   useEffect(() => {

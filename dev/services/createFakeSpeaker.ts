@@ -1,6 +1,7 @@
 import type {Speaker, Voice} from '@/services/Speaker';
 
 import {logActivity} from '../activityLog';
+import {simulateSystemCall} from './simulateSystemCall';
 
 const SPEECH_MS_PER_CHARACTER = 70;
 
@@ -14,7 +15,8 @@ const VOICES: Voice[] = [
 export function createFakeSpeaker(): Speaker {
   let finishSpeech = () => {};
   return {
-    speak(text, voiceId) {
+    async speak(text, voiceId) {
+      await simulateSystemCall('speak');
       logActivity(`Spoke: ${text}`);
       const utterance = new SpeechSynthesisUtterance(text);
       utterance.lang = VOICES.find(({id}) => id === voiceId)?.language ?? 'en';
@@ -28,7 +30,10 @@ export function createFakeSpeaker(): Speaker {
       speechSynthesis.cancel();
       finishSpeech();
     },
-    listVoices: async () => VOICES,
+    async listVoices() {
+      await simulateSystemCall('listVoices');
+      return VOICES;
+    },
     openVoiceSettings: async () => logActivity('Opened the voice settings'),
   };
 }

@@ -11,10 +11,11 @@ import {
   subscribeToPreviewSettings,
 } from '../previewSettings';
 import {createFakeFileStore} from './createFakeFileStore';
-import {createFakeKeyValueStore} from './createFakeKeyValueStore';
 import {createFakeSpeaker} from './createFakeSpeaker';
 import {FakeCameraView} from './FakeCameraView';
 import {fakeImagePicker} from './fakeImagePicker';
+import {fakeSecretStore} from './fakeSecretStore';
+import {simulateSystemCall} from './simulateSystemCall';
 
 const FAKE_WEATHER = {tempC: 18, sky: 'clear', windDirDeg: 270, windKt: 8};
 
@@ -22,7 +23,6 @@ export async function createPreviewServices(
   keyValueStore: KeyValueStore,
   locationSource: LocationSource,
 ): Promise<Services> {
-  const secrets = createFakeKeyValueStore('secret/');
   return {
     CameraView: FakeCameraView,
     clock: systemClock,
@@ -65,16 +65,16 @@ export async function createPreviewServices(
         logActivity(`Brightness: ${levelPercent}%`),
       restoreBrightness: async () => logActivity('Brightness restored'),
     },
-    secretStore: {
-      getSecret: async key => secrets.getString(key) ?? null,
-      setSecret: async (key, value) => secrets.set(key, value),
-      removeSecret: async key => secrets.remove(key),
-    },
+    secretStore: fakeSecretStore,
     sharing: {
-      shareText: async (title, text) =>
-        logActivity(`Shared “${title}”: ${text}`),
-      composeMail: async (address, subject) =>
-        logActivity(`Mail to ${address}: ${subject}`),
+      async shareText(title, text) {
+        await simulateSystemCall('shareText');
+        logActivity(`Shared “${title}”: ${text}`);
+      },
+      async composeMail(address, subject) {
+        await simulateSystemCall('composeMail');
+        logActivity(`Mail to ${address}: ${subject}`);
+      },
     },
     speaker: createFakeSpeaker(),
     weatherSource: {

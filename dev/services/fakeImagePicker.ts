@@ -1,5 +1,7 @@
 import type {ImagePicker} from '@/services/ImagePicker';
 
+import {simulateSystemCall} from './simulateSystemCall';
+
 function chooseFile(): Promise<File | undefined> {
   return new Promise(resolve => {
     const input = document.createElement('input');
@@ -17,6 +19,7 @@ export const fakeImagePicker: ImagePicker = {
     if (!file) {
       return null;
     }
+    await simulateSystemCall('pickImage');
     const image = await createImageBitmap(file);
     const scale = Math.min(1, maxSizePx / Math.max(image.width, image.height));
     const canvas = new OffscreenCanvas(

@@ -3,9 +3,10 @@ import {test as baseTest, expect} from '@playwright/test';
 
 import {PreviewApp} from './PreviewApp';
 
-/** Opens a fresh installation, and fails the test on any console error. */
+/** Opens a fresh installation, and fails the test on any unexpected console error. */
 export const test = baseTest.extend({
-  app: async ({page}, runTest) => {
+  expectedErrors: [[], {option: true}],
+  app: async ({page, expectedErrors}, runTest) => {
     const errors = [];
     page.on('pageerror', error => errors.push(error.message));
     page.on('console', message => {
@@ -17,7 +18,7 @@ export const test = baseTest.extend({
     await page.routeWebSocket(/.*/, () => {});
     await page.goto('/');
     await runTest(new PreviewApp(page));
-    expect(errors).toEqual([]);
+    expect(errors).toEqual(expectedErrors);
   },
 });
 
