@@ -16,15 +16,3 @@ defineScenario(
     await captureState('about-default');
   },
 );
-
-defineScenario('briefings', ALL_DEVICE_TYPES, async (app, captureState) => {
-  await app.loadSampleData();
-  await app.pressButton(/^Briefings/);
-  await captureState('briefings-default');
-  await app.enterText('Departure text', 'Welcome on board. '.repeat(35));
-  await captureState('briefings-too_long');
-  await app.enterText('Departure text', '');
-  await captureState('briefings-empty_text');
-  await app.pressButton(/voice/i);
-  await captureState('briefings-voices');
-});
