@@ -1,3 +1,5 @@
+import {range} from 'd3-array';
+
 import {HOUR_MS, MINUTE_MS, SECOND_MS} from '@/constants/time';
 
 import {createFix, createRoutePlan} from '../../../test/factories/flights';
@@ -40,12 +42,24 @@ describe('dropping', () => {
     ['has a non-finite latitude', createFixAt(6, {lat: NaN})],
     ['has a longitude out of range', createFixAt(6, {lon: 359})],
     ['implies an impossible jump', createFixAt(6, {remainingNm: 190})],
+    [
+      'spikes in speed and altitude',
+      createFixAt(6, {speedKt: 600, altitudeFt: 900}),
+    ],
   ])('drops a fix that %s', (_, fix) => {
     expect(listAcceptance([createFixAt(5), fix, createFixAt(7)])).toEqual([
       true,
       false,
       true,
     ]);
+  });
+
+  it.each([
+    ['speed', {speedKt: 600}],
+    ['altitude', {altitudeFt: 900}],
+  ])('accepts a fix that spikes in %s alone', (_, spike) => {
+    const fixes = [createFixAt(0), createFixAt(1, spike)];
+    expect(listAcceptance(fixes)).toEqual([true, true]);
   });
 
   it('accepts a step across the antimeridian', () => {
@@ -122,6 +136,26 @@ describe('unknown values', () => {
   it('reads a constant zero speed as unknown after a long outage in flight', () => {
     const fixes = [0, 900].map(second => createFixAt(second, {speedKt: 0}));
     expect(getLastResult(fixes).speedKt).toBeNull();
+  });
+
+  it('derives the speed of a source that updates its position every 4 s', () => {
+    const fixes = range(57).map(second =>
+      createFixAt(second - (second % 4), {
+        t: STARTED_AT + second * SECOND_MS,
+        speedMs: null,
+      }),
+    );
+    expect(getLastResult(fixes).speedKt).toBeCloseTo(360);
+  });
+
+  it('derives a standstill from a position that stays the same', () => {
+    const fixes = range(20).map(second =>
+      createFixAt(Math.min(second, 5), {
+        t: STARTED_AT + second * SECOND_MS,
+        speedMs: null,
+      }),
+    );
+    expect(getLastResult(fixes).speedKt).toBe(0);
   });
 
   it('derives no speed from a displacement within the accuracy', () => {

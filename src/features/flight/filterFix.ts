@@ -1,22 +1,15 @@
 import {mean} from 'd3-array';
 
-import {HOUR_MS} from '@/constants/time';
 import type {NormalizedFix} from '@/models/FlightCheckpoint';
 import type {PositionFix} from '@/models/PositionFix';
-import {calculateDistanceNm} from '@/utils/geo';
 
-import {calculateUncertaintyNm, deriveMotion} from './deriveMotion';
+import {deriveMotion} from './deriveMotion';
 import {isSpeedAbove} from './fixConditions';
+import {canFollow, isStaleRepeat} from './fixPlausibility';
 import {normalizeFix} from './normalizeFix';
-import {
-  CONFIRMATION_FIX_COUNT,
-  MAX_PLAUSIBLE_SPEED_KT,
-  SPEED_WINDOW_MS,
-} from './thresholds';
+import {CONFIRMATION_FIX_COUNT, SPEED_WINDOW_MS} from './thresholds';
 
 const SMOOTHING_FIX_COUNT = 5;
-/** Allows for timestamp jitter between fixes that are a fraction of a second apart. */
-const JUMP_TOLERANCE_NM = 0.1;
 
 /** Both lists are oldest first. */
 export interface FixFilter {
@@ -40,19 +33,6 @@ export const EMPTY_FIX_FILTER: FixFilter = {
   wasSpeedReported: false,
 };
 
-function canFollow(fix: NormalizedFix, earlierFixes: NormalizedFix[]): boolean {
-  const reference = earlierFixes.at(-1);
-  if (reference === undefined) {
-    return true;
-  }
-  const elapsedMs = fix.t - reference.t;
-  const maxDistanceNm =
-    (MAX_PLAUSIBLE_SPEED_KT * elapsedMs) / HOUR_MS +
-    calculateUncertaintyNm(reference, fix) +
-    JUMP_TOLERANCE_NM;
-  return elapsedMs > 0 && calculateDistanceNm(reference, fix) <= maxDistanceNm;
-}
-
 function acceptFix(
   fix: NormalizedFix,
   {acceptedFixes: earlierFixes, wasSpeedReported}: FixFilter,
@@ -75,14 +55,14 @@ function acceptFix(
   };
 }
 
-/** Drops a fix that is invalid, cached from before `startedAt`, out of order or an impossible jump. */
+/** Drops a fix that is invalid, stale, cached from before `startedAt`, out of order or an impossible jump. */
 export function filterFix(
   filter: FixFilter,
   positionFix: PositionFix,
   startedAt: number,
 ): FilterResult {
   const fix = normalizeFix(positionFix);
-  if (fix === null) {
+  if (fix === null || isStaleRepeat(fix, filter.acceptedFixes)) {
     return {filter, fix: null};
   }
   const isCached = filter.acceptedFixes.length === 0 && fix.t < startedAt;
