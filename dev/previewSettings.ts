@@ -19,7 +19,7 @@ export interface PreviewSettings {
   freeSpaceGb: number;
   network: 'online' | 'slow' | 'offline';
   /** The key-value store. */
-  storage: 'available' | 'full' | 'unreadable';
+  storage: 'available' | 'full';
   /** Speech, keychain, camera capture, photo library and sharing. */
   systemServices: 'available' | 'slow' | 'failing';
 }

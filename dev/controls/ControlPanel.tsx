@@ -87,7 +87,7 @@ export function ControlPanel({services, fixPlayer}: Props) {
           <SettingSelect
             label="Storage"
             name="storage"
-            options={['available', 'full', 'unreadable']}
+            options={['available', 'full']}
           />
           <SettingSelect
             label="System services"

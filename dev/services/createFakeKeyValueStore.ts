@@ -4,12 +4,7 @@ import {getPreviewSettings} from '../previewSettings';
 
 export function createFakeKeyValueStore(keyPrefix: string): KeyValueStore {
   return {
-    getString(key) {
-      if (getPreviewSettings().storage === 'unreadable') {
-        throw new Error(`The simulated storage is unreadable: key=${key}`);
-      }
-      return localStorage.getItem(keyPrefix + key) ?? undefined;
-    },
+    getString: key => localStorage.getItem(keyPrefix + key) ?? undefined,
     getAllKeys: () =>
       Object.keys(localStorage)
         .filter(key => key.startsWith(keyPrefix))
