@@ -2,8 +2,8 @@ import {screen} from '@testing-library/react-native';
 
 import {pressButton, renderApp} from '../renderApp';
 
-jest.mock('@/screens/HelpScreen', () => ({
-  HelpScreen() {
+jest.mock('@/screens/SettingsScreen', () => ({
+  SettingsScreen() {
     throw new Error('Simulated render error');
   },
 }));
@@ -12,7 +12,7 @@ beforeEach(async () => {
   // React logs each error that a boundary catches.
   jest.spyOn(console, 'error').mockImplementation();
   await renderApp();
-  await pressButton(/^Help/);
+  await pressButton(/^Settings/);
 });
 
 it('replaces a screen that throws with an error message', () => {

@@ -12,14 +12,14 @@ defineScenario(
   'a render error',
   ALL_DEVICE_TYPES,
   async (app, captureState) => {
-    await app.page.route('**/HelpScreen.tsx*', route =>
+    await app.page.route('**/SettingsScreen.tsx*', route =>
       route.fulfill({
         contentType: 'text/javascript',
-        body: `export function HelpScreen() { throw new Error('${ERROR_MESSAGE}'); }`,
+        body: `export function SettingsScreen() { throw new Error('${ERROR_MESSAGE}'); }`,
       }),
     );
     await app.page.reload();
-    await app.pressButton(/^Help/);
+    await app.pressButton(/^Settings/);
     await app.waitForText('Something went wrong');
     await captureState('error_boundary-default');
     await app.pressButton('Reopen Cabin Atlas');
