@@ -45,6 +45,11 @@ textarea {
   outline: none;
 }
 
+/* A phone's multiline input grows with its text. */
+textarea {
+  field-sizing: content;
+}
+
 /* A phone composites a transformed view without repainting it. Chromium needs this hint. */
 [data-testid='panning-plane'] {
   will-change: transform;

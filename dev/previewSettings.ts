@@ -22,6 +22,7 @@ export interface PreviewSettings {
   storage: 'available' | 'full';
   /** Speech, keychain, camera capture, photo library and sharing. */
   systemServices: 'available' | 'slow' | 'failing';
+  hasVoices: boolean;
 }
 
 const DEFAULT_PREVIEW_SETTINGS: PreviewSettings = {
@@ -35,6 +36,7 @@ const DEFAULT_PREVIEW_SETTINGS: PreviewSettings = {
   network: 'online',
   storage: 'available',
   systemServices: 'available',
+  hasVoices: true,
 };
 
 const overridesAtom = atomWithStorage<Partial<PreviewSettings>>(

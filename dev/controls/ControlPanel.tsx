@@ -94,6 +94,11 @@ export function ControlPanel({services, fixPlayer}: Props) {
             name="systemServices"
             options={['available', 'slow', 'failing']}
           />
+          <SettingSelect
+            label="Voices installed"
+            name="hasVoices"
+            options={[true, false]}
+          />
           <button onClick={restartWithSampleData}>Load sample data</button>
           {activityLog.map((message, index) => (
             <p key={index}>{message}</p>
