@@ -19,6 +19,8 @@ interface Props {
   children: ReactNode;
   /** False for content with its own list: the sheet then takes its full height and sets no gutter. */
   isScrollable?: boolean;
+  /** Widens the sheet for content in two columns. */
+  hasColumns?: boolean;
   /** Stays in view below the scrolling content. */
   footer?: ReactNode;
   /** Called for every touch inside the sheet, including those on its controls. */
@@ -35,6 +37,7 @@ export function BottomSheet({
   onClose,
   children,
   isScrollable = true,
+  hasColumns,
   footer,
   onTouchStart,
 }: Props) {
@@ -83,7 +86,8 @@ export function BottomSheet({
               onTouchStart={onTouchStart}
               className={twJoin(
                 'w-full shrink overflow-hidden bg-white',
-                hasSideHeader ? 'max-w-[700px] flex-row' : 'max-w-[520px]',
+                hasSideHeader || hasColumns ? 'max-w-[750px]' : 'max-w-[520px]',
+                hasSideHeader && 'flex-row',
                 isLarge ? 'rounded-[20px]' : 'rounded-t-[20px]',
                 !isScrollable && 'h-[760px]',
               )}

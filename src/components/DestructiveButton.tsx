@@ -6,7 +6,12 @@ import {ConfirmSheet} from './ConfirmSheet';
 
 interface Props {
   label: string;
-  confirmation: {title: string; message: string; confirmLabel: string};
+  confirmation: {
+    title: string;
+    message: string;
+    confirmLabel: string;
+    cancelLabel?: string;
+  };
   onConfirm: () => void;
   icon?: LucideIcon;
   isDisabled?: boolean;
