@@ -1,23 +1,33 @@
 import {View} from 'react-native';
+import {twJoin} from 'tailwind-merge';
 
 import {Text} from '@/components/Text';
+import {useWindowLayout} from '@/hooks/useWindowLayout';
 import {joinQuantity, type Quantity} from '@/utils/formatQuantity';
 
 interface Props {
   figures: {label: string; quantity: Quantity}[];
 }
 
+/** A narrow window gets one line per figure. */
 export function FigureRow({figures}: Props) {
+  const {isNarrow} = useWindowLayout();
   return (
-    <View className="flex-row flex-wrap gap-x-4 gap-y-2 rounded-xl bg-gray-50 px-4 py-3">
+    <View
+      className={twJoin(
+        'gap-x-3 gap-y-1 rounded-xl bg-gray-50 px-4 py-3',
+        !isNarrow && 'flex-row flex-wrap',
+      )}>
       {figures.map(({label, quantity}) => (
         <View
           key={label}
           accessible
           role="group"
           aria-label={`${label}: ${joinQuantity(quantity)}`}
-          className="grow">
-          <Text className="text-xs text-gray-600">{label}</Text>
+          className={
+            isNarrow ? 'flex-row items-center justify-between gap-3' : 'grow'
+          }>
+          <Text className="shrink text-xs text-gray-600">{label}</Text>
           <View className="flex-row items-baseline gap-1">
             <Text className="font-bold text-xl">{quantity.value}</Text>
             <Text className="font-medium text-xs text-gray-600">

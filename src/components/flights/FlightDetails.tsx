@@ -1,7 +1,6 @@
 import {View} from 'react-native';
 import {twJoin} from 'tailwind-merge';
 
-import {useWindowLayout} from '@/hooks/useWindowLayout';
 import type {PastFlight} from '@/models/Flight';
 
 import {DeleteFlightButton} from './DeleteFlightButton';
@@ -10,14 +9,12 @@ import {PastFlightMap} from './PastFlightMap';
 
 interface Props {
   flight: PastFlight;
+  isSideBySide?: boolean;
   onDeleted?: () => void;
 }
 
 /** The map takes the space that the facts leave. */
-export function FlightDetails({flight, onDeleted}: Props) {
-  const {isLandscape, isLarge} = useWindowLayout();
-  const isSideBySide = isLandscape && !isLarge;
-
+export function FlightDetails({flight, isSideBySide, onDeleted}: Props) {
   return (
     <View className={twJoin('grow gap-5', isSideBySide && 'flex-row')}>
       <PastFlightMap flight={flight} />

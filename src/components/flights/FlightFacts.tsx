@@ -16,6 +16,7 @@ import type {PastFlight} from '@/models/Flight';
 
 import {AirportTimeRow} from './AirportTimeRow';
 import {FigureRow} from './FigureRow';
+import {RouteHeading} from './RouteHeading';
 
 const FIGURE_NAMES = ['duration', 'distance', 'peakAltitude'] as const;
 
@@ -26,14 +27,17 @@ export function FlightFacts({flight}: {flight: PastFlight}) {
 
   return (
     <View className="gap-3">
-      <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
-        <Text role="heading" className="font-bold text-lg">
-          {formatFlightDate(flight, 'dddd D MMMM YYYY')}
-        </Text>
-        <Badge
-          label={t(`flights.outcome.${outcome}`)}
-          tone={outcome === 'arrived' ? 'success' : 'neutral'}
-        />
+      <View className="gap-0.5">
+        <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
+          <Text className="text-sm text-gray-600">
+            {formatFlightDate(flight, 'ddd D MMMM YYYY')}
+          </Text>
+          <Badge
+            label={t(`flights.outcome.${outcome}`)}
+            tone={outcome === 'arrived' ? 'success' : 'neutral'}
+          />
+        </View>
+        <RouteHeading plan={flight} />
       </View>
       {outcome === 'not_flown' ? (
         <Notice tone="info" message={t('flights.notFlownMessage')} />

@@ -7,7 +7,7 @@ import {pastFlightsAtom} from '@/atoms/flightHistory';
 import {FlightDetails} from '@/components/flights/FlightDetails';
 import {Screen} from '@/components/Screen';
 import {StateMessage} from '@/components/StateMessage';
-import {getRouteNames} from '@/features/airports/getDisplayCity';
+import {useWindowLayout} from '@/hooks/useWindowLayout';
 import type {RouteProps} from '@/navigation/routeParams';
 
 export function FlightDetailScreen({
@@ -15,6 +15,7 @@ export function FlightDetailScreen({
   route,
 }: RouteProps<'FlightDetail'>) {
   const {t} = useTranslation();
+  const {isLandscape} = useWindowLayout();
   const flights = useAtomValue(pastFlightsAtom);
   // Held in state, so that a deleted flight stays visible while the screen closes.
   const [flight] = useState(() =>
@@ -23,7 +24,7 @@ export function FlightDetailScreen({
 
   if (flight === undefined) {
     return (
-      <Screen title={t('flights.title')}>
+      <Screen title={t('flights.detailTitle')}>
         <StateMessage
           icon={SearchX}
           title={t('flights.missing.title')}
@@ -33,8 +34,12 @@ export function FlightDetailScreen({
     );
   }
   return (
-    <Screen title={t('flights.route', getRouteNames(flight))}>
-      <FlightDetails flight={flight} onDeleted={navigation.goBack} />
+    <Screen title={t('flights.detailTitle')}>
+      <FlightDetails
+        flight={flight}
+        isSideBySide={isLandscape}
+        onDeleted={navigation.goBack}
+      />
     </Screen>
   );
 }

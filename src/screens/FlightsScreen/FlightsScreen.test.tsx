@@ -68,6 +68,12 @@ it('marks a flight that never took off', async () => {
   expect(screen.getByText('Not flown')).toBeOnTheScreen();
 });
 
+it('marks a flight that ended before its arrival', async () => {
+  await openFlights([{arrivedAt: null}]);
+
+  expect(screen.getByText(/^Ended early/)).toBeOnTheScreen();
+});
+
 it('gives the stored trail to the map of the detail screen', async () => {
   const services = createFakeServices();
   const point = {lat: 48, lon: 5, altitudeFt: 41_000, flownDistanceNm: 300};
@@ -99,5 +105,5 @@ it('shows the next flight beside the list after a deletion on a tablet', async (
   await pressButton('Delete flight');
   await pressButton('Delete');
 
-  expect(screen.getByText('Tuesday 20 April 2027')).toBeOnTheScreen();
+  expect(screen.getByText('Tue 20 April 2027')).toBeOnTheScreen();
 });

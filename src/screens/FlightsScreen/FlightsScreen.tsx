@@ -12,7 +12,7 @@ import {NoFlightsMessage} from './components/NoFlightsMessage';
 
 export function FlightsScreen({navigation}: RouteProps<'Flights'>) {
   const {t} = useTranslation();
-  const {isWide, isLarge} = useWindowLayout();
+  const {isWide} = useWindowLayout();
   const flights = useAtomValue(pastFlightsAtom);
 
   if (flights.length === 0) {
@@ -24,7 +24,7 @@ export function FlightsScreen({navigation}: RouteProps<'Flights'>) {
   }
   return (
     <Screen title={t('flights.title')} isScrollable={false}>
-      {isWide && isLarge ? (
+      {isWide ? (
         <FlightSplitView flights={flights} />
       ) : (
         <FlightList

@@ -1,12 +1,12 @@
 import {useAtomValue} from 'jotai';
 
 import {activeFlightAtom} from '@/atoms/flight';
+import {RouteIllustration} from '@/components/flights/RouteIllustration';
 
 import {ActiveFlightPanel} from './components/ActiveFlightPanel';
 import {HomeLayout} from './components/HomeLayout';
 import {HomeMenu} from './components/HomeMenu';
 import {IntroPanel} from './components/IntroPanel';
-import {IntroPicture} from './components/IntroPicture';
 import {MapStatusCard} from './components/MapStatusCard';
 import {NextFlightPanel} from './components/NextFlightPanel';
 import {useIsFirstRun} from './useIsFirstRun';
@@ -17,7 +17,7 @@ export function HomeScreen() {
 
   if (isFirstRun) {
     return (
-      <HomeLayout picture={<IntroPicture />}>
+      <HomeLayout picture={<RouteIllustration />}>
         <IntroPanel />
       </HomeLayout>
     );

@@ -20,14 +20,14 @@ import {regionSummariesAtom} from '@/atoms/regionsCatalog';
 import type {en} from '@/i18n/en';
 import {useServices} from '@/services/ServicesContext';
 
-interface HomeMenuLink {
+interface MenuItem {
   route: keyof typeof en.home.menu;
   icon: LucideIcon;
   value?: string;
   isTabletOnly?: boolean;
 }
 
-export function useMenuItems(): HomeMenuLink[] {
+export function useMenuItems(): MenuItem[] {
   const {t} = useTranslation();
   const {device} = useServices();
   const activePack = useAtomValue(activePackAtom);
@@ -41,11 +41,11 @@ export function useMenuItems(): HomeMenuLink[] {
   const hasUpdate = regions.some(({state}) => state === 'update_available');
   const regionName = activePack ? t(`regions.name.${activePack.regionId}`) : '';
 
-  const items: HomeMenuLink[] = [
+  const items: MenuItem[] = [
     {
       route: 'Regions',
       icon: Map,
-      value: hasUpdate ? t('regions.state.update_available') : regionName,
+      value: hasUpdate ? t('home.mapUpdate') : regionName,
     },
     {
       route: 'Airports',

@@ -28,12 +28,15 @@ export function FlightRow({flight, isSelected, onPress}: Props) {
   const {t} = useTranslation();
   const {units} = useSettings().settings;
   const names = getRouteNames(flight);
-  const caption =
-    getFlightOutcome(flight) === 'not_flown'
-      ? t('flights.outcome.not_flown')
-      : Object.values(formatSummary(flight, units))
-          .map(quantity => joinQuantity(quantity).replace(' ', NO_BREAK_SPACE))
-          .join(' · ');
+  const outcome = getFlightOutcome(flight);
+  const figures = Object.values(formatSummary(flight, units)).map(quantity =>
+    joinQuantity(quantity).replace(' ', NO_BREAK_SPACE),
+  );
+  const caption = {
+    arrived: figures,
+    ended_early: [t('flights.outcome.ended_early'), ...figures],
+    not_flown: [t('flights.outcome.not_flown')],
+  }[outcome].join(' · ');
   const label = [
     t('flights.spokenRoute', names),
     formatFlightDate(flight, 'D MMMM YYYY'),

@@ -1,66 +1,56 @@
 import {useSetAtom} from 'jotai';
 import Play from 'lucide-react-native/icons/play';
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {endFlightAtom} from '@/atoms/flight';
 import {Button} from '@/components/Button';
-import {ConfirmSheet} from '@/components/ConfirmSheet';
+import {DestructiveButton} from '@/components/DestructiveButton';
 import {Text} from '@/components/Text';
 import {useGuardedAction} from '@/hooks/useGuardedAction';
 import type {Flight} from '@/models/Flight';
 import {DISPLAY_NAVIGATION_STATE} from '@/navigation/displayState';
 import {useAppNavigation} from '@/navigation/useAppNavigation';
 
-import {RouteHeading} from './RouteHeading';
+import {FlightHeader} from './FlightHeader';
 
 export function ActiveFlightPanel({flight}: {flight: Flight}) {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const endFlight = useSetAtom(endFlightAtom);
   const runAction = useGuardedAction();
-  const [isConfirming, setIsConfirming] = useState(false);
-
-  function confirmEnd() {
-    setIsConfirming(false);
-    runAction('flight.end', endFlight);
-  }
+  const confirmation = {
+    title: t('home.activeFlight.confirmTitle'),
+    message: t('home.activeFlight.confirmMessage'),
+    confirmLabel: t('home.activeFlight.confirm'),
+    cancelLabel: t('home.activeFlight.keep'),
+  };
 
   return (
     <View className="gap-4">
-      <View className="flex-row items-center gap-2">
-        <View className="flex-1">
+      <FlightHeader
+        plan={flight}
+        caption={
           <View className="flex-row items-center gap-1.5">
             <View className="h-2 w-2 rounded-full bg-success" />
-            <Text className="font-medium text-xs text-success">
+            <Text className="shrink font-medium text-xs text-success">
               {t('home.activeFlight.caption')}
             </Text>
           </View>
-          <RouteHeading plan={flight} />
-        </View>
-        <Button
-          label={t('home.activeFlight.end')}
-          variant="destructiveTinted"
-          size="small"
-          onPress={() => setIsConfirming(true)}
-          className="rounded-full"
-        />
-      </View>
+        }
+        action={
+          <DestructiveButton
+            label={t('home.activeFlight.end')}
+            confirmation={confirmation}
+            onConfirm={() => runAction('flight.end', endFlight)}
+            className="rounded-full"
+          />
+        }
+      />
       <Button
         label={t('home.activeFlight.resume')}
         icon={Play}
         onPress={() => navigation.reset(DISPLAY_NAVIGATION_STATE)}
-      />
-      <ConfirmSheet
-        isVisible={isConfirming}
-        title={t('home.activeFlight.confirmTitle')}
-        message={t('home.activeFlight.confirmMessage')}
-        confirmLabel={t('home.activeFlight.confirm')}
-        cancelLabel={t('home.activeFlight.keep')}
-        isDestructive
-        onConfirm={confirmEnd}
-        onCancel={() => setIsConfirming(false)}
       />
     </View>
   );

@@ -1,40 +1,37 @@
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 
 import {Button} from '@/components/Button';
 import {Text} from '@/components/Text';
-import type {Flight} from '@/models/Flight';
+import {formatFlightDate} from '@/features/flight/describePastFlight';
+import type {PastFlight} from '@/models/Flight';
 import {useAppNavigation} from '@/navigation/useAppNavigation';
-import {formatLocalTime} from '@/utils/formatTime';
 
-import {RouteHeading} from './RouteHeading';
+import {FlightHeader} from './FlightHeader';
 
-export function LastFlightRow({flight}: {flight: Flight}) {
+export function LastFlightRow({flight}: {flight: PastFlight}) {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
-  const date = formatLocalTime(
-    flight.startedAt,
-    flight.origin.timeZone,
-    'D MMMM',
-  );
+  const date = formatFlightDate(flight, 'D MMMM');
 
   return (
-    <View className="flex-row items-center gap-2">
-      <View className="flex-1">
+    <FlightHeader
+      plan={flight}
+      caption={
         <Text className="text-xs text-gray-600">
           {t('home.lastFlight.caption', {date})}
         </Text>
-        <RouteHeading plan={flight} />
-      </View>
-      <Button
-        label={t('home.lastFlight.flyReturn')}
-        variant="tinted"
-        size="small"
-        onPress={() =>
-          navigation.navigate('FlightSetup', {isReturnFlight: true})
-        }
-        className="rounded-full"
-      />
-    </View>
+      }
+      action={
+        <Button
+          label={t('home.lastFlight.flyReturn')}
+          variant="tinted"
+          size="small"
+          onPress={() =>
+            navigation.navigate('FlightSetup', {isReturnFlight: true})
+          }
+          className="rounded-full"
+        />
+      }
+    />
   );
 }

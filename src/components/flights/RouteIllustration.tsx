@@ -6,7 +6,7 @@ import {colors} from '@/constants/colors';
 import {AIRCRAFT_SHAPES} from '@/features/map/aircraftShapes';
 
 /** An Atlantic crossing on the World picture. Coordinates are that picture's pixels. */
-export function IntroPicture() {
+export function RouteIllustration() {
   const {wings, fuselage, upperParts} = AIRCRAFT_SHAPES.jet;
   return (
     <>
