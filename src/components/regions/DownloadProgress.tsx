@@ -26,11 +26,13 @@ const BACKGROUNDS = {
     track: 'bg-gray-200',
     text: 'text-gray-600',
     fill: colors.primary.DEFAULT,
+    stoppedFill: colors.gray[500],
   },
   dark: {
     track: 'bg-white/30',
     text: 'text-white',
     fill: colors.display.highlight,
+    stoppedFill: colors.white,
   },
 };
 
@@ -42,7 +44,7 @@ interface Props {
 
 export function DownloadProgress({region, download, background}: Props) {
   const {t} = useTranslation();
-  const {track, text, fill} = BACKGROUNDS[background];
+  const {track, text, fill, stoppedFill} = BACKGROUNDS[background];
   const isRunning = region.state === 'downloading';
   const bytesPerSecond = isRunning ? region.bytesPerSecond : undefined;
   const percent = (100 * download.downloadedBytes) / download.pack.sizeBytes;
@@ -79,7 +81,7 @@ export function DownloadProgress({region, download, background}: Props) {
         <Animated.View
           style={[
             styles.fill,
-            {backgroundColor: isRunning ? fill : colors.gray[400]},
+            {backgroundColor: isRunning ? fill : stoppedFill},
             widthStyle,
           ]}
         />

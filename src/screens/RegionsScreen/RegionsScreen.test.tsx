@@ -28,6 +28,10 @@ function getCard(regionId = 'europe') {
   return within(screen.getByTestId(`region-${regionId}`));
 }
 
+function getFirstCard() {
+  return screen.getAllByTestId(/^region-/)[0];
+}
+
 function findCardText(text, regionId = 'europe') {
   return waitForNetwork(() => getCard(regionId).getByText(text));
 }
@@ -110,6 +114,17 @@ describe('the list', () => {
     expect(await findCardText('Download')).toBeOnTheScreen();
   });
 
+  test('puts an installed region first', async () => {
+    seedInstalledRegion(services, {regionId: 'asia'});
+    await openRegions();
+    expect(getFirstCard()).toHaveTextContent(/Asia/);
+  });
+
+  test('keeps its order when a download starts', async () => {
+    await startStalledDownload();
+    expect(getFirstCard()).toHaveTextContent(/World/);
+  });
+
   test('leads to Flight Setup without a map', async () => {
     await openRegions();
     await pressButton('Continue without a map');
@@ -163,6 +178,16 @@ describe('a download', () => {
     server.chunkFaults.clear();
     await pressButton('Retry Europe');
     expect(await findCardText('Installed')).toBeOnTheScreen();
+  });
+
+  test('reports a lost connection only on its card', async () => {
+    await startStalledDownload();
+    disconnectServer();
+    await restartApp(services);
+    await pressButton('View download');
+    await advanceTime(MANIFEST_POLL_INTERVAL_MS);
+    await findCardText(/can’t be reached/);
+    expect(screen.queryByText('Couldn’t check for maps')).toBeNull();
   });
 
   test('continues after the user leaves the screen', async () => {

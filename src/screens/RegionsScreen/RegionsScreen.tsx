@@ -10,31 +10,44 @@ import {Text} from '@/components/Text';
 import {RESERVED_FREE_BYTES} from '@/features/regions/assertFreeSpace';
 import {formatSize} from '@/features/regions/formatDownload';
 import {useKeepAwake} from '@/hooks/useKeepAwake';
+import {useWindowLayout} from '@/hooks/useWindowLayout';
 
 import {FreeSpaceLabel} from './components/FreeSpaceLabel';
 import {ManifestNotice} from './components/ManifestNotice';
 import {NextStepButton} from './components/NextStepButton';
 import {RegionGrid} from './components/RegionGrid';
+import {useManifestRefresh} from './useManifestRefresh';
 
 export function RegionsScreen() {
   const {t} = useTranslation();
   const activeFlight = useAtomValue(activeFlightAtom);
   const regions = useAtomValue(regionSummariesAtom);
+  const {failure, isPending, refetch} = useManifestRefresh();
+  const {isCompact, isLandscape} = useWindowLayout();
   const isFocused = useIsFocused();
   // A locked screen suspends the app, and with it the download.
   useKeepAwake(isFocused && regions.some(({state}) => state === 'downloading'));
+
+  // A download reports connection failures on its own card.
+  const hasDownload = regions.some(({download}) => download);
+  const nextStepButton = !activeFlight && <NextStepButton />;
+  // On a phone in landscape, a footer would leave too little height for one card.
+  const hasFooter = !(isCompact && isLandscape);
 
   return (
     <Screen
       title={t('regions.title')}
       headerAction={<FreeSpaceLabel />}
-      footer={!activeFlight && <NextStepButton />}>
+      footer={hasFooter && nextStepButton}>
       <View className="grow gap-4">
-        <ManifestNotice />
-        <RegionGrid />
+        {failure && !hasDownload && (
+          <ManifestNotice failure={failure} onRetry={refetch} />
+        )}
+        <RegionGrid regions={regions} isManifestPending={isPending} />
         <Text className="text-xs text-gray-600">
           {t('regions.footnote', {reserve: formatSize(RESERVED_FREE_BYTES)})}
         </Text>
+        {!hasFooter && nextStepButton}
       </View>
     </Screen>
   );

@@ -18,7 +18,11 @@ export function useManifestRefresh() {
     ({state}) => state === 'not_published',
   );
 
-  const {data: failure, refetch} = useQuery({
+  const {
+    data: failure,
+    isPending,
+    refetch,
+  } = useQuery({
     queryKey: ['manifestFailure'],
     // The failure is the query's data, because each poll would clear an error and hide its notice.
     queryFn: ({signal}) => refreshManifest(signal),
@@ -27,5 +31,5 @@ export function useManifestRefresh() {
     refetchInterval: ({state}) =>
       state.data || hasUnpublishedRegion ? MANIFEST_POLL_INTERVAL_MS : false,
   });
-  return {failure, refetch};
+  return {failure, isPending, refetch};
 }

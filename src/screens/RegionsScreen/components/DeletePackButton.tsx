@@ -1,5 +1,5 @@
 import {useSetAtom} from 'jotai';
-import Trash from 'lucide-react-native/icons/trash';
+import Trash2 from 'lucide-react-native/icons/trash-2';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
@@ -35,7 +35,7 @@ export function DeletePackButton({regionId, field}: Props) {
   return (
     <>
       <IconButton
-        icon={Trash}
+        icon={Trash2}
         label={t('regions.action.label', {action: t('common.delete'), name})}
         color={colors.gray[600]}
         onPress={() => setIsConfirming(true)}

@@ -4,20 +4,19 @@ import {useTranslation} from 'react-i18next';
 
 import {Button} from '@/components/Button';
 import {Notice} from '@/components/Notice';
+import type {DownloadFailure} from '@/features/regions/DownloadError';
 import {formatFailure} from '@/features/regions/formatDownload';
 
-import {useManifestRefresh} from '../useManifestRefresh';
+interface Props {
+  failure: DownloadFailure;
+  onRetry: () => Promise<unknown>;
+}
 
-/** Keeps the manifest up to date, and renders only while that fails. */
-export function ManifestNotice() {
+export function ManifestNotice({failure, onRetry}: Props) {
   const {t} = useTranslation();
-  const {failure, refetch} = useManifestRefresh();
-  // Unlike the query's `isFetching`, this is not pending during each poll.
-  const retry = useMutation({mutationFn: () => refetch()});
+  // Unlike the manifest query's `isFetching`, this is not pending during each poll.
+  const retry = useMutation({mutationFn: () => onRetry()});
 
-  if (!failure) {
-    return null;
-  }
   return (
     <Notice
       tone="warning"

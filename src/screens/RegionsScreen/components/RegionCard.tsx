@@ -1,10 +1,11 @@
 import {useAtomValue} from 'jotai';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {ActivityIndicator, View} from 'react-native';
 
 import {activePackAtom} from '@/atoms/regions';
 import {Notice} from '@/components/Notice';
 import {DownloadProgress} from '@/components/regions/DownloadProgress';
+import {colors} from '@/constants/colors';
 import {formatFailure} from '@/features/regions/formatDownload';
 import type {RegionSummary} from '@/features/regions/summarizeRegion';
 
@@ -14,7 +15,12 @@ import {PackDetails} from './PackDetails';
 import {RegionCardHeader} from './RegionCardHeader';
 import {SelectRegionButton} from './SelectRegionButton';
 
-export function RegionCard({region}: {region: RegionSummary}) {
+interface Props {
+  region: RegionSummary;
+  isLoading: boolean;
+}
+
+export function RegionCard({region, isLoading}: Props) {
   const {t} = useTranslation();
   const isActive = useAtomValue(activePackAtom)?.regionId === region.id;
   const {download, failure, installedPack, isDamaged, state} = region;
@@ -48,6 +54,13 @@ export function RegionCard({region}: {region: RegionSummary}) {
           )}
         </View>
         <View className="flex-row items-center gap-1.5">
+          {isLoading && (
+            <ActivityIndicator
+              aria-hidden
+              color={colors.primary.DEFAULT}
+              className="px-1.5"
+            />
+          )}
           {isSelectable && <SelectRegionButton regionId={region.id} />}
           <DownloadButton region={region} />
           {canDeletePack && (
