@@ -4,6 +4,7 @@ import {PIN_HASH_KEY} from '@/atoms/pin';
 import {verifyPin} from '@/features/pin/pinHash';
 
 import {enterPin} from '../../../test/displayActions';
+import {createFakeServices} from '../../../test/fakes/createFakeServices';
 import {pressButton, renderApp} from '../../../test/renderApp';
 
 async function setPinInSettings(firstEntry, secondEntry) {
@@ -43,4 +44,14 @@ it('removes the PIN after confirmation', async () => {
   await pressButton(/^Remove PIN/);
   await pressButton('Remove');
   expect(secrets.size).toBe(0);
+});
+
+it('reports a keychain that cannot be read', async () => {
+  const services = createFakeServices();
+  jest
+    .spyOn(services.secretStore, 'getSecret')
+    .mockRejectedValue(new Error('Keychain unavailable'));
+  await renderApp(services);
+  await pressButton(/^Settings/);
+  expect(await screen.findByText(/couldn’t be read/)).toBeOnTheScreen();
 });

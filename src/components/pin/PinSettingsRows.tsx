@@ -23,6 +23,7 @@ export function PinSettingsRows() {
   const [openSheet, setOpenSheet] = useState<'edit' | 'remove' | null>(null);
   const hasPin = Boolean(pinHashQuery.data);
   const editTitle = t(hasPin ? 'pin.change' : 'pin.set');
+  const editCaption = t(hasPin ? 'pin.captionOn' : 'pin.captionOff');
 
   function submitPin(pin: string | null) {
     setOpenSheet(null);
@@ -42,7 +43,7 @@ export function PinSettingsRows() {
       <ListRow
         icon={LockKeyhole}
         title={editTitle}
-        caption={t(hasPin ? 'pin.captionOn' : 'pin.captionOff')}
+        caption={pinHashQuery.isError ? t('pin.readFailed') : editCaption}
         onPress={() => setOpenSheet('edit')}
       />
       {hasPin && (
@@ -63,6 +64,7 @@ export function PinSettingsRows() {
         title={t('pin.removeTitle')}
         message={t('pin.removeMessage')}
         confirmLabel={t('pin.removeConfirm')}
+        isDestructive
         onConfirm={() => submitPin(null)}
         onCancel={() => setOpenSheet(null)}
       />

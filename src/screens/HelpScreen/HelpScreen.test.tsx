@@ -1,4 +1,5 @@
 import {screen} from '@testing-library/react-native';
+import {Platform} from 'react-native';
 
 import {enterText, pressButton, renderApp} from '../../../test/renderApp';
 
@@ -7,11 +8,13 @@ const BODY = 'Please add an arrival picture for São Paulo.';
 
 let services;
 
-beforeEach(async () => {
+afterEach(() => jest.restoreAllMocks());
+
+async function openHelp() {
   services = await renderApp();
   await pressButton('Settings');
   await pressButton('Help');
-});
+}
 
 async function requestCity(city) {
   await enterText('City and country', city);
@@ -19,12 +22,29 @@ async function requestCity(city) {
 }
 
 test('collapses an expanded topic when it is pressed', async () => {
+  await openHelp();
   const topicBody = screen.getByText(/system maps app/);
   await pressButton('No signal in flight mode');
   expect(topicBody).not.toBeOnTheScreen();
 });
 
+test.each([
+  ['ios', 'Guided Access'],
+  ['android', 'Screen pinning'],
+])(
+  'on %s, shows only the app lock topic %s',
+  async (platform, expectedTitle) => {
+    jest.replaceProperty(Platform, 'OS', platform);
+    await openHelp();
+    expect(
+      screen.getByText(/^(Guided Access|Screen pinning)$/),
+    ).toHaveTextContent(expectedTitle);
+  },
+);
+
 describe('a city request', () => {
+  beforeEach(openHelp);
+
   test('opens the mail app', async () => {
     await requestCity(' São Paulo ');
     expect(services.sharing.composeMail).toHaveBeenCalledWith(

@@ -8,6 +8,7 @@ import Pointer from 'lucide-react-native/icons/pointer';
 import Satellite from 'lucide-react-native/icons/satellite';
 import Tablet from 'lucide-react-native/icons/tablet';
 import {useTranslation} from 'react-i18next';
+import {Platform} from 'react-native';
 
 import {Columns} from '@/components/Columns';
 import {Notice} from '@/components/Notice';
@@ -37,15 +38,20 @@ export function HelpScreen() {
           </Section>
         }
         end={
-          <Section title={t('help.section.display')}>
-            <HelpTopic topic="operatorMenu" icon={Pointer} />
-            <HelpTopic topic="forgottenPin" icon={KeyRound} />
-            <HelpTopic topic="guidedAccess" icon={Lock} />
-            <HelpTopic topic="screenPinning" icon={Pin} />
-          </Section>
+          <>
+            <Section title={t('help.section.display')}>
+              <HelpTopic topic="operatorMenu" icon={Pointer} />
+              <HelpTopic topic="forgottenPin" icon={KeyRound} />
+              {Platform.OS === 'android' ? (
+                <HelpTopic topic="screenPinning" icon={Pin} />
+              ) : (
+                <HelpTopic topic="guidedAccess" icon={Lock} />
+              )}
+            </Section>
+            <CityRequestForm />
+          </>
         }
       />
-      <CityRequestForm />
     </Screen>
   );
 }

@@ -2,8 +2,8 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {Badge} from '@/components/Badge';
-import {RowLabel} from '@/components/RowLabel';
 import {Section} from '@/components/Section';
+import {Text} from '@/components/Text';
 
 export function CreditsSection({group}: {group: 'data' | 'design'}) {
   const {t} = useTranslation();
@@ -16,9 +16,13 @@ export function CreditsSection({group}: {group: 'data' | 'design'}) {
         {credits.map(({source, usage, licence}) => (
           <View
             key={source}
-            className="flex-row items-center gap-3 border-t border-gray-100">
-            <RowLabel title={source} caption={usage} />
-            <Badge label={licence} />
+            accessible
+            className="border-t border-gray-100 py-2">
+            <View className="flex-row items-center gap-3">
+              <Text className="flex-1 font-medium">{source}</Text>
+              <Badge label={licence} />
+            </View>
+            <Text className="text-xs text-gray-600">{usage}</Text>
           </View>
         ))}
       </View>

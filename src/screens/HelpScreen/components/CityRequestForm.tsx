@@ -2,14 +2,12 @@ import {zodResolver} from '@hookform/resolvers/zod';
 import Send from 'lucide-react-native/icons/send';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 import {z} from 'zod';
 
 import {Button} from '@/components/Button';
 import {FormTextField} from '@/components/FormTextField';
 import {Section} from '@/components/Section';
 import {useGuardedAction} from '@/hooks/useGuardedAction';
-import {useWindowLayout} from '@/hooks/useWindowLayout';
 import {i18n} from '@/i18n';
 import {useServices} from '@/services/ServicesContext';
 import {createTextSchema} from '@/utils/createTextSchema';
@@ -29,7 +27,6 @@ export function CityRequestForm() {
   const {t} = useTranslation();
   const services = useServices();
   const runAction = useGuardedAction();
-  const {isWide} = useWindowLayout();
   const {control, handleSubmit} = useForm({
     resolver: zodResolver(cityRequestSchema),
     defaultValues: {city: ''},
@@ -46,25 +43,23 @@ export function CityRequestForm() {
     <Section
       title={t('help.cityRequest.title')}
       caption={t('help.cityRequest.caption')}>
-      <View className={isWide ? 'flex-row items-center gap-10' : 'gap-4'}>
-        <FormTextField
-          control={control}
-          name="city"
-          label={t('help.cityRequest.label')}
-          placeholder={t('help.cityRequest.placeholder')}
-          autoCapitalize="words"
-          returnKeyType="send"
-          onSubmitEditing={() => submitRequest()}
-          className="grow"
-        />
-        <Button
-          label={t('help.cityRequest.send')}
-          icon={Send}
-          variant="tinted"
-          size="small"
-          onPress={submitRequest}
-        />
-      </View>
+      <FormTextField
+        control={control}
+        name="city"
+        label={t('help.cityRequest.label')}
+        placeholder={t('help.cityRequest.placeholder')}
+        autoCapitalize="words"
+        returnKeyType="send"
+        onSubmitEditing={() => submitRequest()}
+        className="py-1.5"
+      />
+      <Button
+        label={t('help.cityRequest.send')}
+        icon={Send}
+        variant="tinted"
+        size="small"
+        onPress={submitRequest}
+      />
     </Section>
   );
 }

@@ -24,7 +24,7 @@ export function HelpTopic({topic, icon}: Props) {
   const Chevron = isExpanded ? ChevronUp : ChevronDown;
 
   return (
-    <View className="rounded-xl bg-gray-50">
+    <View className="rounded-xl border border-gray-200">
       <Touchable
         aria-expanded={isExpanded}
         onPress={() => setIsExpanded(!isExpanded)}
@@ -33,7 +33,7 @@ export function HelpTopic({topic, icon}: Props) {
         <Chevron size={18} color={colors.gray[400]} />
       </Touchable>
       {isExpanded && (
-        <Text className="px-3.5 pb-3.5 text-md text-gray-600">
+        <Text className="px-3 pb-3 text-md text-gray-600">
           {t(`help.topic.${topic}.body`)}
         </Text>
       )}

@@ -1,6 +1,7 @@
 import Activity from 'lucide-react-native/icons/activity';
 import Share from 'lucide-react-native/icons/share';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 
 import {ListRow} from '@/components/ListRow';
 import {Notice} from '@/components/Notice';
@@ -16,23 +17,25 @@ export function DiagnosticsSection() {
     <Section
       title={t('settings.diagnostics.title')}
       caption={t('settings.diagnostics.caption')}>
-      <SwitchRow
-        icon={Activity}
-        title={t('settings.diagnostics.switch')}
-        value={isEnabled}
-        onChange={setEnabled}
-      />
-      {isEnabled && errorCount === 0 && (
-        <Notice tone="success" message={t('settings.diagnostics.empty')} />
-      )}
-      {errorCount > 0 && (
-        <ListRow
-          icon={Share}
-          title={t('settings.diagnostics.share')}
-          value={t('settings.diagnostics.errorCount', {count: errorCount})}
-          onPress={shareLog}
+      <View>
+        <SwitchRow
+          icon={Activity}
+          title={t('settings.diagnostics.switch')}
+          value={isEnabled}
+          onChange={setEnabled}
         />
-      )}
+        {isEnabled && errorCount === 0 && (
+          <Notice tone="success" message={t('settings.diagnostics.empty')} />
+        )}
+        {errorCount > 0 && (
+          <ListRow
+            icon={Share}
+            title={t('settings.diagnostics.share')}
+            value={t('settings.diagnostics.errorCount', {count: errorCount})}
+            onPress={shareLog}
+          />
+        )}
+      </View>
     </Section>
   );
 }
