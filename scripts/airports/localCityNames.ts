@@ -11,6 +11,7 @@ export const LOCAL_CITY_NAMES: Partial<Record<string, string>> = {
   Florence: 'Firenze',
   Geneva: 'Genève Genf',
   Genoa: 'Genova',
+  Gothenburg: 'Göteborg',
   Lisbon: 'Lisboa',
   Milan: 'Milano',
   Moscow: 'Moskva',

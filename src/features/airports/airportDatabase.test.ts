@@ -64,6 +64,15 @@ it.each([
 });
 
 it.each([
+  ['EBBR', 'Brussels'],
+  ['MPTO', 'Panama City'],
+  ['NTTB', 'Bora Bora'],
+  ['RKSI', 'Seoul'],
+])('gives %s the city that it serves, %s', (code, city) => {
+  expect(findAirportByCode(database, code).city).toBe(city);
+});
+
+it.each([
   ['KASE', 'America/Denver'],
   ['KPHX', 'America/Phoenix'],
   ['OMDW', 'Asia/Dubai'],
