@@ -3,10 +3,8 @@ import {View} from 'react-native';
 
 import {Text} from '@/components/Text';
 import {SECOND_MS} from '@/constants/time';
-import {
-  formatCoordinate,
-  formatTimeZone,
-} from '@/features/airports/formatAirport';
+import {formatUtcOffset} from '@/features/airports/describeTimeZone';
+import {formatCoordinate} from '@/features/airports/formatAirport';
 import {useCurrentTimeMs} from '@/hooks/useCurrentTimeMs';
 import {useSettings} from '@/hooks/useSettings';
 import type {Airport} from '@/models/Airport';
@@ -29,7 +27,7 @@ export function AirportFacts({airport}: {airport: Airport}) {
     [
       t('airports.field.localTime'),
       formatLocalTime(timeMs, airport.timeZone),
-      formatTimeZone(airport.timeZone),
+      formatUtcOffset(timeMs, airport.timeZone),
     ],
   ];
 

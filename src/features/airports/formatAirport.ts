@@ -19,7 +19,3 @@ export function formatCoordinate(degrees: number, axis: Axis): string {
 export function formatLocation({airport, areaName}: AirportEntry): string {
   return [...new Set([airport.city, areaName])].filter(Boolean).join(', ');
 }
-
-export function formatTimeZone(timeZone: string): string {
-  return timeZone.replace(/_/g, ' ');
-}

@@ -69,9 +69,9 @@ describe('saving', () => {
   it('saves a chosen time zone', async () => {
     const services = await openForm();
     await enterText('Latitude', '47.1, 8.2');
-    await pressButton(/Europe\/Zurich/);
+    await pressButton(/^Zurich · UTC/);
     await enterText('Search time zones', 'new york');
-    await pressControl('radio', 'America/New York');
+    await pressControl('radio', /^New York/);
     expect(await saveForm(services)).toMatchObject([
       {timeZone: 'America/New_York'},
     ]);
@@ -149,6 +149,14 @@ describe('Use current position', () => {
     services.locationSource.availability = 'no_hardware';
     await pressButton('Use current position');
     expect(screen.getByText(/^This device has no GPS/)).toBeOnTheScreen();
+  });
+
+  it('links to the settings when location is switched off', async () => {
+    const services = await openForm();
+    services.locationSource.availability = 'services_off';
+    await pressButton('Use current position');
+    await pressButton('Open Settings');
+    expect(services.permissions.openLocationSettings).toHaveBeenCalled();
   });
 
   it('shows the settings prompt when location is denied', async () => {

@@ -15,7 +15,7 @@ type Status = 'idle' | 'waiting' | 'timeout' | 'services_off' | 'no_hardware';
 /** `requestPosition` watches the receiver until it delivers one fresh, accurate fix. */
 export function useCurrentPosition(onFix: (fix: PositionFix) => void) {
   const {t} = useTranslation();
-  const {clock, locationSource} = useServices();
+  const {clock, locationSource, permissions} = useServices();
   const runAction = useGuardedAction();
   const {requestPermission, permissionSheetProps} = useLocationPermission();
   const [status, setStatus] = useState<Status>('idle');
@@ -59,6 +59,12 @@ export function useCurrentPosition(onFix: (fix: PositionFix) => void) {
         'airport.locate',
         startWaiting,
         t('airports.currentPosition.failed'),
+      ),
+    openLocationSettings: () =>
+      runAction(
+        'settings.open',
+        () => permissions.openLocationSettings(),
+        t('common.openFailed'),
       ),
   };
 }

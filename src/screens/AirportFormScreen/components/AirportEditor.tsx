@@ -10,6 +10,7 @@ import {Screen} from '@/components/Screen';
 import {UnsavedChangesGuard} from '@/components/UnsavedChangesGuard';
 import type {AirportCatalog} from '@/features/airports/airportCatalog';
 import {parsePosition} from '@/features/airports/parseCoordinate';
+import {useWindowLayout} from '@/hooks/useWindowLayout';
 import type {RouteParams} from '@/navigation/routeParams';
 
 import {useAirportForm} from '../useAirportForm';
@@ -28,12 +29,23 @@ export function AirportEditor({title, catalog, params}: Props) {
   const form = useAirportForm(catalog, params);
   const [lat, lon] = useWatch({control: form.control, name: ['lat', 'lon']});
   const position = useMemo(() => parsePosition({lat, lon}), [lat, lon]);
+  const {isLarge, isLandscape} = useWindowLayout();
+  const hasSidePane = isLarge && isLandscape;
+  const preview = (
+    <MapPreviewFrame
+      emptyMessage={t('airports.form.previewEmpty')}
+      className="min-h-48 grow">
+      {position && <LocationMap position={position} />}
+    </MapPreviewFrame>
+  );
 
   return (
     <Screen
       title={title}
+      sidePane={hasSidePane && preview}
       footer={<Button label={t('common.save')} onPress={form.submitForm} />}>
       <Columns
+        isStacked={hasSidePane}
         start={<DetailsSection form={form} />}
         end={
           <PositionSection form={form}>
@@ -45,11 +57,7 @@ export function AirportEditor({title, catalog, params}: Props) {
           </PositionSection>
         }
       />
-      <MapPreviewFrame
-        emptyMessage={t('airports.form.previewEmpty')}
-        className="min-h-48 grow">
-        {position && <LocationMap position={position} />}
-      </MapPreviewFrame>
+      {!hasSidePane && preview}
       <UnsavedChangesGuard
         isDirty={form.formState.isDirty}
         isFinished={form.isSaved}

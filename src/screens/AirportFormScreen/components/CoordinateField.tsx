@@ -36,6 +36,7 @@ export function CoordinateField({form, axis, ...inputProps}: Props) {
       {...inputProps}
       ref={field.ref}
       label={t(`airports.field.${axis}`)}
+      placeholder={t(`airports.form.placeholder.${axis}`)}
       value={field.value}
       caption={
         'degrees' in result ? formatCoordinate(result.degrees, axis) : undefined

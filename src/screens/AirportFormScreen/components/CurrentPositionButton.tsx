@@ -12,16 +12,15 @@ import {useCurrentPosition} from '../useCurrentPosition';
 
 export function CurrentPositionButton({form}: {form: AirportForm}) {
   const {t} = useTranslation();
-  const {status, requestPosition, permissionSheetProps} = useCurrentPosition(
-    ({lat, lon, altM}) => {
+  const {status, requestPosition, openLocationSettings, permissionSheetProps} =
+    useCurrentPosition(({lat, lon, altM}) => {
       form.setText('lat', toCoordinateText(lat));
       form.setText('lon', toCoordinateText(lon));
       // A surveyed elevation that the operator typed is better than a GPS altitude.
       if (altM !== null && form.getValues('elevationFt') === '') {
         form.setText('elevationFt', String(Math.round(altM / METERS_PER_FOOT)));
       }
-    },
-  );
+    });
   const isWaiting = status === 'waiting';
 
   return (
@@ -37,10 +36,17 @@ export function CurrentPositionButton({form}: {form: AirportForm}) {
         onPress={requestPosition}
       />
       {status !== 'idle' && !isWaiting && (
-        <Notice
-          tone="error"
-          message={t(`airports.currentPosition.${status}`)}
-        />
+        <Notice tone="error" message={t(`airports.currentPosition.${status}`)}>
+          {status === 'services_off' && (
+            <Button
+              label={t('common.openSettings')}
+              variant="plain"
+              size="small"
+              onPress={openLocationSettings}
+              className="bg-white"
+            />
+          )}
+        </Notice>
       )}
       <LocationPermissionSheet {...permissionSheetProps} />
     </>

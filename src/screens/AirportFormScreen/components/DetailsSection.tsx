@@ -29,6 +29,7 @@ export function DetailsSection({form}: {form: AirportForm}) {
           {...commonProps}
           name="name"
           label={t('airports.field.name')}
+          placeholder={t('airports.form.placeholder.name')}
           autoCapitalize="words"
           onSubmitEditing={() => form.setFocus('city')}
         />
@@ -36,6 +37,7 @@ export function DetailsSection({form}: {form: AirportForm}) {
           {...commonProps}
           name="city"
           label={t('airports.form.city')}
+          placeholder={t('airports.form.placeholder.city')}
           autoCapitalize="words"
           onSubmitEditing={() => form.setFocus('ident')}
         />
@@ -44,6 +46,7 @@ export function DetailsSection({form}: {form: AirportForm}) {
             {...commonProps}
             name="ident"
             label={t('airports.form.ident')}
+            placeholder={t('airports.form.placeholder.ident')}
             autoCapitalize="characters"
             onSubmitEditing={() => form.setFocus('elevationFt')}
             className={shortFieldClasses}
@@ -52,6 +55,7 @@ export function DetailsSection({form}: {form: AirportForm}) {
             {...commonProps}
             name="elevationFt"
             label={t('airports.form.elevation')}
+            placeholder={t('airports.form.placeholder.elevation')}
             keyboardType={Platform.select({
               ios: 'numbers-and-punctuation',
               android: 'numeric',

@@ -8,8 +8,12 @@ import {
   findNearestAirport,
   type AirportDatabase,
 } from '@/features/airports/airportDatabase';
-import {formatTimeZone} from '@/features/airports/formatAirport';
+import {
+  describeTimeZone,
+  formatUtcOffset,
+} from '@/features/airports/describeTimeZone';
 import type {Position} from '@/models/Position';
+import {useServices} from '@/services/ServicesContext';
 
 import type {AirportForm} from '../useAirportForm';
 import {TimeZoneSheet} from './TimeZoneSheet';
@@ -22,6 +26,7 @@ interface Props {
 
 export function TimeZoneField({form, database, position}: Props) {
   const {t} = useTranslation();
+  const {clock} = useServices();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const {field} = useController({control: form.control, name: 'timeZone'});
   const nearestTimeZone = useMemo(
@@ -35,7 +40,12 @@ export function TimeZoneField({form, database, position}: Props) {
       <ListRow
         icon={Clock}
         title={
-          timeZone ? formatTimeZone(timeZone) : t('airports.timeZone.automatic')
+          timeZone
+            ? t('airports.timeZone.summary', {
+                name: describeTimeZone(timeZone).name,
+                offset: formatUtcOffset(clock.getTimeMs(), timeZone),
+              })
+            : t('airports.timeZone.automatic')
         }
         caption={t(
           `airports.timeZone.${field.value ? 'title' : 'automaticCaption'}`,

@@ -1,17 +1,16 @@
 import {FlashList} from '@shopify/flash-list';
-import Check from 'lucide-react-native/icons/check';
+import {sort} from 'd3-array';
 import SearchX from 'lucide-react-native/icons/search-x';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {SearchField} from '@/components/airports/SearchField';
 import {BottomSheet} from '@/components/BottomSheet';
-import {RowLabel} from '@/components/RowLabel';
 import {StateMessage} from '@/components/StateMessage';
-import {Touchable} from '@/components/Touchable';
-import {colors} from '@/constants/colors';
-import {formatTimeZone} from '@/features/airports/formatAirport';
+import {describeTimeZone} from '@/features/airports/describeTimeZone';
 import {splitSearchWords} from '@/features/airports/searchTerms';
+
+import {TimeZoneRow} from './TimeZoneRow';
 
 interface Props {
   timeZones: string[];
@@ -26,10 +25,13 @@ export function TimeZoneSheet({timeZones, value, onChange, onClose}: Props) {
   const [query, setQuery] = useState('');
   const words = splitSearchWords(query);
   const options = [
-    {timeZone: null, label: t('airports.timeZone.automatic')},
-    ...timeZones.map(timeZone => ({timeZone, label: formatTimeZone(timeZone)})),
-  ].filter(({label}) =>
-    words.every(word => label.toLowerCase().includes(word)),
+    {timeZone: null, name: t('airports.timeZone.automatic'), area: ''},
+    ...sort(
+      timeZones.map(timeZone => ({timeZone, ...describeTimeZone(timeZone)})),
+      ({name}) => name,
+    ),
+  ].filter(({name, area}) =>
+    words.every(word => `${name} ${area}`.toLowerCase().includes(word)),
   );
 
   return (
@@ -48,20 +50,15 @@ export function TimeZoneSheet({timeZones, value, onChange, onClose}: Props) {
         data={options}
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{disabled: true}}
-        renderItem={({item: {timeZone, label}}) => (
-          <Touchable
-            role="radio"
-            aria-checked={timeZone === value}
+        renderItem={({item}) => (
+          <TimeZoneRow
+            {...item}
+            isSelected={item.timeZone === value}
             onPress={() => {
-              onChange(timeZone);
+              onChange(item.timeZone);
               onClose();
             }}
-            className="flex-row items-center gap-3 px-5">
-            <RowLabel title={label} />
-            {timeZone === value && (
-              <Check size={20} color={colors.primary.DEFAULT} />
-            )}
-          </Touchable>
+          />
         )}
         ListEmptyComponent={
           <StateMessage
