@@ -43,17 +43,13 @@ export function AirportRow({entry, isSelected, onPress}: Props) {
       aria-label={[name, ident, caption].filter(Boolean).join(', ')}
       onPress={onPress}
       className={twJoin(
-        'mx-2.5 flex-row items-center gap-3 rounded-xl p-2.5',
+        'mx-2.5 flex-row items-center gap-3.5 rounded-xl p-2.5',
         isSelected ? 'bg-primary-tint' : 'bg-transparent',
       )}>
       <IconTile icon={TYPE_ICONS[entry.type]} />
       <View className="flex-1">
-        <Text numberOfLines={2} className="font-medium">
-          {name}
-        </Text>
-        <Text numberOfLines={1} className="text-xs text-gray-600">
-          {caption}
-        </Text>
+        <Text className="font-medium">{name}</Text>
+        <Text className="text-xs text-gray-600">{caption}</Text>
       </View>
       <View className="items-end">
         {ident && <Text className="font-semibold text-sm">{ident}</Text>}

@@ -10,7 +10,7 @@ interface Props extends Omit<AirportResultsProps, 'catalog' | 'query'> {
   autoFocus?: boolean;
   /** Shown above the list while the field is empty. */
   suggestion?: ReactNode;
-  onQueryChange?: () => void;
+  onQueryChange?: (query: string) => void;
 }
 
 /** A search field above its results. It fills its parent and sets its own gutter. */
@@ -32,7 +32,7 @@ export function AirportSearchList({
         value={text}
         onChange={nextText => {
           setText(nextText);
-          onQueryChange?.();
+          onQueryChange?.(nextText.trim());
         }}
         autoFocus={autoFocus}
       />

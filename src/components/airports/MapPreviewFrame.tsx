@@ -8,8 +8,8 @@ import {Text} from '@/components/Text';
 import {colors} from '@/constants/colors';
 
 interface Props {
-  /** The map, or null while the form lacks its input. */
-  children: ReactNode;
+  /** The map. Without one, the frame shows `emptyMessage`. */
+  children?: ReactNode;
   emptyMessage: string;
   className: string;
 }

@@ -69,6 +69,28 @@ describe.each([
   });
 });
 
+describe('the details beside the list', () => {
+  beforeEach(() =>
+    Dimensions.set({
+      window: {width: 1194, height: 834, scale: 2, fontScale: 1},
+    }),
+  );
+
+  it('show the first result of a new query', async () => {
+    await openAirports();
+    await enterText('Search airports', 'EGLF');
+    await pressButton(/^Farnborough/);
+    await enterText('Search airports', 'LSZS');
+    expect(screen.getByRole('heading', {name: 'Samedan'})).toBeOnTheScreen();
+  });
+
+  it('show no airport when nothing matches', async () => {
+    await openAirports();
+    await enterText('Search airports', 'qqqq');
+    expect(screen.queryByText('Elevation')).toBeNull();
+  });
+});
+
 it('keeps the query when the phone is rotated', async () => {
   const scales = {scale: 2, fontScale: 1};
   Dimensions.set({window: {width: 390, height: 844, ...scales}});

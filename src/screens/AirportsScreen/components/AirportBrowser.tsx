@@ -1,16 +1,19 @@
 import {useAtomValue} from 'jotai';
-import {ScrollView, View} from 'react-native';
+import {startTransition, useState} from 'react';
+import {View} from 'react-native';
 
 import {recentAirportIdsAtom} from '@/atoms/airports';
-import {AirportDetails} from '@/components/airports/AirportDetails';
 import {AirportSearchList} from '@/components/airports/AirportSearchList';
 import {
   findCatalogEntry,
   listSuggestions,
   type AirportCatalog,
 } from '@/features/airports/airportCatalog';
+import {searchAirports} from '@/features/airports/searchAirports';
 import {useWindowLayout} from '@/hooks/useWindowLayout';
 import {useAppNavigation} from '@/navigation/useAppNavigation';
+
+import {AirportPane} from './AirportPane';
 
 interface Props {
   catalog: AirportCatalog;
@@ -29,16 +32,29 @@ export function AirportBrowser({
   const navigation = useAppNavigation();
   const {isWide} = useWindowLayout();
   const recentAirportIds = useAtomValue(recentAirportIdsAtom);
+  const [query, setQuery] = useState('');
+  const listedEntries =
+    query === ''
+      ? listSuggestions(catalog, recentAirportIds)[0].entries
+      : searchAirports(catalog, query);
   const entry =
     (selectedId && findCatalogEntry(catalog, selectedId)) ||
-    listSuggestions(catalog, recentAirportIds)[0].entries[0];
-  const airportId = entry.airport.id;
+    listedEntries.at(0);
+
+  function changeQuery(nextQuery: string) {
+    // A transition keeps the pane's rendering from delaying the next keystroke.
+    startTransition(() => {
+      setQuery(nextQuery);
+      onSelect(null);
+    });
+  }
 
   return (
     <View className="flex-1 flex-row">
       <View className={isWide ? 'w-[46%] max-w-[440px]' : 'flex-1'}>
         <AirportSearchList
-          selectedAirportId={isWide ? airportId : undefined}
+          selectedAirportId={isWide ? entry?.airport.id : undefined}
+          onQueryChange={changeQuery}
           onSelect={({id}) =>
             isWide
               ? onSelect(id)
@@ -47,18 +63,7 @@ export function AirportBrowser({
           onAddAirfield={onAddAirfield}
         />
       </View>
-      {isWide && (
-        <ScrollView
-          key={airportId}
-          className="flex-1"
-          contentContainerClassName="grow px-5 pb-6 pt-2">
-          <AirportDetails
-            entry={entry}
-            onEdit={() => navigation.navigate('AirportForm', {airportId})}
-            onDeleted={() => onSelect(null)}
-          />
-        </ScrollView>
-      )}
+      {isWide && <AirportPane entry={entry} onDeleted={() => onSelect(null)} />}
     </View>
   );
 }
