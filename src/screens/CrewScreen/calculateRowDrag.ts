@@ -37,3 +37,17 @@ export function calculateRowDrag(
   }
   return {fromIndex, toIndex, offsets};
 }
+
+/** -1 while the dragged row crosses the top of the viewport, 1 at its bottom, and otherwise 0. */
+export function getScrollDirection(
+  rowHeights: number[],
+  {fromIndex, offsets}: RowDrag,
+  scrollY: number,
+  viewportHeight: number,
+): -1 | 0 | 1 {
+  const rowTop = sum(rowHeights.slice(0, fromIndex)) + offsets[fromIndex];
+  if (rowTop < scrollY) {
+    return -1;
+  }
+  return rowTop + rowHeights[fromIndex] > scrollY + viewportHeight ? 1 : 0;
+}

@@ -1,7 +1,7 @@
 import {useState, type ReactNode} from 'react';
 import {ScrollView} from 'react-native';
 
-import {calculateRowDrag, type RowDrag} from '../calculateRowDrag';
+import {useRowDrag} from '../useRowDrag';
 import {DraggableRow} from './DraggableRow';
 
 interface Props {
@@ -12,18 +12,12 @@ interface Props {
 /** A list of rows of any height, each with a drag handle. */
 export function DraggableList({rows, onMove}: Props) {
   const [heightsById, setHeightsById] = useState<Record<string, number>>({});
-  const [drag, setDrag] = useState<RowDrag | null>(null);
   const rowHeights = rows.map(({id}) => heightsById[id] ?? 0);
-
-  function endDrag(index: number, translationY: number, isCompleted: boolean) {
-    setDrag(null);
-    if (isCompleted) {
-      onMove(index, calculateRowDrag(rowHeights, index, translationY).toIndex);
-    }
-  }
+  const {drag, updateDrag, endDrag, scrollViewRef, scrollViewProps} =
+    useRowDrag(rowHeights, onMove);
 
   return (
-    <ScrollView>
+    <ScrollView ref={scrollViewRef} {...scrollViewProps}>
       {rows.map(({id, content}, index) => (
         <DraggableRow
           key={id}
@@ -32,9 +26,7 @@ export function DraggableList({rows, onMove}: Props) {
           onHeightChange={height =>
             setHeightsById(heights => ({...heights, [id]: height}))
           }
-          onDrag={translationY =>
-            setDrag(calculateRowDrag(rowHeights, index, translationY))
-          }
+          onDrag={translationY => updateDrag(index, translationY)}
           onDragEnd={(translationY, isCompleted) =>
             endDrag(index, translationY, isCompleted)
           }>
