@@ -23,6 +23,10 @@ describe('calculateCrewGrid', () => {
     });
   });
 
+  it('returns no negative photo size for an area without height', () => {
+    expect(calculateGrid(1, {width: 1066, height: 0}).grid.photoSize).toBe(0);
+  });
+
   it('fits any area with the whole text on every card', () => {
     const memberCounts = fc.integer({min: 1, max: 30});
     const areas = fc.record({

@@ -69,8 +69,9 @@ function createGrid(
     member =>
       cardHeight - calculateCardLayout(member, cardWidth).heightWithoutPhoto,
   );
+  const maxPhotoSize = cardWidth * MAX_PHOTO_TO_CARD_WIDTH_RATIO;
   const photoSize = Math.floor(
-    Math.min(cardWidth * MAX_PHOTO_TO_CARD_WIDTH_RATIO, ...freeHeights),
+    clamp(Math.min(...freeHeights), 0, maxPhotoSize),
   );
   return {columnCount, cardWidth, photoSize};
 }

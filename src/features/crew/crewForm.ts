@@ -38,13 +38,19 @@ export const crewFormSchema = z
     ({name, photoPath, positionOption, otherPosition}): CrewProfile => ({
       name,
       photoPath,
-      position:
-        positionOption === 'other'
-          ? otherPosition
-          : i18n.t(`crew.position.${positionOption}`),
+      position: getPositionTitle(positionOption, otherPosition),
     }),
   );
 export type CrewFormValues = z.input<typeof crewFormSchema>;
+
+export function getPositionTitle(
+  positionOption: (typeof POSITION_OPTIONS)[number],
+  otherPosition: string,
+): string {
+  return positionOption === 'other'
+    ? otherPosition
+    : i18n.t(`crew.position.${positionOption}`);
+}
 
 export function createFormValues({
   name,
@@ -59,14 +65,17 @@ export function createFormValues({
     : {name, photoPath, positionOption: 'other', otherPosition: position};
 }
 
+/** One profile without a name or photo for each standard position. */
+export const EMPTY_PROFILES: CrewProfile[] = STANDARD_POSITIONS.map(option => ({
+  name: '',
+  photoPath: null,
+  position: i18n.t(`crew.position.${option}`),
+}));
+
 /** The position is the first standard one that no member has, or else cabin crew. */
-export function createEmptyProfile(crew: readonly CrewProfile[]): CrewProfile {
-  const vacantPosition = STANDARD_POSITIONS.map(option =>
-    i18n.t(`crew.position.${option}`),
-  ).find(position => crew.every(member => member.position !== position));
-  return {
-    name: '',
-    photoPath: null,
-    position: vacantPosition ?? i18n.t('crew.position.cabin_crew'),
-  };
+export function findVacantProfile(crew: readonly CrewProfile[]): CrewProfile {
+  const vacantProfile = EMPTY_PROFILES.find(({position}) =>
+    crew.every(member => member.position !== position),
+  );
+  return vacantProfile ?? EMPTY_PROFILES[EMPTY_PROFILES.length - 1];
 }

@@ -1,5 +1,5 @@
 import {screen} from '@testing-library/react-native';
-import {useEffect} from 'react';
+import {useEffect, useImperativeHandle} from 'react';
 
 import {crewMembersAtom} from '@/atoms/crew';
 import {createAppStore} from '@/atoms/services';
@@ -35,6 +35,13 @@ function UnavailableCameraView({onUnavailable}) {
   return null;
 }
 
+function FailingCameraView({ref}) {
+  useImperativeHandle(ref, () => ({
+    capturePhoto: () => Promise.reject(new Error('The capture failed')),
+  }));
+  return null;
+}
+
 describe('adding a member', () => {
   beforeEach(() => pressButton('Add crew member'));
 
@@ -55,6 +62,12 @@ describe('adding a member', () => {
     await pressButton('Save');
 
     expect(readStoredCrew()[1].position).toBe('Flight Engineer');
+  });
+
+  it('previews the card before it is saved', async () => {
+    await enterText('Name', 'New Member');
+
+    expect(screen.getByText('New Member')).toBeOnTheScreen();
   });
 
   it('names each empty field', async () => {
@@ -158,6 +171,17 @@ describe('the camera', () => {
 
     const file = services.fileStore.files.get(readStoredCrew()[0].photoPath);
     expect(new TextDecoder().decode(file)).toBe('file:///cache/captured.jpg');
+  });
+
+  it('reports a failed capture', async () => {
+    services.CameraView = FailingCameraView;
+
+    await pressButton('Take photo');
+    await pressButton('Capture photo');
+
+    expect(await screen.findByRole('alert')).toHaveTextContent(
+      /couldn’t be taken/,
+    );
   });
 
   it('opens when a denied permission is granted on request', async () => {

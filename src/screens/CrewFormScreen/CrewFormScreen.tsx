@@ -7,10 +7,12 @@ import {Button} from '@/components/Button';
 import {DestructiveButton} from '@/components/DestructiveButton';
 import {FormTextField} from '@/components/FormTextField';
 import {Screen} from '@/components/Screen';
+import {Section} from '@/components/Section';
 import {UnsavedChangesGuard} from '@/components/UnsavedChangesGuard';
 import {useWindowLayout} from '@/hooks/useWindowLayout';
 import type {RouteProps} from '@/navigation/routeParams';
 
+import {CardPreview} from './components/CardPreview';
 import {PhotoField} from './components/PhotoField';
 import {PositionField} from './components/PositionField';
 import {useCrewForm} from './useCrewForm';
@@ -31,25 +33,29 @@ export function CrewFormScreen({route}: RouteProps<'CrewForm'>) {
           onPress={form.submitForm}
         />
       }>
-      <View className={isSideBySide ? 'grow flex-row gap-10' : 'gap-6'}>
-        <View className={twJoin(isSideBySide && 'flex-1')}>
+      <View className={isSideBySide ? 'grow flex-row gap-10' : 'grow gap-6'}>
+        <View className={isSideBySide ? 'flex-1' : 'grow'}>
+          <CardPreview control={control} />
+        </View>
+        <View
+          className={twJoin('gap-6', isSideBySide && 'flex-1 justify-center')}>
+          <Section title={t('crew.form.details')}>
+            <FormTextField
+              control={control}
+              name="name"
+              label={t('crew.form.name')}
+              placeholder={t('crew.form.namePlaceholder')}
+              autoCapitalize="words"
+              autoCorrect={false}
+              className="pb-2.5"
+            />
+            <PositionField control={control} />
+          </Section>
           <PhotoField
             control={control}
             picker={form.photoPicker}
             onCapture={form.importPhoto}
           />
-        </View>
-        <View
-          className={twJoin('gap-6', isSideBySide && 'flex-1 justify-center')}>
-          <FormTextField
-            control={control}
-            name="name"
-            label={t('crew.form.name')}
-            caption={t('crew.form.nameCaption')}
-            autoCapitalize="words"
-            autoCorrect={false}
-          />
-          <PositionField control={control} />
           {member && (
             <DestructiveButton
               label={t('crew.form.delete')}

@@ -10,9 +10,9 @@ import {
   saveCrewMemberAtom,
 } from '@/atoms/crew';
 import {
-  createEmptyProfile,
   createFormValues,
   crewFormSchema,
+  findVacantProfile,
   type CrewFormValues,
 } from '@/features/crew/crewForm';
 import {importImage} from '@/features/images/imageFiles';
@@ -40,7 +40,7 @@ export function useCrewForm(crewMemberId: string | undefined) {
     CrewProfile
   >({
     resolver: zodResolver(crewFormSchema),
-    defaultValues: createFormValues(member ?? createEmptyProfile(crew)),
+    defaultValues: createFormValues(member ?? findVacantProfile(crew)),
   });
   const photoPicker = useImagePicker(MAX_CREW_PHOTO_SIZE_PX, importPhoto);
   useImageCleanup();

@@ -23,33 +23,17 @@ export function CrewScreen() {
   const [isReordering, setIsReordering] = useState(false);
   const canReorder = memberCount > 1;
 
-  const addButton = (
-    <Button
-      label={t('crew.add')}
-      icon={Plus}
-      onPress={() => navigation.navigate('CrewForm')}
-      className="px-6"
-    />
-  );
-
-  if (memberCount === 0) {
-    return (
-      <Screen title={t('crew.title')}>
-        <StateMessage
-          icon={UsersRound}
-          title={t('crew.empty.title')}
-          message={t('crew.empty.message')}>
-          {addButton}
-        </StateMessage>
-      </Screen>
-    );
-  }
-
   return (
     <Screen
       title={t('crew.title')}
       isScrollable={false}
-      footer={addButton}
+      footer={
+        <Button
+          label={t('crew.add')}
+          icon={Plus}
+          onPress={() => navigation.navigate('CrewForm')}
+        />
+      }
       headerAction={
         canReorder && (
           <Button
@@ -62,7 +46,17 @@ export function CrewScreen() {
       }>
       <View className={isWide && isLandscape ? 'flex-1 flex-row' : 'flex-1'}>
         <CrewPageSettings />
-        <CrewList hasMoveButtons={canReorder && isReordering} />
+        {memberCount === 0 ? (
+          <View className="flex-1">
+            <StateMessage
+              icon={UsersRound}
+              title={t('crew.empty.title')}
+              message={t('crew.empty.message')}
+            />
+          </View>
+        ) : (
+          <CrewList hasMoveButtons={canReorder && isReordering} />
+        )}
       </View>
     </Screen>
   );

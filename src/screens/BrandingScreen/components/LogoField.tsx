@@ -39,7 +39,7 @@ export function LogoField({control, picker: {pickImage, isPicking}}: Props) {
         {field.value && (
           <Button
             label={t('branding.logo.remove')}
-            variant="destructiveTinted"
+            variant="secondary"
             size="small"
             isDisabled={isPicking}
             onPress={() => field.onChange(null)}

@@ -1,14 +1,16 @@
+import {useMutation} from '@tanstack/react-query';
+import {useSetAtom} from 'jotai';
 import X from 'lucide-react-native/icons/x';
 import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Image, Modal, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
+import {logErrorAtom} from '@/atoms/diagnostics';
 import {IconButton} from '@/components/IconButton';
 import {Text} from '@/components/Text';
 import {ToastHost} from '@/components/ToastHost';
 import {colors} from '@/constants/colors';
-import {useGuardedAction} from '@/hooks/useGuardedAction';
 import type {CameraHandle, CameraViewProps} from '@/services/CameraView';
 import {useServices} from '@/services/ServicesContext';
 
@@ -27,21 +29,14 @@ export function CameraModal({onAccept, onUnavailable, onClose}: Props) {
   const {t} = useTranslation();
   const {CameraView} = useServices();
   const insets = useSafeAreaInsets();
-  const runAction = useGuardedAction();
+  const logError = useSetAtom(logErrorAtom);
   const cameraRef = useRef<CameraHandle>(null);
   const [facing, setFacing] = useState<CameraViewProps['facing']>('front');
-  const [isCapturing, setIsCapturing] = useState(false);
-  const [photoUri, setPhotoUri] = useState<string>();
-
-  async function capturePhoto() {
-    setIsCapturing(true);
-    await runAction(
-      'camera.capture',
-      async () => setPhotoUri(await cameraRef.current?.capturePhoto()),
-      t('crew.camera.captureFailed'),
-    );
-    setIsCapturing(false);
-  }
+  const capture = useMutation({
+    mutationFn: async () => cameraRef.current?.capturePhoto(),
+    onError: error => logError('camera.capture', error),
+  });
+  const photoUri = capture.data;
 
   return (
     <Modal
@@ -84,15 +79,16 @@ export function CameraModal({onAccept, onUnavailable, onClose}: Props) {
           <View className="h-44 w-full max-w-[420px] justify-center px-5">
             {photoUri === undefined ? (
               <CaptureControls
-                isCapturing={isCapturing}
-                onCapture={capturePhoto}
+                isCapturing={capture.isPending}
+                hasFailed={capture.isError}
+                onCapture={() => capture.mutate()}
                 onSwitchCamera={() =>
                   setFacing(facing === 'front' ? 'back' : 'front')
                 }
               />
             ) : (
               <ReviewControls
-                onRetake={() => setPhotoUri(undefined)}
+                onRetake={capture.reset}
                 onAccept={() => onAccept(photoUri)}
               />
             )}

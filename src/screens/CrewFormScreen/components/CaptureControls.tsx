@@ -1,6 +1,7 @@
 import SwitchCamera from 'lucide-react-native/icons/switch-camera';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {twJoin} from 'tailwind-merge';
 
 import {IconButton} from '@/components/IconButton';
 import {Text} from '@/components/Text';
@@ -9,20 +10,27 @@ import {colors} from '@/constants/colors';
 
 interface Props {
   isCapturing: boolean;
+  hasFailed: boolean;
   onCapture: () => void;
   onSwitchCamera: () => void;
 }
 
 export function CaptureControls({
   isCapturing,
+  hasFailed,
   onCapture,
   onSwitchCamera,
 }: Props) {
   const {t} = useTranslation();
   return (
-    <View className="gap-5">
-      <Text className="text-center font-medium text-md text-white">
-        {t('crew.camera.hint')}
+    <View className="gap-3.5">
+      <Text
+        role={hasFailed ? 'alert' : undefined}
+        className={twJoin(
+          'self-center overflow-hidden rounded-lg px-3 py-1.5 text-center font-medium text-md text-white',
+          hasFailed ? 'bg-error' : 'bg-transparent',
+        )}>
+        {hasFailed ? t('crew.camera.captureFailed') : t('crew.camera.hint')}
       </Text>
       <View className="flex-row items-center justify-center">
         <Touchable

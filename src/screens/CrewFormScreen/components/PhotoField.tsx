@@ -1,16 +1,13 @@
 import Camera from 'lucide-react-native/icons/camera';
 import Images from 'lucide-react-native/icons/images';
-import {useController, useWatch} from 'react-hook-form';
+import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {twJoin} from 'tailwind-merge';
 
 import {Button} from '@/components/Button';
-import {CrewPhoto} from '@/components/cabin/CrewPhoto';
-import {Text} from '@/components/Text';
+import {Section} from '@/components/Section';
 import {useGuardedAction} from '@/hooks/useGuardedAction';
 import type {ImagePickerState} from '@/hooks/useImagePicker';
-import {useWindowLayout} from '@/hooks/useWindowLayout';
 
 import {useCameraAccess} from '../useCameraAccess';
 import type {CrewFormControl} from '../useCrewForm';
@@ -29,9 +26,7 @@ export function PhotoField({
   onCapture,
 }: Props) {
   const {t} = useTranslation();
-  const {isLarge} = useWindowLayout();
   const runAction = useGuardedAction();
-  const name = useWatch({control, name: 'name'});
   const {field} = useController({control, name: 'photoPath'});
   const camera = useCameraAccess();
 
@@ -47,45 +42,34 @@ export function PhotoField({
   }
 
   return (
-    <View className="grow gap-3">
-      <View
-        className={twJoin(
-          'grow items-center justify-center gap-2 rounded-xl bg-gray-50 px-3',
-          isLarge ? 'pb-3 pt-8' : 'pb-2 pt-5',
-        )}>
-        <CrewPhoto
-          name={name}
-          photoPath={field.value}
-          size={isLarge ? 280 : 128}
+    <Section title={t('crew.form.photo')} caption={t('crew.form.noPhoto')}>
+      <View className="flex-row flex-wrap gap-3">
+        <Button
+          label={t('crew.form.takePhoto')}
+          icon={Camera}
+          variant="tinted"
+          size="small"
+          isDisabled={isPicking}
+          onPress={camera.openCamera}
+          className="grow"
         />
-        <View className="flex-row flex-wrap justify-center gap-3 pt-5">
-          <Button
-            label={t('crew.form.takePhoto')}
-            icon={Camera}
-            variant="tinted"
-            size="small"
-            isDisabled={isPicking}
-            onPress={camera.openCamera}
-          />
-          <Button
-            label={t('crew.form.choosePhoto')}
-            icon={Images}
-            variant="tinted"
-            size="small"
-            isBusy={isPicking}
-            onPress={choosePhoto}
-          />
-        </View>
-        {field.value === null ? (
-          <Text className="py-3 text-center text-sm text-gray-600">
-            {t('crew.form.noPhoto')}
-          </Text>
-        ) : (
+        <Button
+          label={t('crew.form.choosePhoto')}
+          icon={Images}
+          variant="tinted"
+          size="small"
+          isBusy={isPicking}
+          onPress={choosePhoto}
+          className="grow"
+        />
+        {field.value !== null && (
           <Button
             label={t('crew.form.removePhoto')}
-            variant="plain"
+            variant="secondary"
             size="small"
+            isDisabled={isPicking}
             onPress={() => field.onChange(null)}
+            className="grow"
           />
         )}
       </View>
@@ -101,6 +85,6 @@ export function PhotoField({
           onClose={camera.closeCamera}
         />
       )}
-    </View>
+    </Section>
   );
 }

@@ -3,45 +3,46 @@ import {useTranslation} from 'react-i18next';
 import {ScrollView, View} from 'react-native';
 import {twJoin} from 'tailwind-merge';
 
-import {flightCrewAtom} from '@/atoms/crew';
-import {CrewPage} from '@/components/cabin/CrewPage';
-import {PagePreview} from '@/components/cabin/PagePreview';
+import {crewMembersAtom, hasCrewPageAtom} from '@/atoms/crew';
 import {Notice} from '@/components/Notice';
 import {SwitchRow} from '@/components/SwitchRow';
 import {useSettings} from '@/hooks/useSettings';
 import {useWindowLayout} from '@/hooks/useWindowLayout';
 
-const PORTRAIT_PREVIEW_HEIGHT_RATIO = 0.3;
+import {CrewPagePreview} from './CrewPagePreview';
+
+/** In portrait, a short list leaves room for a larger preview, above the switch. */
+const SHORT_LIST_MAX_LENGTH = 3;
+const PORTRAIT_PREVIEW_HEIGHT_RATIOS = {column: 0.4, row: 0.3};
 
 export function CrewPageSettings() {
   const {t} = useTranslation();
   const {settings, updateSettings} = useSettings();
-  const flightCrew = useAtomValue(flightCrewAtom);
-  const hasCrewPage = settings.crewPageEnabled && flightCrew.length > 0;
-  const {height, isWide, isLandscape} = useWindowLayout();
-  const isRow = isWide && !isLandscape;
+  const memberCount = useAtomValue(crewMembersAtom).length;
+  const hasCrewPage = useAtomValue(hasCrewPageAtom);
+  const isPageSkipped = memberCount > 0 && !hasCrewPage;
+  const {height, isWide, isLarge, isLandscape} = useWindowLayout();
+  const isBesideList = isWide && isLandscape;
+  const isRow = isLarge && !isBesideList && memberCount > SHORT_LIST_MAX_LENGTH;
+  const heightRatio = PORTRAIT_PREVIEW_HEIGHT_RATIOS[isRow ? 'row' : 'column'];
 
   return (
     <ScrollView
-      className={isWide && isLandscape ? 'flex-1' : 'grow-0'}
+      className={isBesideList ? 'flex-1' : 'grow-0'}
       contentContainerClassName="grow px-5 pb-4 pt-2"
       alwaysBounceVertical={false}>
       <View
         className={twJoin(
           'grow justify-center rounded-xl bg-gray-50',
-          isWide ? 'p-5' : 'px-4 py-2',
+          isLarge ? 'p-5' : 'px-4 py-2',
           isRow ? 'flex-row items-center gap-8' : 'gap-3',
         )}>
-        {isWide && (
-          <View
-            className={twJoin(isRow && 'w-2/5', !hasCrewPage && 'opacity-30')}>
-            <PagePreview
-              label={t('crew.preview.label')}
-              maxHeight={
-                isRow ? height * PORTRAIT_PREVIEW_HEIGHT_RATIO : undefined
-              }>
-              <CrewPage />
-            </PagePreview>
+        {isLarge && (
+          <View className={twJoin(isRow && 'w-2/5')}>
+            <CrewPagePreview
+              isPageSkipped={isPageSkipped}
+              maxHeight={isBesideList ? undefined : height * heightRatio}
+            />
           </View>
         )}
         <View className={twJoin('gap-2', isRow && 'flex-1')}>
@@ -51,7 +52,7 @@ export function CrewPageSettings() {
             value={settings.crewPageEnabled}
             onChange={crewPageEnabled => updateSettings({crewPageEnabled})}
           />
-          {!hasCrewPage && (
+          {isPageSkipped && (
             <Notice
               tone="info"
               message={
