@@ -66,7 +66,7 @@ export function ArrivalPicturePage({destination, children}: Props) {
           maxFontSize={isLarge ? 116 : 64}
           maxHeight={height * MAX_HEADLINE_HEIGHT_RATIO}
           maxWidth={contentWidth * captionWidthRatio}
-          maxLineCount={1}
+          maxLineCount={2}
         />
       </View>
       <View

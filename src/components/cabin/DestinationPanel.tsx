@@ -15,6 +15,8 @@ import {Readout} from '../display/Readout';
 import {WeatherReadouts} from './WeatherReadouts';
 import type {WelcomePlan} from './WelcomePlan';
 
+const MAX_CITY_LENGTH_IN_LABEL = 20;
+
 export function DestinationPanel({plan}: {plan: WelcomePlan}) {
   const {origin, destination, units} = plan;
   const {t} = useTranslation();
@@ -22,7 +24,9 @@ export function DestinationPanel({plan}: {plan: WelcomePlan}) {
   const localTime = useLocalTime(destination.timeZone);
   const distanceNm = calculateDistanceNm(origin, destination);
   const size = isNarrow ? 'compact' : undefined;
-  const labelLength = isWide ? 'long' : 'short';
+  const city = getDisplayCity(destination);
+  const labelLength =
+    isWide && city.length <= MAX_CITY_LENGTH_IN_LABEL ? 'long' : 'short';
   const groupClasses = twJoin(
     'grow',
     isWide && isLandscape ? 'flex-row justify-around gap-6' : 'gap-4',
@@ -37,9 +41,7 @@ export function DestinationPanel({plan}: {plan: WelcomePlan}) {
       <View className={twJoin('shrink', groupClasses)}>
         <Readout
           icon={Clock}
-          label={t(`cabin.welcome.localTime.${labelLength}`, {
-            city: getDisplayCity(destination),
-          })}
+          label={t(`cabin.welcome.localTime.${labelLength}`, {city})}
           quantity={{value: localTime, unit: ''}}
           size={size}
           className="shrink"

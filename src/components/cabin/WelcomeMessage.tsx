@@ -30,6 +30,15 @@ export function WelcomeMessage({welcomeText, plan, width, maxHeight}: Props) {
     Math.ceil(welcomeText.length / CHARACTERS_PER_LINE),
   );
   const destinationSize = isLarge ? 'text-3xl' : 'text-xl';
+  const destinationName = getRouteNames(plan).destination;
+  const airportNames = {
+    origin: plan.origin.name,
+    destination: plan.destination.name,
+  };
+  const routeText =
+    destinationName === airportNames.destination
+      ? t('cabin.welcome.origin', airportNames)
+      : t('cabin.welcome.route', airportNames);
 
   return (
     <View style={{width}}>
@@ -43,28 +52,22 @@ export function WelcomeMessage({welcomeText, plan, width, maxHeight}: Props) {
       <View
         className={twJoin('gap-1.5', isLarge ? 'pt-6' : 'pt-3')}
         onLayout={event => setRouteTextHeight(event.nativeEvent.layout.height)}>
-        <DisplayText
-          numberOfLines={2}
-          className={twJoin('font-light', destinationSize)}>
+        <DisplayText className={twJoin('font-light', destinationSize)}>
           {t('cabin.welcome.flightTo')}{' '}
           <DisplayText
             className={twJoin(
               'font-medium text-display-highlight',
               destinationSize,
             )}>
-            {getRouteNames(plan).destination}
+            {destinationName}
           </DisplayText>
         </DisplayText>
         <DisplayText
-          numberOfLines={2}
           className={twJoin(
             'text-display-caption',
             isLarge ? 'text-xl' : 'text-sm',
           )}>
-          {t('cabin.welcome.route', {
-            origin: plan.origin.name,
-            destination: plan.destination.name,
-          })}
+          {routeText}
         </DisplayText>
       </View>
     </View>
