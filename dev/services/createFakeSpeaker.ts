@@ -1,6 +1,7 @@
 import type {Speaker, Voice} from '@/services/Speaker';
 
 import {logActivity} from '../activityLog';
+import {getPreviewSettings} from '../previewSettings';
 import {simulateSystemCall} from './simulateSystemCall';
 
 const SPEECH_MS_PER_CHARACTER = 70;
@@ -32,7 +33,7 @@ export function createFakeSpeaker(): Speaker {
     },
     async listVoices() {
       await simulateSystemCall('listVoices');
-      return VOICES;
+      return getPreviewSettings().hasVoices ? VOICES : [];
     },
     openVoiceSettings: async () => logActivity('Opened the voice settings'),
   };

@@ -105,6 +105,14 @@ it('offers neither time left nor altitude for departure', async () => {
   );
 });
 
+it('warns of a placeholder that departure cannot fill', async () => {
+  await openBriefings();
+
+  await enterText('Departure text', 'We land in {timeLeft}.');
+
+  expect(screen.getByText(/aren’t known at take-off/)).toBeOnTheScreen();
+});
+
 it('restores the standard text of an emptied slot', async () => {
   await openBriefings();
 
@@ -174,7 +182,7 @@ describe('the voice picker', () => {
     });
     await openBriefings(services);
 
-    expect(await screen.findByText('Chosen voice missing')).toBeOnTheScreen();
+    expect(await screen.findByText('Voice missing')).toBeOnTheScreen();
     expect(
       screen.getByRole('button', {name: 'Arrival voice: Device default'}),
     ).toBeOnTheScreen();

@@ -1,13 +1,11 @@
 import {useRef} from 'react';
 import {useController, type Control} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
 
 import {
   insertPlaceholder,
   type TextSelection,
 } from '@/features/briefings/insertPlaceholder';
 import type {Placeholder} from '@/features/briefings/placeholders';
-import {hasUnsupportedPlaceholder} from '@/features/briefings/renderBriefingText';
 import {
   DEFAULT_BRIEFINGS,
   type Briefings,
@@ -20,19 +18,8 @@ export function useBriefingText(
   slot: BriefingSlot,
   control: Control<Briefings>,
 ) {
-  const {t} = useTranslation();
   const {field, fieldState} = useController({control, name: `${slot}.text`});
   const selectionRef = useRef(END_OF_TEXT);
-  const isEmpty = field.value.trim() === '';
-
-  function getCaption() {
-    if (isEmpty) {
-      return t('briefings.emptyText');
-    }
-    return hasUnsupportedPlaceholder(slot, field.value)
-      ? t('briefings.unsupportedPlaceholder')
-      : t('briefings.insertHint');
-  }
 
   function trackSelection(selection: TextSelection) {
     selectionRef.current = selection;
@@ -55,8 +42,7 @@ export function useBriefingText(
 
   return {
     field,
-    isEmpty,
-    caption: getCaption(),
+    isEmpty: field.value.trim() === '',
     error: fieldState.error?.message,
     trackSelection,
     insertAtCaret,

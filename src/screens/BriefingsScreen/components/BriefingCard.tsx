@@ -7,6 +7,7 @@ import {View} from 'react-native';
 import {twJoin} from 'tailwind-merge';
 
 import {SwitchRow} from '@/components/SwitchRow';
+import {useWindowLayout} from '@/hooks/useWindowLayout';
 import type {Briefings, BriefingSlot} from '@/models/Briefing';
 
 import {BriefingTextField} from './BriefingTextField';
@@ -28,11 +29,13 @@ interface Props {
 export function BriefingCard({slot, control, isColumn}: Props) {
   const {t} = useTranslation();
   const {field} = useController({control, name: `${slot}.enabled`});
+  const hasSideControls = useWindowLayout().isWide && !isColumn;
 
   return (
     <View
       className={twJoin(
         'gap-3 rounded-xl border border-gray-200 px-4 pb-4 pt-2',
+        field.value ? 'bg-white' : 'bg-gray-50',
         isColumn && 'flex-1',
       )}>
       <SwitchRow
@@ -42,10 +45,30 @@ export function BriefingCard({slot, control, isColumn}: Props) {
         value={field.value}
         onChange={field.onChange}
       />
-      <BriefingTextField slot={slot} control={control} isColumn={isColumn} />
-      <View className="flex-row flex-wrap gap-2">
-        <VoicePicker slot={slot} control={control} />
-        <PreviewButton slot={slot} control={control} />
+      <View className={hasSideControls ? 'flex-row gap-6' : 'grow gap-3'}>
+        <View className={hasSideControls ? 'flex-1' : 'grow'}>
+          <BriefingTextField
+            slot={slot}
+            control={control}
+            isColumn={isColumn}
+          />
+        </View>
+        <View
+          className={twJoin(
+            'gap-2',
+            hasSideControls ? 'w-48' : 'flex-row flex-wrap',
+          )}>
+          <VoicePicker
+            slot={slot}
+            control={control}
+            className={twJoin(!hasSideControls && 'grow-[4] basis-[150px]')}
+          />
+          <PreviewButton
+            slot={slot}
+            control={control}
+            className={twJoin(!hasSideControls && 'min-w-[120px] grow')}
+          />
+        </View>
       </View>
     </View>
   );

@@ -4,9 +4,10 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {Chip} from '@/components/Chip';
+import {Notice} from '@/components/Notice';
 import {TextField} from '@/components/TextField';
 import {listPlaceholders} from '@/features/briefings/placeholders';
-import {useWindowLayout} from '@/hooks/useWindowLayout';
+import {hasUnsupportedPlaceholder} from '@/features/briefings/renderBriefingText';
 import {
   MAX_BRIEFING_LENGTH,
   type Briefings,
@@ -15,8 +16,8 @@ import {
 
 import {useBriefingText} from '../useBriefingText';
 
-/** In points. Each fits a default text at its card's width. */
-const MIN_INPUT_HEIGHTS = {column: 216, narrowRow: 160, wideRow: 64};
+/** In points. The column height aligns the underlines of cards that are side by side. */
+const MIN_INPUT_HEIGHTS = {column: 216, row: 64};
 
 interface Props {
   slot: BriefingSlot;
@@ -26,20 +27,12 @@ interface Props {
 
 export function BriefingTextField({slot, control, isColumn}: Props) {
   const {t} = useTranslation();
-  const rowLayout = useWindowLayout().isWide ? 'wideRow' : 'narrowRow';
-  const {
-    field,
-    isEmpty,
-    caption,
-    error,
-    trackSelection,
-    insertAtCaret,
-    restoreDefault,
-  } = useBriefingText(slot, control);
+  const {field, isEmpty, error, trackSelection, insertAtCaret, restoreDefault} =
+    useBriefingText(slot, control);
   const slotName = t(`briefings.slot.${slot}`);
 
   return (
-    <View className="grow">
+    <View className="gap-1">
       <TextField
         ref={field.ref}
         label={t('briefings.textLabel', {slot: slotName})}
@@ -47,13 +40,13 @@ export function BriefingTextField({slot, control, isColumn}: Props) {
         onChangeText={field.onChange}
         onBlur={field.onBlur}
         onSelectionChange={event => trackSelection(event.nativeEvent.selection)}
-        caption={caption}
+        caption={t(isEmpty ? 'briefings.emptyText' : 'briefings.insertHint')}
         error={error}
         characterLimit={MAX_BRIEFING_LENGTH}
         multiline
-        style={{minHeight: MIN_INPUT_HEIGHTS[isColumn ? 'column' : rowLayout]}}
+        style={{minHeight: MIN_INPUT_HEIGHTS[isColumn ? 'column' : 'row']}}
       />
-      <View className="flex-row flex-wrap gap-x-2 pt-1">
+      <View className="flex-row flex-wrap gap-x-2">
         {isEmpty && (
           <Chip
             icon={RotateCcw}
@@ -73,6 +66,12 @@ export function BriefingTextField({slot, control, isColumn}: Props) {
           />
         ))}
       </View>
+      {hasUnsupportedPlaceholder(slot, field.value) && (
+        <Notice
+          tone="warning"
+          message={t('briefings.unsupportedPlaceholder')}
+        />
+      )}
     </View>
   );
 }

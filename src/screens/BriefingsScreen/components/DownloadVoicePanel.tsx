@@ -18,7 +18,7 @@ export function DownloadVoicePanel() {
       : t('briefings.voice.downloadHint');
 
   return (
-    <View className="gap-2.5 border-t border-gray-200 px-5 pb-4 pt-3">
+    <View className="gap-2.5">
       <Text className="text-xs text-gray-600">{hint}</Text>
       <Button
         label={t('briefings.voice.download')}

@@ -19,10 +19,11 @@ import {useServices} from '@/services/ServicesContext';
 interface Props {
   slot: BriefingSlot;
   control: Control<Briefings>;
+  className: string;
 }
 
 /** Speaks the text as it stands in the form, saved or not. */
-export function PreviewButton({slot, control}: Props) {
+export function PreviewButton({slot, control, className}: Props) {
   const {t} = useTranslation();
   const {clock} = useServices();
   const {altUnit} = useSettings().settings.units;
@@ -52,7 +53,7 @@ export function PreviewButton({slot, control}: Props) {
       size="small"
       isDisabled={!isSpeaking && text.length > MAX_BRIEFING_LENGTH}
       onPress={isSpeaking ? stop : previewBriefing}
-      className="min-w-[120px] grow"
+      className={className}
     />
   );
 }

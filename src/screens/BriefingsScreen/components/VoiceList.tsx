@@ -1,4 +1,3 @@
-import {FlashList} from '@shopify/flash-list';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
@@ -18,33 +17,27 @@ export function VoiceList({selectedVoiceId, onSelect}: Props) {
   const {data: voices = [], status, refetch} = useVoices();
 
   return (
-    <View
-      role="radiogroup"
-      aria-label={t('briefings.voice.title')}
-      className="flex-1">
-      <FlashList
-        data={voices}
-        keyExtractor={({id}) => id}
-        renderItem={({item}) => (
+    <>
+      <View role="radiogroup" aria-label={t('briefings.voice.title')}>
+        <VoiceRow
+          name={t('briefings.voice.default')}
+          caption={t('briefings.voice.defaultCaption')}
+          isSelected={selectedVoiceId === null}
+          onPress={() => onSelect(null)}
+        />
+        {voices.map(({id, name, language}) => (
           <VoiceRow
-            name={item.name}
-            caption={formatLanguage(item.language)}
-            isSelected={item.id === selectedVoiceId}
-            onPress={() => onSelect(item.id)}
+            key={id}
+            name={name}
+            caption={formatLanguage(language)}
+            isSelected={id === selectedVoiceId}
+            onPress={() => onSelect(id)}
           />
-        )}
-        ListHeaderComponent={
-          <VoiceRow
-            name={t('briefings.voice.default')}
-            caption={t('briefings.voice.defaultCaption')}
-            isSelected={selectedVoiceId === null}
-            onPress={() => onSelect(null)}
-          />
-        }
-        ListEmptyComponent={
-          <VoiceListStatus status={status} onRetry={refetch} />
-        }
-      />
-    </View>
+        ))}
+      </View>
+      {voices.length === 0 && (
+        <VoiceListStatus status={status} onRetry={refetch} />
+      )}
+    </>
   );
 }

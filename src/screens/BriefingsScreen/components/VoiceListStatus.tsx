@@ -1,6 +1,5 @@
 import type {QueryStatus} from '@tanstack/react-query';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 import {match} from 'ts-pattern';
 
 import {Button} from '@/components/Button';
@@ -15,21 +14,17 @@ interface Props {
 /** Explains a voice list that has no voices. */
 export function VoiceListStatus({status, onRetry}: Props) {
   const {t} = useTranslation();
-  return (
-    <View className="p-5">
-      {match(status)
-        .with('pending', () => (
-          <LoadingState label={t('briefings.voice.loading')} />
-        ))
-        .with('success', () => (
-          <Notice tone="info" message={t('briefings.voice.none')} />
-        ))
-        .with('error', () => (
-          <Notice tone="error" message={t('briefings.voice.loadFailed')}>
-            <Button label={t('common.retry')} size="small" onPress={onRetry} />
-          </Notice>
-        ))
-        .exhaustive()}
-    </View>
-  );
+  return match(status)
+    .with('pending', () => (
+      <LoadingState label={t('briefings.voice.loading')} />
+    ))
+    .with('success', () => (
+      <Notice tone="info" message={t('briefings.voice.none')} />
+    ))
+    .with('error', () => (
+      <Notice tone="error" message={t('briefings.voice.loadFailed')}>
+        <Button label={t('common.retry')} size="small" onPress={onRetry} />
+      </Notice>
+    ))
+    .exhaustive();
 }

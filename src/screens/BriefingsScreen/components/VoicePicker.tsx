@@ -1,8 +1,10 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import {useState} from 'react';
 import {useController, type Control} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {twJoin} from 'tailwind-merge';
 
 import {BottomSheet} from '@/components/BottomSheet';
 import {Text} from '@/components/Text';
@@ -17,9 +19,10 @@ import {VoiceList} from './VoiceList';
 interface Props {
   slot: BriefingSlot;
   control: Control<Briefings>;
+  className: string;
 }
 
-export function VoicePicker({slot, control}: Props) {
+export function VoicePicker({slot, control, className}: Props) {
   const {t} = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
   const {field} = useController({control, name: `${slot}.voiceId`});
@@ -41,7 +44,13 @@ export function VoicePicker({slot, control}: Props) {
       <Touchable
         aria-label={`${title}: ${voiceName}`}
         onPress={() => setIsOpen(true)}
-        className="grow-[4] basis-[150px] flex-row items-center gap-2 rounded-lg bg-gray-100 px-3 py-1.5">
+        className={twJoin(
+          'flex-row items-center gap-2 rounded-lg bg-gray-100 px-3 py-1.5',
+          className,
+        )}>
+        {isVoiceMissing && (
+          <TriangleAlert size={18} color={colors.warning.DEFAULT} />
+        )}
         <View className="flex-1">
           <Text className="text-2xs text-gray-600">
             {t(`briefings.voice.${isVoiceMissing ? 'missing' : 'title'}`)}
@@ -53,10 +62,9 @@ export function VoicePicker({slot, control}: Props) {
       <BottomSheet
         isVisible={isOpen}
         title={title}
-        isScrollable={false}
+        footer={<DownloadVoicePanel />}
         onClose={() => setIsOpen(false)}>
         <VoiceList selectedVoiceId={voice?.id ?? null} onSelect={selectVoice} />
-        <DownloadVoicePanel />
       </BottomSheet>
     </>
   );

@@ -19,7 +19,7 @@ export function VoiceRow({name, caption, isSelected, onPress}: Props) {
       aria-checked={isSelected}
       onPress={onPress}
       className={twJoin(
-        'mx-2 flex-row items-center gap-3 rounded-xl px-3',
+        'flex-row items-center gap-3 rounded-xl px-3.5',
         isSelected ? 'bg-primary-tint' : 'bg-white',
       )}>
       <RowLabel title={name} caption={caption} />
