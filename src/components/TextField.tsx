@@ -60,10 +60,8 @@ export function TextField({
           }}
           // A line height shifts the text of a single-line input off centre on iOS.
           className={twJoin(
-            'min-w-0 flex-1 px-0 py-2 font-medium text-gray-900',
-            inputProps.multiline
-              ? 'min-h-[88px] text-base'
-              : 'min-h-11 text-[16px]',
+            'min-h-11 min-w-0 flex-1 px-0 py-2 font-medium text-gray-900',
+            inputProps.multiline ? 'text-base' : 'text-[16px]',
           )}
           {...inputProps}
         />
