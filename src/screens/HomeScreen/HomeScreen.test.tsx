@@ -1,4 +1,5 @@
-import {screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
+import {Dimensions} from 'react-native';
 
 import {
   getCurrentPageName,
@@ -20,6 +21,13 @@ beforeEach(() => {
 
 function queryButton(name) {
   return screen.queryByRole('button', {name});
+}
+
+function rotateWindow() {
+  const window = Dimensions.get('window');
+  Dimensions.set({
+    window: {...window, width: window.height, height: window.width},
+  });
 }
 
 test('shows the active region and the free storage', async () => {
@@ -98,6 +106,13 @@ describe('with an active flight', () => {
     await pressButton('End flight');
     await pressButton('Keep flying');
     expect(queryButton('Resume display')).toBeOnTheScreen();
+  });
+
+  test('keeps the confirmation open through a rotation', async () => {
+    await pressButton('End flight');
+    act(rotateWindow);
+    act(rotateWindow);
+    expect(queryButton('End now')).toBeOnTheScreen();
   });
 
   test('ends the flight after confirmation', async () => {

@@ -13,55 +13,52 @@ interface Props {
   children: ReactNode;
 }
 
-/** A blue header and a white panel: side by side in landscape, else stacked. */
+/**
+ * A blue header and a white panel: side by side in landscape, else stacked.
+ * `children` have the same ancestors in both, so a rotation keeps their state.
+ */
 export function HomeLayout({picture, children}: Props) {
   const insets = useSafeAreaInsets();
   const {isLandscape, isLarge} = useWindowLayout();
   const header = <HomeHeader>{picture}</HomeHeader>;
-  const panel = (
-    <View className={isLarge ? 'gap-7 p-10' : 'gap-3 px-5 pb-3 pt-5'}>
-      {children}
-    </View>
-  );
 
-  if (isLandscape) {
-    return (
-      <View
-        className="flex-1 flex-row bg-primary-dark"
-        style={{paddingTop: insets.top, paddingLeft: insets.left}}>
-        <BrandGradient />
-        <View className="flex-1" style={{paddingBottom: insets.bottom}}>
-          {header}
-        </View>
-        <View className="mt-3 w-1/2 max-w-[500px] overflow-hidden rounded-tl-[20px] bg-white">
-          <ScrollView
-            contentContainerStyle={{
-              flexGrow: 1,
-              justifyContent: 'center',
-              paddingRight: insets.right,
-              paddingBottom: insets.bottom,
-            }}>
-            {panel}
-          </ScrollView>
-        </View>
-      </View>
-    );
-  }
   return (
-    <View className="flex-1 bg-primary-dark" style={{paddingTop: insets.top}}>
-      {/* Overscroll reveals blue above the content and white below it. */}
-      <View className="absolute inset-x-0 bottom-0 h-1/2 bg-white" />
-      <ScrollView contentContainerClassName="grow">
-        <View className="grow bg-primary-dark pb-5">
+    <View
+      className="flex-1 flex-row bg-primary-dark"
+      style={{paddingTop: insets.top, paddingLeft: insets.left}}>
+      {isLandscape ? (
+        <>
           <BrandGradient />
-          {header}
-        </View>
-        <View
-          className="-mt-5 rounded-t-[20px] bg-white"
-          style={{paddingBottom: insets.bottom}}>
-          {panel}
-        </View>
-      </ScrollView>
+          <View className="flex-1" style={{paddingBottom: insets.bottom}}>
+            {header}
+          </View>
+        </>
+      ) : (
+        // Overscroll reveals blue above the content and white below it.
+        <View className="absolute inset-x-0 bottom-0 h-1/2 bg-white" />
+      )}
+      <View
+        className={
+          isLandscape
+            ? 'mt-3 w-1/2 max-w-[500px] overflow-hidden rounded-tl-[20px] bg-white'
+            : 'flex-1'
+        }>
+        <ScrollView contentContainerClassName="grow justify-center">
+          {!isLandscape && (
+            <View className="-mb-5 grow bg-primary-dark pb-5">
+              <BrandGradient />
+              {header}
+            </View>
+          )}
+          <View
+            className="rounded-t-[20px] bg-white"
+            style={{paddingRight: insets.right, paddingBottom: insets.bottom}}>
+            <View className={isLarge ? 'gap-7 p-10' : 'gap-3 px-5 pb-3 pt-5'}>
+              {children}
+            </View>
+          </View>
+        </ScrollView>
+      </View>
     </View>
   );
 }

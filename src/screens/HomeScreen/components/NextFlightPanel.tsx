@@ -2,11 +2,13 @@ import {useAtomValue} from 'jotai';
 import PlaneTakeoff from 'lucide-react-native/icons/plane-takeoff';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {twJoin} from 'tailwind-merge';
 
 import {lastFlightAtom} from '@/atoms/flightHistory';
 import {activePackAtom} from '@/atoms/regions';
 import {Button} from '@/components/Button';
 import {Text} from '@/components/Text';
+import {useWindowLayout} from '@/hooks/useWindowLayout';
 import {useAppNavigation} from '@/navigation/useAppNavigation';
 
 import {DownloadMapButton} from './DownloadMapButton';
@@ -15,6 +17,7 @@ import {LastFlightRow} from './LastFlightRow';
 export function NextFlightPanel() {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
+  const {isLarge} = useWindowLayout();
   const activePack = useAtomValue(activePackAtom);
   const lastFlight = useAtomValue(lastFlightAtom);
   const mapState = activePack ? 'ready' : 'waiting';
@@ -28,7 +31,9 @@ export function NextFlightPanel() {
           <Text className="text-xs text-gray-600">
             {t(`home.firstFlight.${mapState}.caption`)}
           </Text>
-          <Text role="heading" className="font-bold text-xl">
+          <Text
+            role="heading"
+            className={twJoin('font-bold', isLarge ? 'text-2xl' : 'text-xl')}>
             {t(`home.firstFlight.${mapState}.title`)}
           </Text>
         </View>
