@@ -30,9 +30,11 @@ export function FigureRow({figures}: Props) {
           <Text className="shrink text-xs text-gray-600">{label}</Text>
           <View className="flex-row items-baseline gap-1">
             <Text className="font-bold text-xl">{quantity.value}</Text>
-            <Text className="font-medium text-xs text-gray-600">
-              {quantity.unit}
-            </Text>
+            {quantity.unit !== '' && (
+              <Text className="font-medium text-xs text-gray-600">
+                {quantity.unit}
+              </Text>
+            )}
           </View>
         </View>
       ))}

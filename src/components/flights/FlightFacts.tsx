@@ -26,7 +26,7 @@ export function FlightFacts({flight}: {flight: PastFlight}) {
   const outcome = getFlightOutcome(flight);
 
   return (
-    <View className="gap-3">
+    <View className="gap-2">
       <View className="gap-0.5">
         <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
           <Text className="text-sm text-gray-600">

@@ -9,7 +9,17 @@ import {useSettings} from '@/hooks/useSettings';
 import type {PastFlight} from '@/models/Flight';
 import {useServices} from '@/services/ServicesContext';
 
+import {isLongRoute} from './isLongRoute';
+
 const MAP_INSETS = {top: 8, right: 8, bottom: 8, left: 8};
+
+/** Long names would cover the map, so the ident replaces them. */
+function getEndpoint(flight: PastFlight, field: 'origin' | 'destination') {
+  const airport = flight[field];
+  return airport.ident !== null && isLongRoute(flight)
+    ? {...airport, name: airport.ident, ident: null}
+    : {...airport, name: getRouteNames(flight)[field]};
+}
 
 export function PastFlightMap({flight}: {flight: PastFlight}) {
   const {t} = useTranslation();
@@ -19,7 +29,6 @@ export function PastFlightMap({flight}: {flight: PastFlight}) {
     () => readTrail(keyValueStore, flight.id),
     [flight.id, keyValueStore],
   );
-  const names = getRouteNames(flight);
 
   return (
     <View
@@ -28,8 +37,8 @@ export function PastFlightMap({flight}: {flight: PastFlight}) {
       aria-label={t('flights.mapLabel')}
       className="min-h-[240px] flex-1 overflow-hidden rounded-xl bg-display-background">
       <RouteMap
-        origin={{...flight.origin, name: names.origin}}
-        destination={{...flight.destination, name: names.destination}}
+        origin={getEndpoint(flight, 'origin')}
+        destination={getEndpoint(flight, 'destination')}
         trail={trail}
         aircraft={null}
         units={units}

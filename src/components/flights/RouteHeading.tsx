@@ -6,17 +6,18 @@ import {getRouteNames} from '@/features/airports/getDisplayCity';
 import {useWindowLayout} from '@/hooks/useWindowLayout';
 import type {FlightPlan} from '@/models/Flight';
 
-/** The combined length of the two names. */
-const MAX_FULL_SIZE_LENGTH = 24;
+import {isLongRoute} from './isLongRoute';
+
+const SIZE_CLASSES = {
+  route: {phone: 'text-xl', tablet: 'text-2xl'},
+  longRoute: {phone: 'text-base', tablet: 'text-lg'},
+};
 
 export function RouteHeading({plan}: {plan: FlightPlan}) {
   const {t} = useTranslation();
   const {isLarge} = useWindowLayout();
   const names = getRouteNames(plan);
-  const isFullSize =
-    names.origin.length + names.destination.length <= MAX_FULL_SIZE_LENGTH;
-  const fullSizeClass = isLarge ? 'text-2xl' : 'text-xl';
-  const reducedSizeClass = isLarge ? 'text-lg' : 'text-base';
+  const format = isLongRoute(plan) ? 'longRoute' : 'route';
 
   return (
     <Text
@@ -24,9 +25,9 @@ export function RouteHeading({plan}: {plan: FlightPlan}) {
       aria-label={t('flights.spokenRoute', names)}
       className={twJoin(
         'font-bold',
-        isFullSize ? fullSizeClass : reducedSizeClass,
+        SIZE_CLASSES[format][isLarge ? 'tablet' : 'phone'],
       )}>
-      {t('flights.route', names)}
+      {t(`flights.${format}`, names)}
     </Text>
   );
 }

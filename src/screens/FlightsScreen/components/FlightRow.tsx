@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {twJoin} from 'tailwind-merge';
 
+import {isLongRoute} from '@/components/flights/isLongRoute';
 import {Text} from '@/components/Text';
 import {Touchable} from '@/components/Touchable';
 import {colors} from '@/constants/colors';
@@ -64,7 +65,13 @@ export function FlightRow({flight, isSelected, onPress}: Props) {
         </Text>
       </View>
       <View className="flex-1">
-        <Text className="font-semibold">{t('flights.route', names)}</Text>
+        {isLongRoute(flight) ? (
+          <Text className="font-semibold text-sm">
+            {t('flights.longRoute', names)}
+          </Text>
+        ) : (
+          <Text className="font-semibold">{t('flights.route', names)}</Text>
+        )}
         <Text className="text-xs text-gray-600">{caption}</Text>
       </View>
       <ChevronRight size={18} color={colors.gray[400]} />
