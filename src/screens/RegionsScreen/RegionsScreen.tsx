@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {activeFlightAtom} from '@/atoms/flight';
+import {activePackAtom} from '@/atoms/regions';
 import {regionSummariesAtom} from '@/atoms/regionsCatalog';
 import {Screen} from '@/components/Screen';
 import {Text} from '@/components/Text';
@@ -21,6 +22,7 @@ import {useManifestRefresh} from './useManifestRefresh';
 export function RegionsScreen() {
   const {t} = useTranslation();
   const activeFlight = useAtomValue(activeFlightAtom);
+  const activePack = useAtomValue(activePackAtom);
   const regions = useAtomValue(regionSummariesAtom);
   const {failure, isPending, refetch} = useManifestRefresh();
   const {isCompact, isLandscape} = useWindowLayout();
@@ -31,8 +33,8 @@ export function RegionsScreen() {
   // A download reports connection failures on its own card.
   const hasDownload = regions.some(({download}) => download);
   const nextStepButton = !activeFlight && <NextStepButton />;
-  // On a phone in landscape, a footer would leave too little height for one card.
-  const hasFooter = !(isCompact && isLandscape);
+  // Until a map is installed, a phone in landscape needs its whole height for a card.
+  const hasFooter = activePack !== null || !(isCompact && isLandscape);
 
   return (
     <Screen

@@ -10,7 +10,9 @@ export function NextStepButton() {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const activePack = useAtomValue(activePackAtom);
-  const openFlightSetup = () => navigation.navigate('FlightSetup');
+  // `pop` returns to the form when Regions was opened from it.
+  const openFlightSetup = () =>
+    navigation.navigate('FlightSetup', undefined, {pop: true});
 
   return activePack ? (
     <Button
@@ -21,7 +23,7 @@ export function NextStepButton() {
   ) : (
     <Button
       label={t('regions.continueWithoutMap')}
-      variant="plain"
+      variant="secondary"
       size="small"
       onPress={openFlightSetup}
     />

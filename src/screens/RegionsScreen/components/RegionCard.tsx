@@ -41,7 +41,7 @@ export function RegionCard({region, isLoading}: Props) {
           />
         </View>
       )}
-      <View className="flex-row flex-wrap items-center justify-end gap-x-4 gap-y-2 py-2.5 pl-4 pr-2.5">
+      <View className="flex-row flex-wrap items-center justify-end gap-x-3 gap-y-2 py-2.5 pl-4 pr-2.5">
         <View className="min-h-11 grow basis-24 justify-center">
           {download ? (
             <DownloadProgress
@@ -56,7 +56,9 @@ export function RegionCard({region, isLoading}: Props) {
         <View className="flex-row items-center gap-1.5">
           {isLoading && (
             <ActivityIndicator
-              aria-hidden
+              accessible
+              tabIndex={0}
+              aria-label={t('common.loading')}
               color={colors.primary.DEFAULT}
               className="px-1.5"
             />
