@@ -1,8 +1,6 @@
-import {measureTextWidth} from '../map/labels/measureText';
+import {measureWidthEm} from '../map/labels/measureText';
 
 const MIN_FONT_SIZE = 13;
-/** Large enough that `measureTextWidth` loses nothing by rounding to whole points. */
-const MEASURED_FONT_SIZE = 100;
 /** A line can break at a space, after a hyphen and after a CJK character. */
 const LINE_BREAK_PATTERN = / |(?<=[-\u2e80-\u9fff])/;
 
@@ -37,10 +35,6 @@ export function fitText(
     lineCount = countLines(wordWidthsEm, maxWidth / fontSize);
   }
   return {fontSize, lineCount};
-}
-
-function measureWidthEm(text: string): number {
-  return measureTextWidth(text, MEASURED_FONT_SIZE) / MEASURED_FONT_SIZE;
 }
 
 /** A word that is wider than a line is broken over several lines. */
