@@ -102,7 +102,7 @@ it('reopens behind the PIN after a restart', async () => {
   expect(screen.getByText('Enter PIN')).toBeOnTheScreen();
 });
 
-it('keeps the delay after three wrong PINs across a restart', async () => {
+it('keeps the lockout after three wrong PINs across a restart', async () => {
   const services = await renderLockedDisplay();
   await enterWrongPinThreeTimes();
   await restartApp(services);
@@ -110,12 +110,19 @@ it('keeps the delay after three wrong PINs across a restart', async () => {
   expect(screen.getByText('Try again in 30 seconds.')).toBeOnTheScreen();
 });
 
-it('accepts the PIN once the delay has passed', async () => {
+it('accepts the PIN once the lockout has expired', async () => {
   await renderLockedDisplay();
   await enterWrongPinThreeTimes();
   await advanceTime(31 * SECOND_MS);
   await enterPin(PIN);
   expect(queryLeaveButton()).toBeOnTheScreen();
+});
+
+it('shows a loading state while the keychain is read', async () => {
+  const {secretStore} = await renderLockedDisplay();
+  jest.spyOn(secretStore, 'getSecret').mockReturnValue(new Promise(() => {}));
+  await longPressDisplay();
+  expect(screen.getByText(/^Loading/)).toBeOnTheScreen();
 });
 
 it('stays locked when the keychain cannot be read', async () => {
@@ -141,7 +148,7 @@ describe('when the store is full', () => {
     keyValueStore.isFull = true;
   });
 
-  it('delays after three wrong PINs', async () => {
+  it('locks out after three wrong PINs', async () => {
     await enterWrongPinThreeTimes();
     expect(screen.getByText('Try again in 30 seconds.')).toBeOnTheScreen();
   });

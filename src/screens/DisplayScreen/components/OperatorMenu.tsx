@@ -12,17 +12,20 @@ import {BriefingControls} from './BriefingControls';
 
 interface Props {
   flight: Flight;
+  hasColumns: boolean;
   onChangeDestination: () => void;
 }
 
-export function OperatorMenu({flight, onChangeDestination}: Props) {
+export function OperatorMenu({flight, hasColumns, onChangeDestination}: Props) {
   const {t} = useTranslation();
   const {setPageLock} = useFlightActions();
   return (
-    <>
-      <PageLockPicker value={flight.pageLock} onChange={setPageLock} />
-      <DimLevelPicker />
-      <View>
+    <View className={hasColumns ? 'flex-row gap-8' : 'gap-5'}>
+      <View className={hasColumns ? 'flex-1 gap-3' : 'gap-5'}>
+        <PageLockPicker value={flight.pageLock} onChange={setPageLock} />
+        <DimLevelPicker />
+      </View>
+      <View className={hasColumns ? 'flex-1' : undefined}>
         <BriefingControls />
         <ListRow
           icon={PlaneLanding}
@@ -31,6 +34,6 @@ export function OperatorMenu({flight, onChangeDestination}: Props) {
           onPress={onChangeDestination}
         />
       </View>
-    </>
+    </View>
   );
 }

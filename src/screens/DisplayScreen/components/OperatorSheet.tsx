@@ -8,6 +8,7 @@ import {PinPrompt} from '@/components/pin/PinPrompt';
 import {MINUTE_MS} from '@/constants/time';
 import {useFlightActions} from '@/hooks/useFlightActions';
 import {usePinHash} from '@/hooks/usePinHash';
+import {useWindowLayout} from '@/hooks/useWindowLayout';
 import type {Flight} from '@/models/Flight';
 
 import {useIdleTimeout} from '../useIdleTimeout';
@@ -39,12 +40,16 @@ export function OperatorSheet({flight, onClose, onLeave}: Props) {
     useState<keyof typeof STEP_TITLE_KEYS>('pin');
   const step =
     requestedStep === 'pin' && pinHash === null ? 'menu' : requestedStep;
+  const {isWide, isCompact} = useWindowLayout();
+  const hasColumns = step === 'menu' && isWide && isCompact;
   const restartIdleTimeout = useIdleTimeout(onClose, IDLE_TIMEOUT_MS);
 
   return (
     <BottomSheet
-      isVisible={!isPending}
-      title={t(STEP_TITLE_KEYS[step])}
+      isVisible
+      // Until the keychain has been read, it is unknown whether there is a PIN to enter.
+      title={t(STEP_TITLE_KEYS[isPending ? 'menu' : step])}
+      hasColumns={hasColumns}
       isScrollable={step !== 'destination'}
       footer={
         step === 'menu' && (
@@ -66,6 +71,7 @@ export function OperatorSheet({flight, onClose, onLeave}: Props) {
         .with('menu', () => (
           <OperatorMenu
             flight={flight}
+            hasColumns={hasColumns}
             onChangeDestination={() => setRequestedStep('destination')}
           />
         ))
