@@ -39,7 +39,7 @@ const SIZES = {
   },
   smallHeadline: {
     label: 'text-sm',
-    value: 'font-light text-[42px] leading-[52px]',
+    value: 'font-light text-[46px] leading-[56px]',
     word: 'text-3xl',
     unit: 'text-base',
     iconSize: 16,
@@ -84,6 +84,7 @@ export function Readout({
   const {isLarge} = useWindowLayout();
   const classes = SIZES[size ?? (isLarge ? 'large' : 'small')];
   const isWord = /^[a-z]/i.test(quantity.value);
+  const hasDigits = /\d/.test(quantity.value);
 
   return (
     <View
@@ -105,7 +106,7 @@ export function Readout({
       <View className="flex-row items-baseline gap-1.5">
         <DisplayText
           numberOfLines={1}
-          style={!isWord && styles.tabularFigures}
+          style={hasDigits && styles.tabularFigures}
           className={twJoin(
             isWord ? classes.word : classes.value,
             isStale && 'text-display-stale',

@@ -59,7 +59,7 @@ it('changes the destination to the origin', async () => {
   await renderOperatorMenu({pageLock: 'info'});
   await pressButton(/^Change destination/);
   await pressButton(/^Return to Farnborough/);
-  expect(screen.getByText('Time left to London')).toBeOnTheScreen();
+  expect(screen.getByText('Time left to Farnborough')).toBeOnTheScreen();
 });
 
 it('keeps the flight active when the operator leaves the display', async () => {

@@ -9,6 +9,7 @@ import {
   longPressDisplay,
 } from '../../../test/displayActions';
 import {emitFix} from '../../../test/emitFixes';
+import {ROME_CIAMPINO} from '../../../test/factories/airports';
 import {advanceTime} from '../../../test/renderApp';
 import {renderDisplay} from '../../../test/renderDisplay';
 
@@ -44,6 +45,18 @@ it('does not render a hidden map when a fix arrives', async () => {
   RouteMap.mockClear();
   await emitFix(services, {...CRUISE, remainingNm: 399.9});
   expect([...CloseMap.mock.calls, ...RouteMap.mock.calls]).toEqual([]);
+});
+
+it('omits a long destination name from the time left caption', async () => {
+  await renderDisplay({
+    pageLock: 'info',
+    destination: {
+      ...ROME_CIAMPINO,
+      city: 'San Carlos de Bariloche',
+      cityPictureId: null,
+    },
+  });
+  expect(screen.getByText('Time left')).toBeOnTheScreen();
 });
 
 it('welcomes passengers to the destination after landing', async () => {

@@ -7,12 +7,12 @@ import {createFakeServices} from '../../../test/fakes/createFakeServices';
 import {advanceTime, pressButton, restartApp} from '../../../test/renderApp';
 import {renderDisplay} from '../../../test/renderDisplay';
 
-it('teaches the long press when a flight starts', async () => {
+it('shows the gesture hint when a flight starts', async () => {
   await renderDisplay();
   expect(screen.getByText(/Touch and hold/)).toBeOnTheScreen();
 });
 
-it('does not teach the long press after a restart in flight', async () => {
+it('omits the gesture hint after a restart in flight', async () => {
   const services = await renderDisplay();
   await advanceTime(10 * SECOND_MS);
   await restartApp(services);
@@ -93,7 +93,7 @@ it.each([
   async (battery, expectedCount) => {
     const {device} = await renderDisplay();
     await act(async () => device.setBattery(battery));
-    expect(screen.queryAllByText(/connect a charger/)).toHaveLength(
+    expect(screen.queryAllByText('Connect a charger.')).toHaveLength(
       expectedCount,
     );
   },

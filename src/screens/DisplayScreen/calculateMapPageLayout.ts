@@ -2,25 +2,35 @@ import type {EdgeInsets, Rect} from 'react-native-safe-area-context';
 
 import type {ReadoutSize} from '@/components/display/Readout';
 
-// All sizes are in points. Display text ignores the font scale, so the panels have fixed heights.
+// All sizes are in points.
 const FOUR_COLUMN_MIN_WIDTH = 800;
 const FIVE_COLUMN_MIN_WIDTH = 960;
 const SIDE_PANEL_WIDTH = 256;
-const LARGE_SPACING = {margin: 24, topRowHeight: 56, indicatorWidth: 108};
-const SMALL_SPACING = {margin: 12, topRowHeight: 40, indicatorWidth: 0};
+const WIDE_SIDE_PANEL_WIDTH = 296;
+// `topRowHeight` holds a nearby feature banner of two lines.
+const LARGE_SPACING = {margin: 24, topRowHeight: 62, indicatorWidth: 108};
+const SMALL_SPACING = {margin: 12, topRowHeight: 46, indicatorWidth: 0};
 const NEARBY_FEATURE_MAX_WIDTH = 560;
 
 export interface PanelFormat {
   columnCount: 2 | 4 | 5;
   readoutSize: ReadoutSize;
-  height: number;
+  /** The height with one-line airport names. Longer names wrap and add to it. */
+  minHeight: number;
 }
 
 interface WindowLayout {
   width: number;
   isLarge: boolean;
+  isWide: boolean;
   isCompact: boolean;
   isLandscape: boolean;
+}
+
+interface MeasuredHeights {
+  pageHeight: number;
+  /** 0 until the progress panel has been laid out. */
+  panelHeight: number;
 }
 
 function selectPanelFormat({
@@ -30,15 +40,15 @@ function selectPanelFormat({
 }: WindowLayout): PanelFormat {
   if (!isLarge) {
     return isCompact
-      ? {columnCount: 2, readoutSize: 'compact', height: 176}
-      : {columnCount: 2, readoutSize: 'small', height: 212};
+      ? {columnCount: 2, readoutSize: 'compact', minHeight: 176}
+      : {columnCount: 2, readoutSize: 'small', minHeight: 212};
   }
   if (width >= FIVE_COLUMN_MIN_WIDTH) {
-    return {columnCount: 5, readoutSize: 'large', height: 148};
+    return {columnCount: 5, readoutSize: 'large', minHeight: 148};
   }
   return width >= FOUR_COLUMN_MIN_WIDTH
-    ? {columnCount: 4, readoutSize: 'large', height: 196}
-    : {columnCount: 2, readoutSize: 'large', height: 272};
+    ? {columnCount: 4, readoutSize: 'large', minHeight: 196}
+    : {columnCount: 2, readoutSize: 'large', minHeight: 272};
 }
 
 /** The strips under a side notch and the home bar. */
@@ -57,26 +67,28 @@ function listUnsafeAreas(
 /** Positions the panels on a map page, and returns the insets of the area that they leave free. */
 export function calculateMapPageLayout(
   windowLayout: WindowLayout,
-  pageHeight: number,
+  {pageHeight, panelHeight}: MeasuredHeights,
   safeArea: EdgeInsets,
 ) {
-  const {width: pageWidth, isLarge, isLandscape} = windowLayout;
+  const {width: pageWidth, isLarge, isWide, isLandscape} = windowLayout;
   const {margin, topRowHeight, indicatorWidth} = isLarge
     ? LARGE_SPACING
     : SMALL_SPACING;
   const panelFormat = selectPanelFormat(windowLayout);
   const hasSidePanel = isLandscape && !isLarge;
+  const sidePanelWidth = isWide ? WIDE_SIDE_PANEL_WIDTH : SIDE_PANEL_WIDTH;
 
   const left = safeArea.left + margin;
   const top = safeArea.top + margin;
   const width = pageWidth - left - safeArea.right - margin;
   const bottom = pageHeight - Math.max(safeArea.bottom, margin);
 
+  const height = Math.max(panelHeight, panelFormat.minHeight);
   const panel: Rect = {
     x: left,
-    y: bottom - panelFormat.height,
-    width: hasSidePanel ? SIDE_PANEL_WIDTH : width,
-    height: panelFormat.height,
+    y: bottom - height,
+    width: hasSidePanel ? sidePanelWidth : width,
+    height,
   };
   const nearbyFeature: Rect = {
     x: left,

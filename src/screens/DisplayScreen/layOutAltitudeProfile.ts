@@ -8,8 +8,8 @@ interface ChartPoint {
 }
 
 /** Fractions of the route at which the projected profile levels off and starts to descend. */
-const TOP_OF_CLIMB_FRACTION = 0.2;
-const TOP_OF_DESCENT_FRACTION = 0.8;
+const TOP_OF_CLIMB_FRACTION = 0.25;
+const TOP_OF_DESCENT_FRACTION = 0.75;
 const MIN_RANGE_FT = 500;
 
 export interface AltitudeProfileData {

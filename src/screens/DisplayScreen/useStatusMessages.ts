@@ -63,7 +63,11 @@ function useBatteryMessage({
   const isLow =
     isUnplugged && levelPercent !== null && levelPercent <= LOW_BATTERY_PERCENT;
   return isLow
-    ? {icon: BatteryLow, title: t('display.status.lowBattery', {levelPercent})}
+    ? {
+        icon: BatteryLow,
+        title: t('display.status.lowBattery', {levelPercent}),
+        detail: t('display.status.lowBatteryDetail'),
+      }
     : null;
 }
 

@@ -1,17 +1,23 @@
-import {View} from 'react-native';
+import {twJoin} from 'tailwind-merge';
 
 import {DisplayText} from '@/components/display/DisplayText';
 import type {Airport} from '@/models/Airport';
 
-export function AirportLabel({airport}: {airport: Airport}) {
+interface Props {
+  airport: Airport;
+  className?: string;
+}
+
+export function AirportLabel({airport, className}: Props) {
   return (
-    <View className="max-w-[33%] flex-row items-baseline gap-2">
-      <DisplayText numberOfLines={1} className="shrink font-semibold text-xl">
-        {airport.name}
-      </DisplayText>
-      <DisplayText className="font-medium text-display-caption">
-        {airport.ident}
-      </DisplayText>
-    </View>
+    <DisplayText
+      className={twJoin('max-w-[38%] font-semibold text-xl', className)}>
+      {airport.name}
+      {airport.ident ? (
+        <DisplayText className="font-medium text-[16px] leading-7 text-display-caption">
+          &ensp;{airport.ident}
+        </DisplayText>
+      ) : null}
+    </DisplayText>
   );
 }

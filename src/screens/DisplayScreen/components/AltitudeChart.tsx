@@ -12,7 +12,7 @@ import {
 /** Points. The padding holds the markers, which are centred on the plot's edges. */
 const PADDING = 14;
 const MIN_PLOT_HEIGHT = 12;
-const MAX_PLOT_ASPECT_RATIO = 0.6;
+const MAX_PLOT_ASPECT_RATIO = 0.48;
 const PLOT_HEIGHT_FRACTION = 0.9;
 
 interface Props extends AltitudeProfileData {

@@ -8,8 +8,8 @@ import {getDisplayCity} from '@/features/airports/getDisplayCity';
 import {useWindowLayout} from '@/hooks/useWindowLayout';
 import type {Airport} from '@/models/Airport';
 
-/** Of the window's height. It leaves room for the summary below two lines of the city. */
-const MAX_FONT_HEIGHT_FRACTION = 0.1;
+/** Of the window's height. It leaves room for the summary below. */
+const MAX_HEADLINE_HEIGHT_FRACTION = 0.2;
 
 interface Props {
   destination: Airport;
@@ -35,18 +35,15 @@ export function ArrivalGreeting({destination, width}: Props) {
       </DisplayText>
       <Headline
         text={city}
-        maxFontSize={Math.min(
-          isLarge ? 88 : 44,
-          height * MAX_FONT_HEIGHT_FRACTION,
-        )}
+        maxFontSize={isLarge ? 96 : 48}
         maxWidth={width}
-        maxLineCount={2}
+        maxHeight={height * MAX_HEADLINE_HEIGHT_FRACTION}
+        maxLineCount={3}
       />
       {destination.name !== city && (
         <DisplayText
-          numberOfLines={1}
           className={twJoin(
-            'text-display-caption',
+            'mt-1 text-display-caption',
             isLarge ? 'text-2xl' : 'text-base',
           )}>
           {destination.name}

@@ -35,7 +35,7 @@ export function ArrivedPage({flight}: {flight: Flight}) {
           <ArrivalGreeting destination={flight.destination} width={textWidth} />
           <FlightSummaryReadouts flight={flight} />
         </View>
-        <View className="flex-1 overflow-hidden rounded-[20px]">
+        <View className="flex-1 overflow-hidden rounded-[20px] border border-white/10">
           <RouteMap
             {...getMapEndpoints(flight)}
             trail={trail}

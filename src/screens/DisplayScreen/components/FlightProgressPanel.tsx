@@ -27,7 +27,7 @@ interface Props {
 
 export function FlightProgressPanel({
   flight,
-  format: {columnCount, readoutSize},
+  format: {columnCount, readoutSize, minHeight},
 }: Props) {
   const hasTimeColumn = columnCount > VALUE_NAMES.length;
   const {origin, destination} = getMapEndpoints(flight);
@@ -35,16 +35,17 @@ export function FlightProgressPanel({
   return (
     <DisplayPanel
       className={twJoin(
-        'flex-1 justify-between',
-        readoutSize === 'large' ? 'px-8 py-4' : 'px-4 py-3',
-      )}>
+        'justify-between',
+        readoutSize === 'large' ? 'gap-2 px-8 py-4' : 'px-4 py-3',
+      )}
+      style={{minHeight}}>
       {hasTimeColumn ? (
         <View className="flex-row items-center gap-5">
           <AirportLabel airport={origin} />
           <View className="flex-1">
             <RouteProgressBar aircraftType={flight.icon} />
           </View>
-          <AirportLabel airport={destination} />
+          <AirportLabel airport={destination} className="text-right" />
         </View>
       ) : (
         <View>
@@ -62,7 +63,7 @@ export function FlightProgressPanel({
           />
         ))}
         {hasTimeColumn && (
-          <DestinationTimeReadout destination={flight.destination} />
+          <DestinationTimeReadout timeZone={destination.timeZone} />
         )}
       </View>
     </DisplayPanel>

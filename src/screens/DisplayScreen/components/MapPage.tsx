@@ -33,9 +33,10 @@ export function MapPage({zoom, flight, isActive}: Props) {
   const nearbyFeature = useNearbyFeature(isActive);
   const windowLayout = useWindowLayout();
   const [pageHeight, setPageHeight] = useState(windowLayout.height);
+  const [panelHeight, setPanelHeight] = useState(0);
   const layout = calculateMapPageLayout(
     windowLayout,
-    pageHeight,
+    {pageHeight, panelHeight},
     useSafeAreaInsets(),
   );
   const FlightMap = zoom === 'far' ? RouteMap : CloseMap;
@@ -74,7 +75,11 @@ export function MapPage({zoom, flight, isActive}: Props) {
       )}
       {isActive && (
         <PositionedView rect={layout.panel}>
-          <FlightProgressPanel flight={flight} format={layout.panelFormat} />
+          <View
+            className="absolute inset-x-0 bottom-0"
+            onLayout={event => setPanelHeight(event.nativeEvent.layout.height)}>
+            <FlightProgressPanel flight={flight} format={layout.panelFormat} />
+          </View>
         </PositionedView>
       )}
     </View>

@@ -1,5 +1,4 @@
 import {useAtomValue} from 'jotai';
-import Waves from 'lucide-react-native/icons/waves-horizontal';
 import {memo} from 'react';
 import {View} from 'react-native';
 import {twJoin} from 'tailwind-merge';
@@ -8,7 +7,7 @@ import {nearbyFeatureAtom, nearbyFeatureTextAtom} from '@/atoms/nearbyFeature';
 import {DisplayPanel} from '@/components/display/DisplayPanel';
 import {DisplayText} from '@/components/display/DisplayText';
 import {colors} from '@/constants/colors';
-import {getLabelIcon} from '@/features/map/components/getLabelIcon';
+import {getNearbyFeatureIcon} from '@/features/map/components/getNearbyFeatureIcon';
 import {useWindowLayout} from '@/hooks/useWindowLayout';
 
 /** Names what is outside. After a long name, the side wraps to a second line. */
@@ -21,15 +20,15 @@ export const NearbyFeatureBanner = memo(function NearbyFeatureBanner() {
   }
 
   const {title, detail} = text;
-  const Icon = feature.label ? getLabelIcon(feature.label) : Waves;
+  const Icon = getNearbyFeatureIcon(feature);
   return (
     <DisplayPanel
       accessible
       role="note"
       aria-label={detail ? `${title} · ${detail}` : title}
       className={twJoin(
-        'h-full max-w-full flex-row items-center self-start',
-        isLarge ? 'gap-3 px-5' : 'gap-2 rounded-[14px] px-3',
+        'max-w-full flex-row items-center self-start py-1',
+        isLarge ? 'min-h-14 gap-3 px-5' : 'min-h-10 gap-2 rounded-[14px] px-3',
       )}>
       <View>
         <Icon size={isLarge ? 26 : 18} color={colors.display.highlight} />

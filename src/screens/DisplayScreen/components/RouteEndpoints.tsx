@@ -11,8 +11,19 @@ import {formatLocalTime} from '@/utils/formatTime';
 
 import {useDestinationTime} from '../useDestinationTime';
 
-/** On a phone, two names with more characters than this in total get a smaller font. */
-const MAX_FULL_SIZE_NAMES_LENGTH = 24;
+/** Two names with more than `maxNamesLength` characters in total get the `longName` size. */
+const LARGE_FORMAT = {
+  maxNamesLength: 50,
+  name: 'text-2xl',
+  longName: 'text-xl',
+  caption: 'text-base',
+};
+const SMALL_FORMAT = {
+  maxNamesLength: 24,
+  name: 'text-[16px] leading-5',
+  longName: 'text-[13px] leading-4',
+  caption: 'text-2xs',
+};
 
 /** Both cities, with the take-off and arrival times. */
 export const RouteEndpoints = memo(function RouteEndpoints({
@@ -24,6 +35,7 @@ export const RouteEndpoints = memo(function RouteEndpoints({
   const {isLarge} = useWindowLayout();
   const {origin, destination, takeoffAt} = flight;
   const {kind, time} = useDestinationTime(destination.timeZone);
+  const format = isLarge ? LARGE_FORMAT : SMALL_FORMAT;
   const captionLength = isLarge ? 'long' : 'short';
 
   const originCaption =
@@ -35,31 +47,27 @@ export const RouteEndpoints = memo(function RouteEndpoints({
   const names = getRouteNames(flight);
   const maxNameLength = Math.max(names.origin.length, names.destination.length);
   const hasLongNames =
-    names.origin.length + names.destination.length > MAX_FULL_SIZE_NAMES_LENGTH;
-  const phoneSizeClasses = hasLongNames
-    ? 'text-[13px] leading-5'
-    : 'text-[16px] leading-5';
-  // The longer name is truncated first.
+    names.origin.length + names.destination.length > format.maxNamesLength;
+  // The longer name wraps first.
   const getNameClasses = (name: string) =>
     twJoin(
       'font-semibold',
-      isLarge ? 'text-2xl' : phoneSizeClasses,
+      hasLongNames ? format.longName : format.name,
       name.length === maxNameLength ? 'shrink' : 'max-w-[48%] shrink-0',
     );
   const captionClasses = twJoin(
     'font-medium text-display-caption',
-    isLarge ? 'text-base' : 'text-2xs',
+    format.caption,
   );
 
   return (
     <View>
-      <View className="flex-row justify-between gap-4">
-        <DisplayText numberOfLines={1} className={getNameClasses(names.origin)}>
+      <View className="flex-row items-end justify-between gap-3">
+        <DisplayText className={getNameClasses(names.origin)}>
           {names.origin}
         </DisplayText>
         <DisplayText
-          numberOfLines={1}
-          className={getNameClasses(names.destination)}>
+          className={twJoin('text-right', getNameClasses(names.destination))}>
           {names.destination}
         </DisplayText>
       </View>

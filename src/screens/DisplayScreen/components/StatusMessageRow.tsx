@@ -1,0 +1,55 @@
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {twJoin} from 'tailwind-merge';
+
+import {Button} from '@/components/Button';
+import {DisplayText} from '@/components/display/DisplayText';
+import {colors} from '@/constants/colors';
+import {useWindowLayout} from '@/hooks/useWindowLayout';
+
+import type {StatusMessage} from '../useStatusMessages';
+
+export function StatusMessageRow({
+  icon: Icon,
+  title,
+  detail,
+  onOpenSettings,
+}: StatusMessage) {
+  const {t} = useTranslation();
+  const {isLarge, isNarrow} = useWindowLayout();
+
+  return (
+    <View className="shrink flex-row items-center gap-3">
+      <View>
+        <Icon size={isLarge ? 26 : 20} color={colors.display.highlight} />
+      </View>
+      <View className="shrink grow">
+        <DisplayText
+          className={twJoin('font-semibold', isLarge ? 'text-lg' : 'text-xs')}>
+          {title}
+        </DisplayText>
+        {detail ? (
+          <DisplayText
+            className={twJoin(
+              'text-display-caption',
+              isLarge ? 'text-base' : 'text-2xs',
+            )}>
+            {detail}
+          </DisplayText>
+        ) : null}
+      </View>
+      {onOpenSettings && (
+        <Button
+          label={t(
+            isNarrow
+              ? 'display.status.shortOpenSettings'
+              : 'common.openSettings',
+          )}
+          size="small"
+          onPress={onOpenSettings}
+          className="px-3"
+        />
+      )}
+    </View>
+  );
+}
