@@ -1,7 +1,13 @@
 import {ALL_DEVICE_TYPES, defineScenario} from './fixtures';
+import {setUpFlightWithoutMap, startFlight} from './flightActions';
 
-const PIN = '2580';
-const MAP_RENDER_DELAY_MS = 4000;
+const MAP_OPTIONS = {renderDelayMs: 4000};
+const LONGEST_ORIGIN_NAME =
+  'Northern Lakeside Estate and Country Club Helicopter Landing';
+const LONGEST_DESTINATION_NAME =
+  'Regional University Hospital Emergency Department North Roof';
+const LONGEST_CITY_NAME =
+  'Saint-Remy-en-Bouzemont-Saint-Genest-et-Isson near Champagne';
 
 defineScenario(
   'a flight from London to Rome',
@@ -10,137 +16,86 @@ defineScenario(
     await app.setTime('2027-06-21T10:20:00Z');
     await app.downloadRegion('Europe');
     await app.startPausedFlight('EGLF', 'LIRA');
-    await app.lockPage('Info');
-    await captureState('display-on_ground');
-    await app.seekFlight(58);
-    await app.lockPage('Far');
-    await captureState('display-route', {renderDelayMs: MAP_RENDER_DELAY_MS});
     await app.lockPage('Close');
-    await captureState('display-close', {renderDelayMs: MAP_RENDER_DELAY_MS});
+    await captureState('display-close_on_ground', MAP_OPTIONS);
+    await app.lockPage('Far');
+    await captureState('display-route_on_ground', MAP_OPTIONS);
     await app.lockPage('Info');
+    await captureState('display-info_on_ground');
+
+    await app.seekFlight(58);
     await captureState('display-info');
+    await app.lockPage('Close');
+    await captureState('display-close', MAP_OPTIONS);
+    await app.lockPage('Far');
+    await captureState('display-route', MAP_OPTIONS);
+
+    // A fixed time holds the rotation on its first page.
+    await app.page.clock.setFixedTime('2027-06-21T12:20:00Z');
+    await app.seekFlight(85);
+    await app.lockPage('Auto');
+    await captureState('display-auto_rotation', MAP_OPTIONS);
+
+    await app.seekFlight(100);
+    await app.waitForDisplayPage('Arrival summary');
+    await captureState('display-arrived', MAP_OPTIONS);
+  },
+);
+
+defineScenario(
+  'long city names and the largest values',
+  ALL_DEVICE_TYPES,
+  async (app, captureState) => {
+    await setUpFlightWithoutMap(app, 'SAZS', 'LEST');
+    await app.chooseOption('km');
+    await app.chooseOption('km/h');
+    await startFlight(app);
+    await app.seekFlight(2);
+    await app.lockPage('Info');
+    await captureState('display-info_largest_values');
+    await app.lockPage('Close');
+    await captureState('display-close_largest_values');
+  },
+);
+
+/** Starts and ends on Airports. */
+async function addAirfield(app, ident, name, latitude) {
+  await app.pressButton('Add airfield');
+  await app.enterText('ICAO / ident (optional)', ident);
+  await app.enterText('Name', name);
+  await app.enterText('City (optional)', LONGEST_CITY_NAME);
+  await app.enterText('Latitude', latitude);
+  await app.enterText('Longitude', '4.6');
+  await app.pressButton('Save');
+}
+
+defineScenario(
+  'a hop within one city, with the longest names',
+  ALL_DEVICE_TYPES,
+  async (app, captureState) => {
+    await app.pressButton(/^Airports/);
+    await addAirfield(app, 'ZZ01', LONGEST_ORIGIN_NAME, '47.1');
+    await addAirfield(app, 'ZZ02', LONGEST_DESTINATION_NAME, '47.4');
+    await app.pressButton('Back');
+    await setUpFlightWithoutMap(app, 'ZZ01', 'ZZ02');
+    await app.chooseOption('Helicopter');
+    await startFlight(app);
+    await app.seekFlight(50);
+    await app.lockPage('Info');
+    await captureState('display-info_longest_names');
+    await app.lockPage('Auto');
+    await captureState('display-close_longest_names');
 
     await app.longPressDisplay();
-    await app.chooseOption('Auto');
-    await captureState('display-menu');
+    await captureState('display-menu_longest_names', {
+      scrollTarget: app.getButton(/^Change destination/),
+    });
     await app.pressButton(/^Change destination/);
-    await captureState('display-change_destination');
+    await captureState('display-change_destination_longest_names');
     await app.pressButton('Close');
 
     await app.seekFlight(100);
     await app.waitForDisplayPage('Arrival summary');
-    await captureState('display-arrived', {renderDelayMs: MAP_RENDER_DELAY_MS});
-    await app.longPressDisplay();
-    await app.pressButton('End flight');
-    await captureState('display-end_flight');
-    await app.pressButton('Cancel');
-    await app.pressButton('Leave display');
-    await captureState('home-active_flight');
-  },
-);
-
-defineScenario(
-  'a long flight into the night',
-  ALL_DEVICE_TYPES,
-  async (app, captureState) => {
-    await app.setTime('2027-03-20T16:30:00Z');
-    await app.downloadRegion('Europe');
-    await app.startPausedFlight('KTEB', 'EGLF');
-    await app.seekFlight(45);
-    await app.lockPage('Far');
-    await captureState('display-globe', {renderDelayMs: MAP_RENDER_DELAY_MS});
-  },
-);
-
-defineScenario(
-  'a flight at dusk',
-  ALL_DEVICE_TYPES,
-  async (app, captureState) => {
-    await app.setTime('2027-03-20T17:20:00Z');
-    await app.downloadRegion('Europe');
-    await app.startPausedFlight('LPPT', 'LGAV');
-    await app.seekFlight(35);
-    await app.lockPage('Far');
-    await captureState('display-night', {renderDelayMs: MAP_RENDER_DELAY_MS});
-  },
-);
-
-defineScenario(
-  'GPS and battery faults without a map',
-  ALL_DEVICE_TYPES,
-  async (app, captureState) => {
-    await app.setDevice({gps: 'no_signal', playbackRate: 0});
-    await app.pressButton('Download a map');
-    await app.pressButton('Continue without a map');
-    await app.chooseRoute('LEST', 'EDSB');
-    await app.chooseOption('Single engine');
-    await app.pressButton('Start');
-    await captureState('display-acquiring');
-
-    await app.setDevice({gps: 'available'});
-    await app.seekFlight(40);
-    await app.lockPage('Far');
-    await captureState('display-no_map');
-    await app.setDevice({gps: 'weak'});
-    await app.lockPage('Close');
-    await captureState('display-weak_gps');
-    await app.setDevice({gps: 'services_off'});
-    await app.waitForText('Location services are off');
-    await captureState('display-location_off');
-    await app.setDevice({gps: 'available', locationPermission: 'approximate'});
-    await app.waitForText('Precise location is needed');
-    await captureState('display-approximate_location');
-    await app.setDevice({gps: 'no_hardware', locationPermission: 'granted'});
-    await app.waitForText(/needs built-in GPS/);
-    await captureState('display-no_hardware');
-
-    await app.setDevice({
-      gps: 'no_signal',
-      batteryPercent: 20,
-      isUnplugged: true,
-    });
-    await app.lockPage('Info');
-    await app.waitForText(/^No GPS signal/, 90_000);
-    await captureState('display-no_signal_low_battery');
-  },
-);
-
-defineScenario(
-  'the longest names and values',
-  ALL_DEVICE_TYPES,
-  async (app, captureState) => {
-    await app.setDevice({playbackRate: 0});
-    await app.pressButton('Download a map');
-    await app.pressButton('Continue without a map');
-    await app.chooseRoute('SAZS', 'LEST');
-    await app.chooseOption('km');
-    await app.chooseOption('km/h');
-    await app.pressButton('Start');
-    await app.seekFlight(2);
-    await app.lockPage('Info');
-    await captureState('display-info_longest_text');
-    await app.lockPage('Close');
-    await captureState('display-close_longest_text');
-  },
-);
-
-defineScenario(
-  'the PIN prompt',
-  ALL_DEVICE_TYPES,
-  async (app, captureState) => {
-    await app.pressButton(/^Settings/);
-    await app.pressButton(/^Set PIN/);
-    await app.enterPin(PIN);
-    await app.enterPin(PIN);
-    await app.pressButton('Back');
-    await app.downloadRegion('Europe');
-    await app.startPausedFlight('LFMN', 'LNMC');
-    await app.longPressDisplay();
-    await captureState('display-pin');
-    await app.enterPin('1111');
-    await captureState('display-wrong_pin');
-    await app.enterPin('2222');
-    await app.enterPin('3333');
-    await captureState('display-pin_delay');
+    await captureState('display-arrived_longest_names');
   },
 );
