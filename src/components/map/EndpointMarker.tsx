@@ -8,15 +8,12 @@ import {colors} from '@/constants/colors';
 import {FadingView} from '@/features/map/components/FadingView';
 import {getRectStyle} from '@/features/map/components/getRectStyle';
 import {createCenteredRect, measureDistance} from '@/features/map/geometry';
-import {
-  IDENT_GAP_EM,
-  IDENT_SIZE_EM,
-  type EndpointTag,
-} from '@/features/map/labels/placeEndpointTags';
+import {LINE_HEIGHT_EM} from '@/features/map/labels/listPlacements';
+import type {EndpointTag} from '@/features/map/labels/listCandidateTags';
 import {ENDPOINT_MARKER_SIZE_PT} from '@/features/map/markerSizes';
 
 const RING_WIDTH_PT = 3;
-const LINE_HEIGHT_EM = 1.3;
+const IDENT_SIZE_EM = 0.85;
 const ACCENT_COLORS = {
   origin: colors.display.highlight,
   destination: colors.white,
@@ -28,12 +25,13 @@ interface Props {
 }
 
 export const EndpointMarker = memo(function EndpointMarker({
-  tag: {role, name, ident, fontSize, point, leaderEnd, box},
+  tag: {role, lines, ident, fontSize, point, leaderEnd, box},
   isTagVisible,
 }: Props) {
   const accentColor = ACCENT_COLORS[role];
   const size = 2 * Math.ceil(measureDistance(point, leaderEnd));
   const lineHeight = fontSize * LINE_HEIGHT_EM;
+  const text = lines.join('\n');
   const radius = ENDPOINT_MARKER_SIZE_PT / 2;
 
   return (
@@ -62,26 +60,22 @@ export const EndpointMarker = memo(function EndpointMarker({
       </View>
       <FadingView bounds={box} isVisible={isTagVisible}>
         <View
-          className="flex-1 flex-row items-center justify-center rounded-[10px] border bg-display-background px-2"
-          style={{
-            borderColor: accentColor,
-            columnGap: fontSize * IDENT_GAP_EM,
-          }}>
+          className="flex-1 justify-center rounded-[10px] border bg-display-background"
+          style={{borderColor: accentColor}}>
           <Text
             allowFontScaling={false}
-            numberOfLines={1}
-            className="shrink font-semibold text-white"
+            className="text-center font-semibold text-white"
             style={{fontSize, lineHeight}}>
-            {name}
+            {ident ? text.slice(0, -ident.length) : text}
+            {ident !== null && (
+              <Text
+                allowFontScaling={false}
+                className="font-medium text-display-caption"
+                style={{fontSize: fontSize * IDENT_SIZE_EM, lineHeight}}>
+                {ident}
+              </Text>
+            )}
           </Text>
-          {ident !== null && (
-            <Text
-              allowFontScaling={false}
-              className="font-medium text-display-caption"
-              style={{fontSize: fontSize * IDENT_SIZE_EM, lineHeight}}>
-              {ident}
-            </Text>
-          )}
         </View>
       </FadingView>
     </>

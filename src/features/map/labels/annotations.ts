@@ -1,11 +1,9 @@
 import {dequal} from 'dequal';
 
 import type {Units} from '@/models/Units';
-import {calculateDistanceNm} from '@/utils/geo';
 
 import type {MapEndpoint} from '../flightMapProps';
 import {
-  createCenteredRect,
   expandRect,
   intersectsRect,
   measureDistance,
@@ -15,21 +13,22 @@ import {
   type Segment,
 } from '../geometry';
 import {filterSegments} from '../lineTiles';
-import {ENDPOINT_MARKER_SIZE_PT, getAircraftBox} from '../markerSizes';
+import {getAircraftBox} from '../markerSizes';
 import type {Projection} from '../viewport/projection';
+import type {EndpointTag} from './listCandidateTags';
+import {listKeyLabelRects} from './listKeyLabelRects';
 import type {PlacedLabel} from './listPlacements';
 import type {MapLabel} from './MapLabel';
-import {placeEndpointTags, type EndpointTag} from './placeEndpointTags';
+import {placeEndpointTags} from './placeEndpointTags';
 import {placeHighlight} from './placeHighlight';
 import {placeLabels} from './placeLabels';
 import {getVisibleArea, indexRoute, type PlacementArea} from './placementArea';
+import {listTagRects, repeatsTag} from './tagConflicts';
 
 /** The layout is revised each time the aircraft or the view has moved this far. */
 const REVISION_DISTANCE_PT = 60;
 /** A panning map places labels this far outside the screen, before they scroll in. */
 const LOOKAHEAD_PT = 220;
-/** Farther from an airport, a label with its tag's name is a namesake. */
-const MAX_CITY_DISTANCE_NM = 80;
 
 /** Changing any of these discards the previous layout. */
 export interface AnnotationSettings {
@@ -75,25 +74,6 @@ function isCurrent(previous: AnnotationInput, input: AnnotationInput): boolean {
     previous.labels === input.labels &&
     previous.highlightedLabel === input.highlightedLabel &&
     dequal(previous.obstacles, input.obstacles)
-  );
-}
-
-function listTagRects({bounds, point, leaderEnd}: EndpointTag): Rect[] {
-  const marker = createCenteredRect(point, 2 * ENDPOINT_MARKER_SIZE_PT);
-  return [bounds, uniteRects(marker, createCenteredRect(leaderEnd, 0))];
-}
-
-function repeatsTag(
-  label: MapLabel,
-  tags: readonly EndpointTag[],
-  settings: AnnotationSettings,
-): boolean {
-  return tags.some(
-    ({role, name, ident}) =>
-      ident === null &&
-      name === label.name &&
-      calculateDistanceNm(settings[role], label.position) <=
-        MAX_CITY_DISTANCE_NM,
   );
 }
 
@@ -161,7 +141,19 @@ export function updateAnnotations(
       input.courseDots,
     ),
   };
-  const tags = placeEndpointTags(settings, area, reusable?.tags ?? []);
+  const aircraftBox =
+    aircraftPoint && getAircraftBox(aircraftPoint, settings.aircraftSizePt);
+  const keyLabelRects = listKeyLabelRects(
+    input.labels,
+    input.highlightedLabel,
+    view,
+    settings,
+  );
+  const tags = placeEndpointTags(
+    settings,
+    {...area, keyLabelRects, aircraftBox},
+    reusable?.tags ?? [],
+  );
   // Labels of a panning map pass under the panels, and are hidden while they do.
   const obstacles = [
     ...tags.flatMap(listTagRects),
@@ -180,9 +172,7 @@ export function updateAnnotations(
   const candidates = input.labels.filter(
     label => !repeatsTag(label, tags, settings),
   );
-  const panels = aircraftPoint
-    ? [...area.panels, getAircraftBox(aircraftPoint, settings.aircraftSizePt)]
-    : area.panels;
+  const panels = aircraftBox ? [...area.panels, aircraftBox] : area.panels;
   const labels = placeLabels(candidates, {
     ...settings,
     area: {...area, panels},

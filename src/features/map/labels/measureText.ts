@@ -43,3 +43,10 @@ export function measureTextWidth(
   }
   return Math.ceil(width);
 }
+
+/** Large enough that `measureTextWidth` loses nothing by rounding to whole points. */
+const MEASURED_FONT_SIZE = 100;
+
+export function measureWidthEm(text: string): number {
+  return measureTextWidth(text, MEASURED_FONT_SIZE) / MEASURED_FONT_SIZE;
+}

@@ -10,6 +10,7 @@ import {
   OVERLAY_INPUT,
 } from '../../../../test/factories/overlays';
 import {containsPoint, containsRect, intersectsRect} from '../geometry';
+import {updateRouteFit} from '../viewport/routeViewport';
 
 describe('endpoint tags', () => {
   test('stay off the course line', () => {
@@ -35,11 +36,85 @@ describe('endpoint tags', () => {
     ).toBe(true);
   });
 
+  test('stay off the symbol of the nearby feature', () => {
+    const label = createTown('Nyon', 300, 100);
+
+    const {tags} = layOutOverlay({
+      labels: [],
+      nearbyFeature: {kind: 'town', name: label.name, label},
+    }).annotations;
+
+    expect(
+      tags.filter(({box}) => containsPoint(box, {x: 300, y: 100})),
+    ).toEqual([]);
+  });
+
+  test('leave room for the best-ranked city', () => {
+    const labels = [createTown('Lausanne', 300, 100)];
+
+    expect(listLabelLines(layOutOverlay({labels}))).toEqual(['Lausanne']);
+  });
+
+  test('stay off an aircraft that is beside the endpoint', () => {
+    const {annotations, aircraftBox} = layOutOverlay({
+      labels: [],
+      position: getPosition(362, 70),
+    });
+
+    expect(
+      annotations.tags.filter(({box}) => intersectsRect(box, aircraftBox)),
+    ).toEqual([]);
+  });
+
   test('do not overlap when the endpoints almost coincide', () => {
     const {tags} = layOutOverlay({
       destination: {name: 'Annemasse', ...getPosition(304, 150)},
     }).annotations;
 
+    expect(intersectsRect(tags[0].box, tags[1].box)).toBe(false);
+  });
+});
+
+describe.each([
+  ['north', {lat: 47.2, lon: 8}],
+  ['north-east', {lat: 47.2, lon: 8.3}],
+  ['east', {lat: 47, lon: 8.3}],
+  ['one mile', {lat: 47.01, lon: 8.02}],
+])('names of 60 characters on the smallest map, flying %s', (_, position) => {
+  const name = 'Lakeside Estate Private Landing Strip and Northern Heliports';
+  const route = {
+    origin: {name, ident: 'ZZ01', lat: 47, lon: 8},
+    destination: {name, ident: 'ZZ02', ...position},
+    trail: [],
+    position: null,
+  };
+  const layout = {
+    size: {width: 280, height: 240},
+    insets: {top: 8, right: 8, bottom: 8, left: 8},
+    pixelRatio: 2,
+  };
+  const {projection, area} = updateRouteFit(null, {...route, layout}).viewport;
+  const {tags} = layOutOverlay({
+    ...route,
+    projection,
+    view: area,
+    obstacles: [],
+    aircraftSizePt: 32,
+    scale: 0.8,
+  }).annotations;
+
+  test('are complete', () => {
+    expect(tags.map(tag => tag.lines.join(' '))).toEqual([
+      `${name} ZZ02`,
+      `${name} ZZ01`,
+    ]);
+  });
+
+  test('lie inside the map', () => {
+    expect(tags.filter(tag => !containsRect(area, tag.bounds))).toEqual([]);
+  });
+
+  test('do not overlap', () => {
     expect(intersectsRect(tags[0].box, tags[1].box)).toBe(false);
   });
 });

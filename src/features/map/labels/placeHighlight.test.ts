@@ -3,7 +3,7 @@ import {
   layOutOverlay,
   listLabelLines,
 } from '../../../../test/factories/overlays';
-import {intersectsRect} from '../geometry';
+import {createCenteredRect, intersectsRect} from '../geometry';
 
 describe('the nearby feature', () => {
   const createFeature = label => ({kind: 'town', name: label.name, label});
@@ -33,6 +33,16 @@ describe('the nearby feature', () => {
 
     const [{textBounds}] = listHighlights(overlay);
     expect(intersectsRect(textBounds, overlay.aircraftBox)).toBe(false);
+  });
+
+  test('keeps its text next to a symbol that lies on the route', () => {
+    const nearbyFeature = createFeature(createTown('Zermatt', 600, 385));
+
+    const [{textBounds}] = listHighlights(layOutOverlay({nearbyFeature}));
+
+    expect(
+      intersectsRect(textBounds, createCenteredRect({x: 600, y: 385}, 44)),
+    ).toBe(true);
   });
 
   test('returns to its best side when a panel has moved away', () => {

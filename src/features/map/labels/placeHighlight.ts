@@ -1,6 +1,11 @@
+import {least} from 'd3-array';
+
+import {clamp} from '@/utils/clamp';
+
 import {
   containsPoint,
   createCenteredRect,
+  measureDistance,
   uniteRects,
   type Point,
   type Rect,
@@ -9,19 +14,30 @@ import type {AnnotationSettings} from './annotations';
 import {getLabelStyle} from './labelStyles';
 import {listPlacements, type PlacedLabel} from './listPlacements';
 import type {MapLabel} from './MapLabel';
-import {selectLeastCovered, type PlacementArea} from './placementArea';
+import {calculateCost, type PlacementArea} from './placementArea';
 
 /** Diameters to keep free of text, as shares of the aircraft's size, for a symbol that the aircraft covers. */
 const STANDOFF_RATIOS = [0.7, 1.1, 1.4];
 const AIRCRAFT_CLEARANCE_RATIO = 0.9;
 /** On a route view the symbol lies under or beside the aircraft, so it is only a dot. */
 const DOT_SIZE_PT = 20;
+/** Text that stands this much farther from its symbol costs as much as text near the route. */
+const GAP_PER_COST_PT = 10;
 
 interface HighlightOptions extends AnnotationSettings {
   /** The text avoids its panels. */
   area: PlacementArea;
   bounds: Rect;
   aircraftPoint: Point | null;
+}
+
+function calculateGapCost({point, textBounds, style}: PlacedLabel): number {
+  const {x, y, width, height} = textBounds;
+  const gapPt = measureDistance(point, {
+    x: clamp(point.x, x, x + width),
+    y: clamp(point.y, y, y + height),
+  });
+  return Math.max(0, gapPt - style.symbolSize) / GAP_PER_COST_PT;
 }
 
 /**
@@ -63,9 +79,11 @@ export function placeHighlight(
         ),
       ]
     : [];
-  return selectLeastCovered(
+  const textArea = {...area, panels: [...area.panels, ...aircraftBoxes]};
+  const best = least(
     previous ? [previous, ...placements] : placements,
-    placed => placed.textBounds,
-    {...area, panels: [...area.panels, ...aircraftBoxes]},
+    placed =>
+      calculateCost(placed.textBounds, textArea) + calculateGapCost(placed),
   );
+  return best ?? null;
 }

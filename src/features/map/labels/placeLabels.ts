@@ -1,3 +1,5 @@
+import {least} from 'd3-array';
+
 import type {Units} from '@/models/Units';
 
 import {
@@ -15,8 +17,8 @@ import {getLabelStyle} from './labelStyles';
 import {listPlacements, type PlacedLabel} from './listPlacements';
 import type {MapLabel} from './MapLabel';
 import {
+  calculateCost,
   isCrossedByRoute,
-  selectLeastCovered,
   type PlacementArea,
 } from './placementArea';
 import {RectIndex} from './RectIndex';
@@ -125,12 +127,10 @@ export function placeLabels(
         isFree(placement.bounds) &&
         !isCrossedByRoute(placement.textBounds, area),
     );
-    if (placements.length > 0) {
-      const placed = selectLeastCovered(
-        placements,
-        placement => placement.textBounds,
-        area,
-      );
+    const placed = least(placements, ({textBounds}) =>
+      calculateCost(textBounds, area),
+    );
+    if (placed) {
       placedByName.set(label.name, placed);
       labelIndex.insert(placed);
     }

@@ -21,7 +21,7 @@ const ROUTE_WIDTH_PT = 12;
 /** Nearer to the route than this, text is covered when the aircraft passes. */
 const WING_CLEARANCE_PT = 20;
 /** Outweighs any number of route crossings. */
-const HIDDEN_COST = 1000;
+export const HIDDEN_COST = 1000;
 
 /** The part of the plane where text can be read. */
 export interface VisibleArea {
@@ -98,7 +98,8 @@ export function isCrossedByRoute(
   );
 }
 
-function calculateCost(textBox: Rect, area: PlacementArea): number {
+/** 0 for text that is visible and far from the route. */
+export function calculateCost(textBox: Rect, area: PlacementArea): number {
   const nearbySamples = area.routeIndex.findOverlaps(
     expandRect(textBox, WING_CLEARANCE_PT),
   );
@@ -110,14 +111,4 @@ function calculateCost(textBox: Rect, area: PlacementArea): number {
     crossingCount +
     (isFullyVisible(textBox, area) ? 0 : HIDDEN_COST)
   );
-}
-
-/** The first of the non-empty `options` whose text is visible and clearest of the route. */
-export function selectLeastCovered<T>(
-  options: readonly T[],
-  getTextBox: (option: T) => Rect,
-  area: PlacementArea,
-): T {
-  const costs = options.map(option => calculateCost(getTextBox(option), area));
-  return options[costs.indexOf(Math.min(...costs))];
 }
