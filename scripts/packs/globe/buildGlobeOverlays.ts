@@ -73,13 +73,25 @@ function buildLightFeatures(cityLabels: Label[]): TileFeature[] {
   );
 }
 
-function buildSeaFeatures(): TileFeature[] {
-  return readTopoJsonFile<{name: string}>('seas').map(
+function buildAreaFeatures(baseName: string): TileFeature[] {
+  return readTopoJsonFile<{name: string}>(baseName).map(
     ({geometry, properties}) => ({
       type: 'polygon',
       paths: convertGeometry(geometry, convertToGlobeUnits).map(roundPath),
       properties,
     }),
+  );
+}
+
+/** Omits the leases and disputed areas, which have no label. */
+function buildCountryFeatures(labels: Anchor[]): TileFeature[] {
+  const countryNames = new Set(
+    labels
+      .filter(({properties}) => properties.kind === 'country')
+      .map(({properties}) => properties.name),
+  );
+  return buildAreaFeatures('countries').filter(({properties}) =>
+    countryNames.has(String(properties?.name)),
   );
 }
 
@@ -92,6 +104,7 @@ export function buildGlobeOverlays(
     {name: GLOBE_LAYERS.borders, features: buildBorderFeatures()},
     {name: GLOBE_LAYERS.labels, features: buildLabelFeatures(labels)},
     {name: GLOBE_LAYERS.lights, features: buildLightFeatures(cityLabels)},
-    {name: GLOBE_LAYERS.seas, features: buildSeaFeatures()},
+    {name: GLOBE_LAYERS.seas, features: buildAreaFeatures('seas')},
+    {name: GLOBE_LAYERS.countries, features: buildCountryFeatures(labels)},
   ];
 }

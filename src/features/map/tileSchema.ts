@@ -82,11 +82,11 @@ export const PAINT_RULES: readonly PaintRule[] = [
   {layer: 'rivers', type: 'line', color: '#388FC0', opacity: 1, widthPt: 2.2},
   {layer: 'lakes', type: 'line', color: '#CFE9F0', opacity: 0.3, widthPt: 1.4},
   {layer: 'lakes', type: 'fill', color: '#2B7EAA', opacity: 1},
+  {layer: 'stateBorders', type: 'line', color: '#FFFFFF', opacity: 0.32, widthPt: 0.8},
   {layer: 'ocean', type: 'fill', color: DEPTH_BANDS.colors[DEPTH_BANDS.shoreIndex], opacity: 1},
   {layer: 'seabed', type: 'image'},
   ...DEPTH_BAND_RULES,
   {layer: 'ocean', type: 'line', color: '#DDF1F2', opacity: 0.45, widthPt: 0.8},
-  {layer: 'stateBorders', type: 'line', color: '#FFFFFF', opacity: 0.32, widthPt: 0.8},
   {layer: 'countryBorders', type: 'line', color: '#FFFFFF', opacity: 0.62, widthPt: 1.1},
   {layer: 'runways', type: 'line', color: '#2A323C', opacity: 0.75, widthPt: 3.6},
   {layer: 'runways', type: 'line', color: '#C9D0D8', opacity: 0.7, widthPt: 0.9},
@@ -94,7 +94,7 @@ export const PAINT_RULES: readonly PaintRule[] = [
 
 /** Polygons of salt water. */
 export const OCEAN_LAYER = 'ocean';
-/** One point feature per label, in the one tile per zoom that contains it. */
+/** Each label is a point in the one tile per zoom that contains it. Points with equal properties share a feature. */
 export const LABEL_LAYER = 'labels';
 /** Multipoint features with `LightProperties`, for the night side. */
 export const LIGHT_LAYER = 'lights';
@@ -156,8 +156,10 @@ export const GLOBE_LAYERS = {
   labels: 'globeLabels',
   /** Multipoints with `LightProperties`. */
   lights: 'globeLights',
-  /** Coarse polygons with `SeaProperties`, smallest first. */
+  /** Coarse polygons with `AreaProperties`, smallest first. */
   seas: 'globeSeas',
+  /** Coarse polygons with `AreaProperties`. Optional. */
+  countries: 'globeCountries',
 } as const;
 export const GLOBE_UNITS_PER_DEGREE = 50;
 /** No tint, border or light feature of the globe has more vertices. */
@@ -171,6 +173,6 @@ export interface GlobeTintProperties {
   opacity: number;
 }
 
-export interface SeaProperties {
+export interface AreaProperties {
   name: string;
 }

@@ -9,7 +9,7 @@ interface Props {
   /** Whether neither a panel nor the screen's edge cuts `bounds`. */
   isUncut: (bounds: Rect) => boolean;
   aircraftBox: Rect | null;
-  /** The label of this name gets the highlight colour. A sea has no other highlight. */
+  /** The label of this name gets the highlight colour. A sea or a country has no other highlight. */
   highlightedName?: string;
 }
 

@@ -37,6 +37,8 @@ it.each([
   ['sea', 'Bay of Biscay', 'Over the Bay of Biscay'],
   ['sea', 'Skagerrak', 'Over the Skagerrak'],
   ['sea', 'Hudson Bay', 'Over Hudson Bay'],
+  ['country', 'Algeria', 'Over Algeria'],
+  ['country', 'United States', 'Over the United States'],
 ])('describes the %s %s as "%s"', (kind, name, title) => {
   expect(describeNearbyFeature({kind, name}, OBSERVATION, 'nm')).toEqual({
     title,

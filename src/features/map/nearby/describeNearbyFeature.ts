@@ -11,8 +11,10 @@ import type {NearbyFeature} from './NearbyFeature';
 import type {Observation} from './createObservation';
 
 /** English says "the North Sea" and "the Bay of Biscay", but "Hudson Bay" and "Long Island Sound". */
-const NAME_WITH_ARTICLE =
+const SEA_WITH_ARTICLE =
   /\b(Sea|Ocean|Gulf|Straits?|Channel|Passage|Bight|Reef|River|Bay of)\b|^(Bosporus|Dardanelles|Kattegat|Skagerrak|Øresund|Río)/;
+const COUNTRY_WITH_ARTICLE =
+  /\b(United|Republic|Islands|Netherlands|Philippines)\b/;
 
 interface NearbyFeatureText {
   title: string;
@@ -36,6 +38,15 @@ function describeLocation(
   });
 }
 
+function describeArea(name: string, hasArticle: boolean): NearbyFeatureText {
+  return {
+    title: hasArticle
+      ? i18n.t('map.nearby.areaWithArticle', {name})
+      : i18n.t('map.nearby.area', {name}),
+    detail: null,
+  };
+}
+
 export function describeNearbyFeature(
   feature: NearbyFeature,
   observation: Observation,
@@ -50,11 +61,11 @@ export function describeNearbyFeature(
       title: i18n.t('map.nearby.town', {name}),
       detail: null,
     }))
-    .with({kind: 'sea'}, ({name}) => ({
-      title: NAME_WITH_ARTICLE.test(name)
-        ? i18n.t('map.nearby.seaWithArticle', {name})
-        : i18n.t('map.nearby.sea', {name}),
-      detail: null,
-    }))
+    .with({kind: 'sea'}, ({name}) =>
+      describeArea(name, SEA_WITH_ARTICLE.test(name)),
+    )
+    .with({kind: 'country'}, ({name}) =>
+      describeArea(name, COUNTRY_WITH_ARTICLE.test(name)),
+    )
     .exhaustive();
 }

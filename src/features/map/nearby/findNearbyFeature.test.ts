@@ -17,6 +17,10 @@ const SEAS = {
     createBoxFeature([-20, 30, 30, 90], {name: 'Outer Ocean'}),
   ],
 };
+const COUNTRIES = {
+  name: GLOBE_LAYERS.countries,
+  features: [createBoxFeature([6, 45, 10, 48], {name: 'Switzerland'})],
+};
 const WATER = {
   name: OCEAN_LAYER,
   features: [
@@ -151,6 +155,19 @@ describe('without a sight', () => {
     });
   });
 
+  it('names the country when no town is near', async () => {
+    expect(await findFeature([], {}, [COUNTRIES])).toMatchObject({
+      kind: 'country',
+      name: 'Switzerland',
+    });
+  });
+
+  it('prefers a town to the country', async () => {
+    expect(await findFeature([VILLAGE], {}, [COUNTRIES])).toMatchObject({
+      name: 'Village',
+    });
+  });
+
   it('names the ocean near the pole, where there are no tiles', async () => {
     expect(
       await findFeature([], {position: {lat: 88, lon: 0}}, [SEAS]),
@@ -170,6 +187,10 @@ describe('on the ground', () => {
     expect(
       await findFeature([VILLAGE], {heightFt: 0}, [SEAS, WATER]),
     ).toMatchObject({name: 'Village'});
+  });
+
+  it('names no country', async () => {
+    expect(await findFeature([], {heightFt: 0}, [COUNTRIES])).toBeNull();
   });
 
   it('prefers the airport’s own city to a larger neighbour', async () => {

@@ -3,7 +3,7 @@ import {greatest} from 'd3-array';
 import {calculateDistanceNm} from '@/utils/geo';
 
 import type {MapLabel} from '../labels/MapLabel';
-import {findSeaName} from './findSeaName';
+import {findAreaName, isKnownLand} from './areas';
 import type {Surroundings} from './loadSurroundings';
 import {getHeightNm} from './locateSight';
 import type {NearbyFeature} from './NearbyFeature';
@@ -58,15 +58,24 @@ function findTown(
 }
 
 function findSea(
-  surroundings: Surroundings,
+  {detailTiles, seas}: Surroundings,
   {position, heightFt}: Observation,
 ): NearbyFeature | null {
-  // The coastline omits some runways on reclaimed land.
-  const name = heightFt > 0 ? findSeaName(surroundings, position) : null;
+  // `seas` are coarse, so the coastline decides. It omits some runways on reclaimed land.
+  const isOverWater = heightFt > 0 && !isKnownLand(detailTiles, position);
+  const name = isOverWater ? findAreaName(seas, position) : null;
   return name ? {kind: 'sea', name, label: null} : null;
 }
 
-/** The best sight in view, else the sea below, else a nearby town. */
+function findCountry(
+  {countries}: Surroundings,
+  {position, heightFt}: Observation,
+): NearbyFeature | null {
+  const name = heightFt > 0 ? findAreaName(countries, position) : null;
+  return name ? {kind: 'country', name, label: null} : null;
+}
+
+/** The best sight in view, else the sea below, else a nearby town, else the country below. */
 export function findNearbyFeature(
   surroundings: Surroundings,
   observation: Observation,
@@ -75,6 +84,7 @@ export function findNearbyFeature(
   return (
     findSight(surroundings.labels, observation, current) ??
     findSea(surroundings, observation) ??
-    findTown(surroundings.labels, observation)
+    findTown(surroundings.labels, observation) ??
+    findCountry(surroundings, observation)
   );
 }

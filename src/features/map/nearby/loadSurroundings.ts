@@ -39,6 +39,8 @@ export interface Surroundings {
   detailTiles: readonly MapTile[];
   /** The world's named seas in globe units, smallest first. */
   seas: readonly TileFeature[];
+  /** In globe units. */
+  countries: readonly TileFeature[];
 }
 
 function getBoxAround({lat, lon}: Position, radiusNm: number): BoundingBox {
@@ -52,9 +54,15 @@ function getBoxAround({lat, lon}: Position, radiusNm: number): BoundingBox {
   ];
 }
 
-async function loadSeas(source: MapSource, onError?: ErrorListener) {
+async function loadAreas(source: MapSource, onError?: ErrorListener) {
   const tile = await loadGlobeTile(source, onError);
-  return tile ? loadFeatures(tile, GLOBE_LAYERS.seas, onError) : [];
+  if (!tile) {
+    return {seas: [], countries: []};
+  }
+  return {
+    seas: await loadFeatures(tile, GLOBE_LAYERS.seas, onError),
+    countries: await loadFeatures(tile, GLOBE_LAYERS.countries, onError),
+  };
 }
 
 export async function loadSurroundings(
@@ -72,10 +80,10 @@ export async function loadSurroundings(
     Math.abs(center.lat) > MAX_OVERVIEW_LAT
       ? []
       : await loadTiles(OVERVIEW_RADIUS_NM, OVERVIEW_ZOOM);
-  const seas =
+  const {seas, countries} =
     previous?.source === source && previous.seas.length > 0
-      ? previous.seas
-      : await loadSeas(source, onError);
+      ? previous
+      : await loadAreas(source, onError);
 
   const labels = [...detailTiles, ...overviewTiles]
     .flatMap(tile => tile.labels)
@@ -84,5 +92,5 @@ export async function loadSurroundings(
         getProminence(label) &&
         calculateDistanceNm(center, label.position) <= OVERVIEW_RADIUS_NM,
     );
-  return {source, center, labels, detailTiles, seas};
+  return {source, center, labels, detailTiles, seas, countries};
 }

@@ -4,8 +4,7 @@ import {containsPoint, type Point} from '../geometry';
 import {convertToGlobeUnits} from '../globe/globeTile';
 import type {GeometryPart, MapTile, TileFeature} from '../pack/MapSource';
 import {convertToTileUnits} from '../pack/tileAddress';
-import {OCEAN_LAYER, TILE_EXTENT, type SeaProperties} from '../tileSchema';
-import type {Surroundings} from './loadSurroundings';
+import {OCEAN_LAYER, TILE_EXTENT, type AreaProperties} from '../tileSchema';
 
 const TILE_BOUNDS = {x: 0, y: 0, width: TILE_EXTENT, height: TILE_EXTENT};
 
@@ -34,7 +33,10 @@ function isInsidePolygon({parts}: TileFeature, point: Point): boolean {
 }
 
 /** False where no tile covers `position`, as at the poles. */
-function isKnownLand(tiles: readonly MapTile[], position: Position): boolean {
+export function isKnownLand(
+  tiles: readonly MapTile[],
+  position: Position,
+): boolean {
   for (const tile of tiles) {
     const point = convertToTileUnits(position, tile.address);
     if (containsPoint(TILE_BOUNDS, point)) {
@@ -45,15 +47,12 @@ function isKnownLand(tiles: readonly MapTile[], position: Position): boolean {
   return false;
 }
 
-/** Null over land. The named seas are coarse, so the tiles' coastline decides what is water. */
-export function findSeaName(
-  {detailTiles, seas}: Pick<Surroundings, 'detailTiles' | 'seas'>,
+/** The name of the first of `areas`, which are in globe units, that contains `position`. */
+export function findAreaName(
+  areas: readonly TileFeature[],
   position: Position,
-): SeaProperties['name'] | null {
-  if (isKnownLand(detailTiles, position)) {
-    return null;
-  }
+): AreaProperties['name'] | null {
   const point = convertToGlobeUnits(position);
-  const sea = seas.find(candidate => isInsidePolygon(candidate, point));
-  return sea ? String(sea.properties.name) : null;
+  const area = areas.find(candidate => isInsidePolygon(candidate, point));
+  return area ? String(area.properties.name) : null;
 }
