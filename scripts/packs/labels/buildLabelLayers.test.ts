@@ -71,3 +71,11 @@ test('keeps a remote village in a tile that larger towns fill', () => {
 
   expect(listZooms([...towns, village], 'Village')).toEqual([8]);
 });
+
+test('stores the anchors of one area as one feature', () => {
+  const anchors = rankLabels([createLabel('A'), createLabel('A', {lon: 60})]);
+
+  const {features} = buildLabelLayers([], () => anchors).get(0);
+
+  expect(features).toHaveLength(1);
+});

@@ -107,6 +107,17 @@ function selectAnchors(labels: RankedLabel[], zoom: number): Anchor[] {
     .map(point => point.source);
 }
 
+/** Points with equal properties share a feature, so that the app parses those properties once. */
+function createFeatures(points: TilePoint<Anchor>[]): TileFeature[] {
+  return groups(points, ({source}) => JSON.stringify(source.properties)).map(
+    ([, group]) => ({
+      type: 'point',
+      paths: [group.flatMap(({x, y}) => [x, y])],
+      properties: group[0].source.properties,
+    }),
+  );
+}
+
 /**
  * Returns the label layer of every tile that has one, by PMTiles tile id.
  * Spare anchors do not count towards a tile's limit.
@@ -119,12 +130,7 @@ export function buildLabelLayers(
   for (const zoom of range(MAX_TILE_ZOOM + 1)) {
     const anchors = [...selectAnchors(labels, zoom), ...listSpareAnchors(zoom)];
     for (const [tileId, points] of groupPointsByTile(anchors, zoom)) {
-      const features = points.map(({x, y, source}): TileFeature => ({
-        type: 'point',
-        paths: [[x, y]],
-        properties: source.properties,
-      }));
-      layers.set(tileId, {name: LABEL_LAYER, features});
+      layers.set(tileId, {name: LABEL_LAYER, features: createFeatures(points)});
     }
   }
   return layers;

@@ -17,7 +17,7 @@ import {listGlobeAnchors, listSpareAnchors} from './spareAnchors';
 const ROOT_TILE_ID = 0;
 const MIN_STATE_ZOOM = 4;
 /** At higher zooms, the anchors in feature-names.csv are enough. */
-const MAX_SEA_ZOOM = 4;
+const MAX_SEA_ZOOM = 6;
 
 /** Encodes the labels and lights of the tiles with the given PMTiles ids. */
 export async function encodePointLayers(

@@ -28,3 +28,13 @@ test('ranks every spare anchor after the main one', () => {
 test('has no anchor at a zoom where the name does not fit', () => {
   expect(listSpareAnchors(findArea, 0)).toEqual([]);
 });
+
+test('centres an anchor on an area that is narrower than its name', () => {
+  const findNarrowArea = createAreaLookup([
+    {...SQUARE, label: {...SQUARE.label, name: 'Turkmenistan'}},
+  ]);
+
+  const [{lon}] = listSpareAnchors(findNarrowArea, 2);
+
+  expect(Math.abs(lon - 20)).toBeLessThan(1.5);
+});

@@ -3,6 +3,7 @@ import fc from 'fast-check';
 import {PbfReader} from 'pbf';
 
 import {encodeLayers} from '../../../../scripts/packs/tiles/encodeLayers';
+import {LABEL_LAYER} from '../tileSchema';
 import {decodeTile} from './decodeTile';
 
 const WORLD_ADDRESS = {zoom: 0, x: 0, y: 0};
@@ -40,3 +41,16 @@ test.each(['line', 'polygon'])(
     );
   },
 );
+
+test('decodes a label for each point of a feature', () => {
+  const feature = {
+    type: 'point',
+    paths: [[1024, 2048, 3072, 2048]],
+    properties: {kind: 'ocean', name: 'Ocean', rank: 0, minZoom: 0},
+  };
+  const bytes = encodeLayers([{name: LABEL_LAYER, features: [feature]}]);
+
+  const {labels} = decodeTile(bytes, WORLD_ADDRESS);
+
+  expect(labels.map(label => label.position.lon)).toEqual([-90, 90]);
+});

@@ -11,12 +11,16 @@ function decodeLabels(
   features: readonly TileFeature[],
   address: TileAddress,
 ): TileLabel[] {
-  return features.flatMap(({properties, parts}) => {
+  const labels: TileLabel[] = [];
+  for (const {properties, parts} of features) {
     const label = parseLabel(properties);
-    const [x, y] = parts[0].coordinates;
-    const position = convertFromTileUnits({x, y}, address);
-    return label ? {...label, position} : [];
-  });
+    const {coordinates} = parts[0];
+    for (let index = 0; label && index < coordinates.length; index += 2) {
+      const point = {x: coordinates[index], y: coordinates[index + 1]};
+      labels.push({...label, position: convertFromTileUnits(point, address)});
+    }
+  }
+  return labels;
 }
 
 /** Throws when the labels or a painted layer of the uncompressed `bytes` are malformed. */
