@@ -29,3 +29,22 @@ describe('the dotted course', () => {
     ).toEqual([]);
   });
 });
+
+describe('the trail', () => {
+  const getPathData = trail =>
+    layOutOverlay({trail})
+      .trailTiles.map(tile => tile.shapes[0].data)
+      .join('');
+
+  test('starts at the origin when take-off was recorded just past it', () => {
+    const trail = [getPosition(320, 160), getPosition(500, 300)];
+
+    expect(getPathData(trail)).toContain('M300.0 150.0L320.0 160.0');
+  });
+
+  test('is not joined to the origin when the first fix came en route', () => {
+    const trail = [getPosition(500, 300), getPosition(600, 400)];
+
+    expect(getPathData(trail)).not.toContain('300.0 150.0');
+  });
+});

@@ -1,7 +1,9 @@
+import {AIRPORT_RADIUS_NM} from '@/features/flight/thresholds';
 import type {Position} from '@/models/Position';
+import {calculateDistanceNm} from '@/utils/geo';
 
 import type {DisplayTile} from './DisplayTile';
-import type {Rect} from './geometry';
+import type {Rect, Segment} from './geometry';
 import {
   updateAnnotations,
   type Annotations,
@@ -43,6 +45,18 @@ export interface Overlay {
   aircraftBox: Rect | null;
 }
 
+/** A trail is recorded from take-off. This joins it to the origin, unless it starts elsewhere. */
+function listTakeoffSegments(
+  trail: readonly Position[],
+  {origin, projection}: AnnotationSettings,
+  area: Rect,
+): readonly Segment[] {
+  return trail.length > 0 &&
+    calculateDistanceNm(origin, trail[0]) <= AIRPORT_RADIUS_NM
+    ? updateProjectedTrail(null, [origin, trail[0]], projection, area).segments
+    : [];
+}
+
 export function updateOverlay(
   previous: Overlay | null,
   {
@@ -65,7 +79,10 @@ export function updateOverlay(
   );
   const head = projectContinuation(projectedTrail, position ? [position] : []);
   const trailTiles = buildLineTiles(
-    appendSegments(projectedTrail.paths, head.segments),
+    appendSegments(projectedTrail.paths, [
+      ...head.segments,
+      ...listTakeoffSegments(trail, settings, area),
+    ]),
     area,
     TRAIL_RULES,
   );
