@@ -1,4 +1,8 @@
-import {renderAsync, screen} from '@testing-library/react-native';
+import {
+  fireEventAsync,
+  renderAsync,
+  screen,
+} from '@testing-library/react-native';
 
 import {AppProviders} from '@/components/AppProviders';
 import {DEFAULT_SETTINGS} from '@/models/Settings';
@@ -101,4 +105,23 @@ test('ends at the latest of several jumps during one load', async () => {
   await advanceTime(TILE_LOAD_DURATION_MS);
 
   expect(listMapTexts()).toContain('Pisa');
+});
+
+describe('after a rotation', () => {
+  beforeEach(async () => {
+    await renderMap();
+    await fireEventAsync(screen.getByRole('img'), 'layout', {
+      nativeEvent: {layout: {width: 1334, height: 750}},
+    });
+  });
+
+  test('shows no label on the enlarged previous tiles', () => {
+    expect(listMapTexts()).toEqual([]);
+  });
+
+  test('shows the labels once the new tiles have loaded', async () => {
+    await advanceTime(TILE_LOAD_DURATION_MS);
+
+    expect(listMapTexts()).toContain('Sion');
+  });
 });

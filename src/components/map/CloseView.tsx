@@ -2,6 +2,7 @@ import {TileLayer} from '@/features/map/components/TileLayer';
 import type {FlightMapProps} from '@/features/map/flightMapProps';
 import {CLOSE_AIRCRAFT_SIZE_PT} from '@/features/map/markerSizes';
 import {
+  calculateCoverScale,
   updateCloseCamera,
   type CloseCamera,
 } from '@/features/map/viewport/closeCamera';
@@ -47,36 +48,48 @@ export function CloseView({flight, layout}: Props) {
   const {projection, area} = scene.viewport;
   const aircraftSizePt = Math.round(CLOSE_AIRCRAFT_SIZE_PT * scale);
   const scaleBar = layOutScaleBar(
-    measurePointsPerNm(projection, camera.to.position),
-    units.distanceUnit,
+    {
+      pointsPerNm: measurePointsPerNm(projection, camera.to.position),
+      unit: units.distanceUnit,
+      isOutsideRegion: scene.isOutsideRegion,
+    },
     layout,
     scale,
   );
+  const coverScale = calculateCoverScale(camera, layout);
   return (
     <>
       {/* Remounting applies a jump and its tiles in the same frame. */}
-      <PanningPlane key={camera.jumpCount} camera={camera} layout={layout}>
+      <PanningPlane
+        key={camera.jumpCount}
+        camera={camera}
+        layout={layout}
+        scale={coverScale}>
         {trailConnector => (
           <>
             <TileLayer tiles={scene.tiles} />
-            <FlightOverlay
-              projection={projection}
-              area={area}
-              startView={getCloseView(camera.from.point, layout)}
-              view={getCloseView(camera.to.point, layout)}
-              isPanning
-              obstacles={[...obstacles, scaleBar.box]}
-              labels={scene.labels}
-              nearbyFeature={flight.nearbyFeature}
-              origin={origin}
-              destination={destination}
-              trail={camera.from.trail}
-              position={aircraft && camera.from.position}
-              altUnit={units.altUnit}
-              aircraftSizePt={aircraftSizePt}
-              scale={scale}>
-              {trail.length > 0 && trailConnector}
-            </FlightOverlay>
+            {/* A rotation remounts the overlay, so that no cut label fades out. */}
+            {coverScale === 1 && (
+              <FlightOverlay
+                key={layout.size.width}
+                projection={projection}
+                area={area}
+                startView={getCloseView(camera.from.point, layout)}
+                view={getCloseView(camera.to.point, layout)}
+                isPanning
+                obstacles={[...obstacles, scaleBar.box]}
+                labels={scene.labels}
+                nearbyFeature={flight.nearbyFeature}
+                origin={origin}
+                destination={destination}
+                trail={camera.from.trail}
+                position={aircraft && camera.from.position}
+                altUnit={units.altUnit}
+                aircraftSizePt={aircraftSizePt}
+                scale={scale}>
+                {trail.length > 0 && trailConnector}
+              </FlightOverlay>
+            )}
           </>
         )}
       </PanningPlane>
@@ -89,7 +102,7 @@ export function CloseView({flight, layout}: Props) {
           size={aircraftSizePt}
         />
       )}
-      <ScaleBar {...scaleBar} unit={units.distanceUnit} />
+      <ScaleBar {...scaleBar} />
     </>
   );
 }

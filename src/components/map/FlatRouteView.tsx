@@ -53,13 +53,13 @@ export function FlatRouteView({flight, layout}: Props) {
     <View className="overflow-hidden" style={getCoverStyle(area, layout.size)}>
       <TileLayer tiles={scene.tiles} />
       {night && <NightLayer scene={night} />}
-      {/* After a rotation, the enlarged labels would lie under the panels. */}
+      {/* Enlarged labels would lie under the panels, and after a rotation so would the route. */}
       {area.width === layout.size.width && (
         <RouteOverlay
           flight={flight}
           projection={projection}
           screen={area}
-          labels={scene.labels}
+          labels={area.height < layout.size.height ? [] : scene.labels}
         />
       )}
     </View>

@@ -12,21 +12,25 @@ import {useAnimatedPoint} from './useAnimatedPoint';
 interface Props {
   camera: CloseCamera;
   layout: MapLayout;
+  /** The enlargement about the aircraft. */
+  scale: number;
   children: (trailConnector: ReactNode) => ReactNode;
 }
 
 /** Slides its children, which are in plane coordinates, under the aircraft. */
-export function PanningPlane({camera, layout, children}: Props) {
+export function PanningPlane({camera, layout, scale, children}: Props) {
   const {x, y} = useAnimatedPoint(camera.to.point, layout.pixelRatio);
   const panStyle = useAnimatedStyle(() => ({
     transform: [{translateX: -x.get()}, {translateY: -y.get()}],
   }));
   // React applies this offset, so that it changes in the same frame as the aircraft's.
   const focus = getFocusPoint(layout);
-  const transform = [{translateX: focus.x}, {translateY: focus.y}];
+  const transform = [{translateX: focus.x}, {translateY: focus.y}, {scale}];
 
   return (
-    <View className="absolute inset-0" style={{transform}}>
+    <View
+      className="absolute inset-0"
+      style={{transform, transformOrigin: 'left top'}}>
       <Animated.View
         testID="panning-plane"
         style={[StyleSheet.absoluteFill, panStyle]}>

@@ -1,25 +1,17 @@
 import {dequal} from 'dequal';
 import {memo} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {Text} from '@/components/Text';
 import {getRectStyle} from '@/features/map/components/getRectStyle';
 import type {ScaleBarLayout} from '@/features/map/viewport/scaleBar';
-import type {Units} from '@/models/Units';
-
-interface Props extends ScaleBarLayout {
-  unit: Units['distanceUnit'];
-}
 
 export const ScaleBar = memo(function ScaleBar({
-  distance,
-  unit,
+  caption,
   lengthPt,
   fontSize,
   box,
-}: Props) {
-  const {t} = useTranslation();
+}: ScaleBarLayout) {
   return (
     <View
       className="flex-row items-center justify-center gap-2 rounded-[10px] bg-display-background/95"
@@ -32,7 +24,7 @@ export const ScaleBar = memo(function ScaleBar({
         allowFontScaling={false}
         className="font-medium text-white"
         style={{fontSize}}>
-        {`${distance} ${t(`units.symbol.${unit}`)}`}
+        {caption}
       </Text>
     </View>
   );

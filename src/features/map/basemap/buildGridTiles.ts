@@ -11,8 +11,8 @@ import {selectGraticule} from './graticule';
 const GRID_RULE: PaintRule = {
   layer: 'grid',
   type: 'line',
-  color: colors.map.grid,
-  opacity: 1,
+  color: colors.map.coordinate,
+  opacity: 0.22,
   widthPt: 1,
 };
 
@@ -24,7 +24,7 @@ function connectPositions(
   return points.slice(1).map((point, index) => [points[index], point]);
 }
 
-/** Parallels and meridians, for where the pack has no tiles. */
+/** Parallels and meridians, for where the pack has no detailed tiles. */
 export function buildGridTiles(
   projection: FlatProjection,
   area: Rect,

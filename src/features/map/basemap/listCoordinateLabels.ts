@@ -7,7 +7,7 @@ import type {FlatProjection} from '../viewport/projection';
 import {MINUTES_PER_DEGREE, selectGraticule} from './graticule';
 import {filterRemoteLabels} from './selectLabels';
 
-const MIN_DISTANCE_FROM_FEATURES_PT = 700;
+const MIN_DISTANCE_FROM_FEATURES_NM = 30;
 
 function formatAngle(
   angleDeg: number,
@@ -47,6 +47,6 @@ export function listCoordinateLabels(
     alternateCrossings.map(createCoordinateLabel),
     featureLabels,
     projection,
-    MIN_DISTANCE_FROM_FEATURES_PT,
+    MIN_DISTANCE_FROM_FEATURES_NM * projection.pointsPerNm,
   );
 }

@@ -1,6 +1,7 @@
 import {ALPINE_LABELS, ALPINE_POSITION} from '../../../../test/factories/packs';
 import {FakeMapSource} from '../../../../test/fakes/FakeMapSource';
 import {containsPoint, expandRect} from '../geometry';
+import {MAX_WORLDWIDE_ZOOM} from '../tileSchema';
 import {createLocalProjection} from '../viewport/closeViewport';
 import {loadScene} from './loadScene';
 
@@ -139,6 +140,16 @@ test('labels coordinates over open sea', async () => {
   const scene = await loadScene(new FakeMapSource(), viewport, null);
 
   expect(listNames(scene)).toContain('50°N 30°W');
+});
+
+test('draws the grid over the worldwide tiles outside the installed region', async () => {
+  const source = {
+    getTiles: bbox => new FakeMapSource().getTiles(bbox, MAX_WORLDWIDE_ZOOM),
+  };
+
+  const scene = await loadScene(source, createViewport(), null);
+
+  expect([...new Set(listLayers(scene))]).toEqual(['relief', 'grid']);
 });
 
 test('draws the grid when no tile is readable', async () => {

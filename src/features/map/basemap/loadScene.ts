@@ -11,7 +11,7 @@ import {
   wrapTileAddress,
 } from '../pack/tileAddress';
 import {alignToGrid, listGridCells} from '../tileGrid';
-import {MAX_TILE_ZOOM} from '../tileSchema';
+import {MAX_TILE_ZOOM, MAX_WORLDWIDE_ZOOM} from '../tileSchema';
 import type {FlatProjection} from '../viewport/projection';
 import {buildDisplayTile} from './buildDisplayTile';
 import {buildGridTiles} from './buildGridTiles';
@@ -32,6 +32,8 @@ export interface Scene<V extends Viewport = Viewport> {
   source: MapSource | null;
   tiles: readonly DisplayTile[];
   labels: readonly MapLabel[];
+  /** A close view for which the pack has only its worldwide tiles. */
+  isOutsideRegion: boolean;
 }
 
 export function getBoundingBox(
@@ -106,6 +108,7 @@ export async function loadScene<V extends Viewport>(
       source,
       tiles: buildGridTiles(projection, area),
       labels: listCoordinateLabels(projection, area, []),
+      isOutsideRegion: false,
     };
   }
 
@@ -122,8 +125,15 @@ export async function loadScene<V extends Viewport>(
     projection,
     mercator.labelZoom,
   );
-  if (mercator.sourceZoom === MAX_TILE_ZOOM) {
+  const isCloseView = mercator.sourceZoom === MAX_TILE_ZOOM;
+  const isOutsideRegion =
+    isCloseView &&
+    sourceTiles.every(tile => tile.address.zoom <= MAX_WORLDWIDE_ZOOM);
+  if (isOutsideRegion) {
+    tiles.push(...buildGridTiles(projection, area));
+    labels.push(...listCoordinateLabels(projection, area, []));
+  } else if (isCloseView) {
     labels.push(...listCoordinateLabels(projection, area, labels));
   }
-  return {viewport, source, tiles, labels};
+  return {viewport, source, tiles, labels, isOutsideRegion};
 }

@@ -36,6 +36,12 @@ export function LabelSymbol({label, style: {color, symbolSize}}: Props) {
         <View className="flex-1 rounded-full bg-white" />
       </View>
     ))
+    .with({kind: 'coordinate'}, () => (
+      <View className="flex-1 items-center justify-center">
+        <View className="absolute h-px w-full bg-map-coordinate" />
+        <View className="h-full w-px bg-map-coordinate" />
+      </View>
+    ))
     .otherwise(() => (
       <View
         className="flex-1 rounded-full border border-map-halo"

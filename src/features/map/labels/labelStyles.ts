@@ -34,7 +34,6 @@ const PLACE: LabelStyle = {
 const AREA: LabelStyle = {
   ...PLACE,
   color: colors.map.region,
-  haloOpacity: 0.58,
   symbolSize: 0,
   clearance: 20,
 };
@@ -43,14 +42,12 @@ const WATER: LabelStyle = {
   fontFamily: fonts.italic,
   color: colors.map.water,
   haloColor: colors.map.waterHalo,
-  haloOpacity: 0.7,
   letterSpacing: 0.4,
 };
 const TERRAIN: LabelStyle = {
   ...AREA,
   fontFamily: fonts.italic,
   color: colors.map.terrain,
-  haloOpacity: 0.7,
   letterSpacing: 2,
 };
 
@@ -66,15 +63,15 @@ const STYLES = {
   landmark: {...PLACE, color: colors.map.landmark, symbolSize: 26, clearance: 26},
   airport: {...PLACE, color: colors.map.airport, symbolSize: 24, clearance: 40},
   country: {...AREA, fontFamily: fonts.semibold, letterSpacing: 3, isUppercase: true, clearance: 10},
-  state: {...AREA, letterSpacing: 2, isUppercase: true, haloOpacity: 0.5},
-  island: {...AREA, fontFamily: fonts.italic, haloOpacity: 0.6, clearance: 30},
+  state: {...AREA, letterSpacing: 2, isUppercase: true, haloOpacity: 0.64},
+  island: {...AREA, fontFamily: fonts.italic, clearance: 30},
   range: TERRAIN,
   desert: TERRAIN,
   ocean: {...WATER, fontSize: 18, letterSpacing: 4, isUppercase: true, haloOpacity: 0.35},
   sea: {...WATER, fontSize: 17, letterSpacing: 1.2, haloOpacity: 0.45},
   lake: WATER,
   river: {...WATER, clearance: 12},
-  coordinate: {...PLACE, fontFamily: fonts.normal, color: colors.map.coordinate, haloColor: colors.map.background, symbolSize: 7, clearance: 8},
+  coordinate: {...PLACE, fontFamily: fonts.normal, color: colors.map.coordinate, haloColor: colors.map.background, symbolSize: 15, clearance: 8},
 } satisfies Record<string, LabelStyle>;
 
 function selectStyle(label: MapLabel): LabelStyle {

@@ -1,5 +1,6 @@
 import {TABLET_LAYOUT} from '../../../../test/factories/mapLayouts';
-import {updateCloseCamera} from './closeCamera';
+import {createCenteredRect} from '../geometry';
+import {calculateCoverScale, updateCloseCamera} from './closeCamera';
 import {updateCloseFit} from './closeViewport';
 
 const createSnapshot = lon => ({position: {lat: 46, lon}, trail: []});
@@ -43,4 +44,19 @@ test('jumps to a distant position once its tiles are loaded', () => {
     to: distant,
     jumpCount: CAMERA.jumpCount + 1,
   });
+});
+
+test('does not enlarge tiles that fill the screen', () => {
+  expect(calculateCoverScale(CAMERA, TABLET_LAYOUT)).toBe(1);
+});
+
+test('enlarges tiles that are half as wide as the screen by 2', () => {
+  const area = createCenteredRect(
+    CAMERA.to.point,
+    TABLET_LAYOUT.size.width / 2,
+    2000,
+  );
+  const camera = {...CAMERA, viewport: {...FIT.viewport, area}};
+
+  expect(calculateCoverScale(camera, TABLET_LAYOUT)).toBeCloseTo(2);
 });

@@ -1,4 +1,9 @@
-import {containsRect, measureDistance, type Point} from '../geometry';
+import {
+  containsRect,
+  measureDistance,
+  type Point,
+  type Rect,
+} from '../geometry';
 import {
   getCloseView,
   type CloseViewport,
@@ -53,4 +58,27 @@ export function updateCloseCamera(
   return measureDistance(previous.to.point, to.point) < MIN_MOVE_PT
     ? {...previous, viewport}
     : {...previous, viewport, from: previous.to, to};
+}
+
+/**
+ * The enlargement about the aircraft at which the loaded tiles fill the screen.
+ * It exceeds 1 from a rotation until the tiles for the new `layout` have loaded.
+ */
+export function calculateCoverScale(
+  {viewport: {area}, to: {point}}: CloseCamera,
+  layout: MapLayout,
+): number {
+  const listEdgeDistances = ({x, y, width, height}: Rect) => [
+    point.x - x,
+    point.y - y,
+    x + width - point.x,
+    y + height - point.y,
+  ];
+  const loadedDistances = listEdgeDistances(area);
+  return Math.max(
+    1,
+    ...listEdgeDistances(getCloseView(point, layout)).map(
+      (distance, index) => distance / loadedDistances[index],
+    ),
+  );
 }
