@@ -162,6 +162,14 @@ describe('without a sight', () => {
     });
   });
 
+  it('names the country on a coast that its outline cuts off', async () => {
+    const position = {lat: 44.9, lon: 8};
+
+    expect(await findFeature([], {position}, [COUNTRIES])).toMatchObject({
+      kind: 'country',
+    });
+  });
+
   it('prefers a town to the country', async () => {
     expect(await findFeature([VILLAGE], {}, [COUNTRIES])).toMatchObject({
       name: 'Village',

@@ -17,6 +17,10 @@ const CURRENT_SIGHT_WEIGHT = 1.3;
 const MAX_TOWN_DISTANCE_NM = 35;
 /** Keeps a village from winning just because the aircraft is on its centre. */
 const TOWN_DISTANCE_OFFSET_NM = 0.5;
+/** The coarse outline of a country cuts off up to this much of its coast. */
+const COUNTRY_TOLERANCE_DEG = 0.2;
+// prettier-ignore
+const COUNTRY_SEARCH_STEPS = [[0, 0], [1, 0], [-1, 0], [0, 1], [0, -1]];
 
 function findSight(
   labels: readonly MapLabel[],
@@ -71,8 +75,19 @@ function findCountry(
   {countries}: Surroundings,
   {position, heightFt}: Observation,
 ): NearbyFeature | null {
-  const name = heightFt > 0 ? findAreaName(countries, position) : null;
-  return name ? {kind: 'country', name, label: null} : null;
+  if (heightFt === 0) {
+    return null;
+  }
+  for (const [latStep, lonStep] of COUNTRY_SEARCH_STEPS) {
+    const name = findAreaName(countries, {
+      lat: position.lat + latStep * COUNTRY_TOLERANCE_DEG,
+      lon: position.lon + lonStep * COUNTRY_TOLERANCE_DEG,
+    });
+    if (name) {
+      return {kind: 'country', name, label: null};
+    }
+  }
+  return null;
 }
 
 /** The best sight in view, else the sea below, else a nearby town, else the country below. */
