@@ -71,7 +71,7 @@ const STYLES = {
   sea: {...WATER, fontSize: 17, letterSpacing: 1.2, haloOpacity: 0.45},
   lake: WATER,
   river: {...WATER, clearance: 12},
-  coordinate: {...PLACE, fontFamily: fonts.normal, color: colors.map.coordinate, haloColor: colors.map.background, symbolSize: 15, clearance: 8},
+  coordinate: {...PLACE, color: colors.map.coordinate, haloColor: colors.map.background, haloOpacity: 0.86, symbolSize: 15, clearance: 8},
 } satisfies Record<string, LabelStyle>;
 
 function selectStyle(label: MapLabel): LabelStyle {

@@ -19,8 +19,9 @@ import {measureTextWidth} from './measureText';
 
 export const LINE_HEIGHT_EM = 1.2;
 const SYMBOL_GAP_PT = 4;
-/** The name of an area may move up or down by this many lines, within the area. */
-const AREA_OFFSETS_IN_LINES = [0, 1, -1, 2, -2];
+/** The name of an area may move by these x and y offsets in line heights, within the area. */
+// prettier-ignore
+const AREA_OFFSETS_IN_LINES = [[0, 0], [0, 1], [0, -1], [-1, 0], [1, 0], [0, 2], [0, -2], [-1, -1], [1, -1], [-1, 1], [1, 1]];
 const MIN_AREA_RADIUS_PT = 10;
 
 interface TextSlot {
@@ -88,9 +89,9 @@ function listTextSlots(
   if (symbolSize === 0) {
     const lineHeight = fontSize * LINE_HEIGHT_EM;
     const maxOffset = estimateAreaRadius(label, projection);
-    return AREA_OFFSETS_IN_LINES.map(lineCount => lineCount * lineHeight)
-      .filter(offset => Math.abs(offset) <= maxOffset)
-      .map(offset => createSlot(0, offset));
+    return AREA_OFFSETS_IN_LINES.filter(
+      ([x, y]) => Math.hypot(x, y) * lineHeight <= maxOffset,
+    ).map(([x, y]) => createSlot(x * lineHeight, y * lineHeight));
   }
   const sideOffset = (symbolSize + width) / 2 + SYMBOL_GAP_PT;
   const stackOffset = (symbolSize + height + SYMBOL_GAP_PT) / 2;

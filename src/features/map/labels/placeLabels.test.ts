@@ -89,6 +89,12 @@ describe('labels', () => {
     expect(placed.label).toBe(labels[1]);
   });
 
+  test('move the name of a country in from the edge of the screen', () => {
+    const labels = [{...createTown('India', 1165, 300), kind: 'country'}];
+
+    expect(listLabelLines(layOutOverlay({labels}))).toEqual(['INDIA']);
+  });
+
   test('stay out of the gap between a panel and the edge of the screen', () => {
     const panel = {...PANEL, y: 630};
     const labels = [createTown('Turin', 300, 806)];
