@@ -51,7 +51,7 @@ export function AirportCatalogLoader({
         icon={CircleAlert}
         title={t('airports.loadFailed.title')}
         message={t('airports.loadFailed.message')}>
-        <Button label={t('common.retry')} onPress={refetch} />
+        <Button label={t('common.retry')} onPress={refetch} className="px-8" />
       </StateMessage>
     ) : (
       <LoadingState label={t('airports.loading')} />

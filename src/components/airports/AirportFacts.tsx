@@ -12,34 +12,58 @@ import {formatAltitude, joinQuantity} from '@/utils/formatQuantity';
 import {formatLocalTime} from '@/utils/formatTime';
 
 const CLOCK_INTERVAL_MS = 10 * SECOND_MS;
+/** The two pairs share a row where both fit. */
+const PAIR_CLASSES = 'grow basis-[260px] flex-row flex-wrap';
+
+interface FactProps {
+  label: string;
+  value: string;
+  caption?: string;
+}
+
+function Fact({label, value, caption}: FactProps) {
+  return (
+    <View accessible className="min-w-[50%] max-w-full p-2">
+      <Text className="text-xs text-gray-600">{label}</Text>
+      <Text className="font-semibold">{value}</Text>
+      {caption && <Text className="text-xs text-gray-600">{caption}</Text>}
+    </View>
+  );
+}
 
 export function AirportFacts({airport}: {airport: Airport}) {
   const {t} = useTranslation();
   const {altUnit} = useSettings().settings.units;
   const timeMs = useCurrentTimeMs(CLOCK_INTERVAL_MS);
-  const facts = [
-    [t('airports.field.lat'), formatCoordinate(airport.lat, 'lat')],
-    [t('airports.field.lon'), formatCoordinate(airport.lon, 'lon')],
-    [
-      t('airports.field.elevation'),
-      joinQuantity(formatAltitude(airport.elevationFt, altUnit)),
-    ],
-    [
-      t('airports.field.localTime'),
-      formatLocalTime(timeMs, airport.timeZone),
-      formatUtcOffset(timeMs, airport.timeZone),
-    ],
-  ];
+  const {lat, lon, elevationFt, timeZone} = airport;
 
   return (
     <View className="flex-row flex-wrap rounded-xl bg-gray-50 p-2">
-      {facts.map(([label, value, caption]) => (
-        <View key={label} accessible className="min-w-[50%] max-w-full p-2">
-          <Text className="text-xs text-gray-600">{label}</Text>
-          <Text className="font-semibold">{value}</Text>
-          {caption && <Text className="text-xs text-gray-600">{caption}</Text>}
-        </View>
-      ))}
+      <View className={PAIR_CLASSES}>
+        <Fact
+          label={t('airports.field.lat')}
+          value={formatCoordinate(lat, 'lat')}
+        />
+        <Fact
+          label={t('airports.field.lon')}
+          value={formatCoordinate(lon, 'lon')}
+        />
+      </View>
+      <View className={PAIR_CLASSES}>
+        <Fact
+          label={t('airports.field.elevation')}
+          value={
+            elevationFt === null
+              ? t('airports.detail.unknown')
+              : joinQuantity(formatAltitude(elevationFt, altUnit))
+          }
+        />
+        <Fact
+          label={t('airports.field.localTime')}
+          value={formatLocalTime(timeMs, timeZone)}
+          caption={formatUtcOffset(timeMs, timeZone)}
+        />
+      </View>
     </View>
   );
 }

@@ -39,38 +39,41 @@ export function AirportPhotoField({airport}: {airport: Airport}) {
   const builtInSource = airport.cityPictureId === null ? 'none' : 'builtIn';
   const source = hasPhoto ? 'photo' : builtInSource;
   return (
-    <Section
-      title={t('cabin.airportPhoto.title')}
-      caption={t(`cabin.airportPhoto.caption.${source}`)}>
+    <View className="flex-row flex-wrap overflow-hidden rounded-xl border border-gray-200">
       {source !== 'none' && (
-        <View className="h-[210px] w-[300px] max-w-full overflow-hidden rounded-xl bg-display-background">
+        <View className="min-h-52 grow basis-72 bg-display-background">
           <AirportPicture airport={airport} photoPath={photoPath} />
         </View>
       )}
-      <View className="flex-row flex-wrap gap-3">
-        <Button
-          label={t(`cabin.airportPhoto.${hasPhoto ? 'replace' : 'choose'}`)}
-          icon={ImagePlus}
-          variant="tinted"
-          size="small"
-          isBusy={isPicking}
-          onPress={pickImage}
-        />
-        {hasPhoto && (
-          <DestructiveButton
-            label={t('cabin.airportPhoto.remove')}
-            isDisabled={isPicking}
-            confirmation={{
-              title: t('cabin.airportPhoto.removeTitle'),
-              message: t('cabin.airportPhoto.removeMessage'),
-              confirmLabel: t('cabin.airportPhoto.removeConfirm'),
-            }}
-            onConfirm={() =>
-              runAction('airportPhoto.remove', () => removePhoto(airport.id))
-            }
+      <Section
+        title={t('cabin.airportPhoto.title')}
+        caption={t(`cabin.airportPhoto.caption.${source}`)}
+        className="shrink grow basis-[352px] justify-center p-4">
+        <View className="flex-row flex-wrap gap-3">
+          <Button
+            label={t(`cabin.airportPhoto.${hasPhoto ? 'replace' : 'choose'}`)}
+            icon={ImagePlus}
+            variant="tinted"
+            size="small"
+            isBusy={isPicking}
+            onPress={pickImage}
           />
-        )}
-      </View>
-    </Section>
+          {hasPhoto && (
+            <DestructiveButton
+              label={t('cabin.airportPhoto.remove')}
+              isDisabled={isPicking}
+              confirmation={{
+                title: t('cabin.airportPhoto.removeTitle'),
+                message: t('cabin.airportPhoto.removeMessage'),
+                confirmLabel: t('cabin.airportPhoto.removeConfirm'),
+              }}
+              onConfirm={() =>
+                runAction('airportPhoto.remove', () => removePhoto(airport.id))
+              }
+            />
+          )}
+        </View>
+      </Section>
+    </View>
   );
 }

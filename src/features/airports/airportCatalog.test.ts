@@ -13,6 +13,16 @@ it('suggests recent airports, then custom airfields, then major airports', async
   ]);
 });
 
+it('suggests a recent airfield once', async () => {
+  const catalog = createAirportCatalog(await loadAirportDatabase(), [
+    CUSTOM_AIRFIELD,
+  ]);
+  expect(listSuggestions(catalog, [CUSTOM_AIRFIELD.id])).toMatchObject([
+    {id: 'recent'},
+    {id: 'major'},
+  ]);
+});
+
 it('omits a recent airfield that has been deleted', async () => {
   const catalog = createAirportCatalog(await loadAirportDatabase(), []);
   expect(listSuggestions(catalog, [CUSTOM_AIRFIELD.id])).toMatchObject([

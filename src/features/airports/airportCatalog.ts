@@ -50,7 +50,7 @@ export function findCatalogEntry(
   );
 }
 
-/** The non-empty groups that a list shows before there is a query. */
+/** The non-empty groups that a list shows before there is a query. No airport is in two. */
 export function listSuggestions(
   catalog: AirportCatalog,
   recentAirportIds: string[],
@@ -62,10 +62,12 @@ export function listSuggestions(
     {length: MAJOR_AIRPORT_SUGGESTION_COUNT},
     (_, rowIndex) => readEntry(catalog.database, rowIndex),
   );
+  const omitRecent = (entries: AirportEntry[]) =>
+    entries.filter(({airport}) => !recentAirportIds.includes(airport.id));
   const groups = [
     {id: 'recent', entries: recentEntries},
-    {id: 'custom', entries: catalog.customEntries},
-    {id: 'major', entries: majorEntries.sort(compareNames)},
+    {id: 'custom', entries: omitRecent(catalog.customEntries)},
+    {id: 'major', entries: omitRecent(majorEntries).sort(compareNames)},
   ] as const;
   return groups.filter(({entries}) => entries.length > 0);
 }

@@ -4,6 +4,7 @@ import {AirportCatalogLoader} from '@/components/airports/AirportCatalogLoader';
 import {AirportDetails} from '@/components/airports/AirportDetails';
 import {Screen} from '@/components/Screen';
 import {findCatalogEntry} from '@/features/airports/airportCatalog';
+import {useWindowLayout} from '@/hooks/useWindowLayout';
 import type {RouteProps} from '@/navigation/routeParams';
 
 export function AirportDetailScreen({
@@ -11,6 +12,7 @@ export function AirportDetailScreen({
   route,
 }: RouteProps<'AirportDetail'>) {
   const {t} = useTranslation();
+  const {isLandscape} = useWindowLayout();
   const {airportId} = route.params;
 
   return (
@@ -23,6 +25,7 @@ export function AirportDetailScreen({
             entry && (
               <AirportDetails
                 entry={entry}
+                hasMapColumn={isLandscape}
                 onEdit={() => navigation.navigate('AirportForm', {airportId})}
                 onDeleted={navigation.goBack}
               />
