@@ -127,6 +127,13 @@ describe('Use current position', () => {
     expect(services.locationSource.listeners.size).toBe(0);
   });
 
+  it('stops the receiver on Cancel', async () => {
+    const services = await openForm();
+    await pressButton('Use current position');
+    await pressButton('Cancel');
+    expect(services.locationSource.listeners.size).toBe(0);
+  });
+
   it('ignores an inaccurate fix', async () => {
     await deliverCurrentPosition(await openForm(), {hAccM: 900});
     expect(screen.getByLabelText('Latitude')).toHaveDisplayValue('');

@@ -60,6 +60,7 @@ export function useCurrentPosition(onFix: (fix: PositionFix) => void) {
         startWaiting,
         t('airports.currentPosition.failed'),
       ),
+    cancelRequest: () => setStatus('idle'),
     openLocationSettings: () =>
       runAction(
         'settings.open',
