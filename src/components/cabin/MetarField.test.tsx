@@ -26,7 +26,7 @@ describe('MetarField', () => {
     await renderField('lira 010950z vrb03kt cavok 24/14=');
 
     expect(
-      screen.getByText('Clear: 24 °C · Variable wind: 3 kt'),
+      screen.getByText('Clear: 24 °C\nVariable wind: 3 kt'),
     ).toBeOnTheScreen();
   });
 
@@ -34,7 +34,7 @@ describe('MetarField', () => {
     await renderField('LIRA 010950Z 23012KT CAVOK 24/14');
 
     expect(
-      screen.getByText('Observed at 09:50 UTC. Shown until 12:50 UTC.'),
+      screen.getByText('Observed at 09:50, shown until 12:50 UTC.'),
     ).toBeOnTheScreen();
   });
 

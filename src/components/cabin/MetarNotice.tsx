@@ -27,7 +27,7 @@ export function MetarNotice({report, units}: Props) {
         .map(({label, quantity}) =>
           t('weather.metar.reading', {label, value: joinQuantity(quantity)}),
         )
-        .join(' · ')}
+        .join('\n')}
       message={t('weather.metar.validity', {
         observedTime: formatLocalTime(report.fetchedAt, 'UTC'),
         expiryTime: formatLocalTime(expiresAt, 'UTC'),

@@ -99,6 +99,16 @@ describe('route', () => {
     ).toBeOnTheScreen();
   });
 
+  it('keeps the route during a visit to Regions', async () => {
+    await openFlightSetup();
+    await chooseRoute('EGLF', 'KTEB');
+    await pressButton('Open Regions');
+    await pressButton('Start Flight');
+    expect(
+      screen.getByRole('button', {name: 'To: Teterboro KTEB'}),
+    ).toBeOnTheScreen();
+  });
+
   it('warns when no map is installed', async () => {
     await openReturnFlight();
     expect(screen.getByText('791 NM, with no map installed')).toBeOnTheScreen();

@@ -9,7 +9,6 @@ import {showToast} from '@/components/showToast';
 import type {RouteEndpoint} from '@/features/flightSetup/flightSetupForm';
 import type {RouteProps} from '@/navigation/routeParams';
 
-import {ActiveFlightNotice} from './components/ActiveFlightNotice';
 import {AircraftSection} from './components/AircraftSection';
 import {AirportPickerSheet} from './components/AirportPickerSheet';
 import {FlightSetupLayout} from './components/FlightSetupLayout';
@@ -66,14 +65,11 @@ export function FlightSetupScreen({route}: RouteProps<'FlightSetup'>) {
         }
         speakerTest={<SpeakerTestRow />}
         footer={
-          <>
-            <ActiveFlightNotice />
-            <Button
-              label={t('flightSetup.start')}
-              isBusy={form.formState.isSubmitting}
-              onPress={submitForm}
-            />
-          </>
+          <Button
+            label={t('flightSetup.start')}
+            isBusy={form.formState.isSubmitting}
+            onPress={submitForm}
+          />
         }
       />
       {openEndpoint && (

@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {twJoin} from 'tailwind-merge';
+import {twMerge} from 'tailwind-merge';
 
 import {Text} from '@/components/Text';
 import {Touchable} from '@/components/Touchable';
@@ -9,10 +9,11 @@ import type {Airport} from '@/models/Airport';
 interface Props {
   endpoint: RouteEndpoint;
   airport: Airport | null;
+  isInvalid: boolean;
   onPress: () => void;
 }
 
-export function EndpointButton({endpoint, airport, onPress}: Props) {
+export function EndpointButton({endpoint, airport, isInvalid, onPress}: Props) {
   const {t} = useTranslation();
   const label = t(`flightSetup.route.${endpoint}.label`);
   const name = airport?.name ?? t(`flightSetup.route.${endpoint}.choose`);
@@ -24,7 +25,11 @@ export function EndpointButton({endpoint, airport, onPress}: Props) {
       className="py-3 pl-4 pr-16">
       <Text className="text-xs text-gray-600">{label}</Text>
       <Text
-        className={twJoin('font-semibold text-lg', !airport && 'text-primary')}>
+        className={twMerge(
+          'font-semibold text-lg',
+          !airport && 'text-primary',
+          isInvalid && 'text-error',
+        )}>
         {name}
         {airport?.ident && (
           <Text className="text-xs leading-[26px] text-gray-600">

@@ -38,6 +38,7 @@ export function RouteFields({form, onPressEndpoint}: Props) {
         <EndpointButton
           endpoint="origin"
           airport={origin}
+          isInvalid={errors.origin !== undefined}
           onPress={() => onPressEndpoint('origin')}
         />
         {/* The margins cancel the button's height, which centres it on the divider. */}
@@ -56,6 +57,7 @@ export function RouteFields({form, onPressEndpoint}: Props) {
         <EndpointButton
           endpoint="destination"
           airport={destination}
+          isInvalid={errors.destination !== undefined}
           onPress={() => onPressEndpoint('destination')}
         />
       </View>

@@ -4,11 +4,13 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {activePackAtom} from '@/atoms/regions';
+import {Button} from '@/components/Button';
 import {Notice} from '@/components/Notice';
 import {Text} from '@/components/Text';
 import {colors} from '@/constants/colors';
 import {getRouteCoverage} from '@/features/flightSetup/getRouteCoverage';
 import type {FlightPlan} from '@/models/Flight';
+import {useAppNavigation} from '@/navigation/useAppNavigation';
 import {formatDistance, joinQuantity} from '@/utils/formatQuantity';
 import {calculateDistanceNm} from '@/utils/geo';
 
@@ -17,6 +19,7 @@ type Props = Pick<FlightPlan, 'origin' | 'destination' | 'units'>;
 /** The route's distance, and whether the active map covers it. */
 export function RouteSummary({origin, destination, units}: Props) {
   const {t} = useTranslation();
+  const navigation = useAppNavigation();
   const pack = useAtomValue(activePackAtom);
   const coverage = pack
     ? getRouteCoverage(origin, destination, pack.coverage)
@@ -32,8 +35,15 @@ export function RouteSummary({origin, destination, units}: Props) {
       <Notice
         tone="warning"
         title={summary}
-        message={t(`flightSetup.coverage.${coverage}.message`)}
-      />
+        message={t(`flightSetup.coverage.${coverage}.message`)}>
+        <Button
+          label={t('flightSetup.coverage.openRegions')}
+          variant="plain"
+          size="small"
+          onPress={() => navigation.navigate('Regions')}
+          className="bg-white"
+        />
+      </Notice>
     );
   }
   return (

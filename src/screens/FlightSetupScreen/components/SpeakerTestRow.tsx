@@ -1,4 +1,4 @@
-import Square from 'lucide-react-native/icons/square';
+import CircleStop from 'lucide-react-native/icons/circle-stop';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import {useAtomValue} from 'jotai';
 import {useTranslation} from 'react-i18next';
@@ -31,7 +31,7 @@ export function SpeakerTestRow() {
       </Text>
       <Button
         label={t(`flightSetup.speaker.${isSpeaking ? 'stop' : 'test'}`)}
-        icon={isSpeaking ? Square : Volume2}
+        icon={isSpeaking ? CircleStop : Volume2}
         variant="tinted"
         size="small"
         onPress={isSpeaking ? stop : startTest}
