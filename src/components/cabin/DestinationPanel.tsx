@@ -6,6 +6,7 @@ import {twJoin} from 'tailwind-merge';
 
 import {getDisplayCity} from '@/features/airports/getDisplayCity';
 import {useLocalTime} from '@/hooks/useLocalTime';
+import {useWeatherReport} from '@/hooks/useWeatherReport';
 import {useWindowLayout} from '@/hooks/useWindowLayout';
 import {formatDistance} from '@/utils/formatQuantity';
 import {calculateDistanceNm} from '@/utils/geo';
@@ -15,21 +16,23 @@ import {Readout} from '../display/Readout';
 import {WeatherReadouts} from './WeatherReadouts';
 import type {WelcomePlan} from './WelcomePlan';
 
-const MAX_CITY_LENGTH_IN_LABEL = 20;
+const MAX_CITY_LENGTH_IN_LABEL = 14;
 
 export function DestinationPanel({plan}: {plan: WelcomePlan}) {
   const {origin, destination, units} = plan;
   const {t} = useTranslation();
   const {isLandscape, isLarge, isNarrow, isWide} = useWindowLayout();
   const localTime = useLocalTime(destination.timeZone);
+  const weather = useWeatherReport(destination);
   const distanceNm = calculateDistanceNm(origin, destination);
   const size = isNarrow ? 'compact' : undefined;
   const city = getDisplayCity(destination);
   const labelLength =
     isWide && city.length <= MAX_CITY_LENGTH_IN_LABEL ? 'long' : 'short';
+  const isSingleRow = isWide && (isLandscape || !weather.report);
   const groupClasses = twJoin(
     'grow',
-    isWide && isLandscape ? 'flex-row justify-around gap-6' : 'gap-4',
+    isSingleRow ? 'flex-row justify-around gap-6' : 'gap-4',
   );
 
   return (
@@ -54,7 +57,12 @@ export function DestinationPanel({plan}: {plan: WelcomePlan}) {
         />
       </View>
       <View className={groupClasses}>
-        <WeatherReadouts airport={destination} units={units} size={size} />
+        <WeatherReadouts
+          airport={destination}
+          weather={weather}
+          units={units}
+          size={size}
+        />
       </View>
     </DisplayPanel>
   );

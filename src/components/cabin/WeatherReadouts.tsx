@@ -6,7 +6,7 @@ import {twJoin} from 'tailwind-merge';
 
 import {colors} from '@/constants/colors';
 import {describeSky, describeWind} from '@/features/weather/describeWeather';
-import {useWeatherReport} from '@/hooks/useWeatherReport';
+import type {useWeatherReport} from '@/hooks/useWeatherReport';
 import {useWindowLayout} from '@/hooks/useWindowLayout';
 import type {Airport} from '@/models/Airport';
 import type {Units} from '@/models/Units';
@@ -17,14 +17,15 @@ import {getSkyIcon} from './getSkyIcon';
 
 interface Props {
   airport: Airport;
+  weather: ReturnType<typeof useWeatherReport>;
   units: Units;
   size: ReadoutSize | undefined;
 }
 
-export function WeatherReadouts({airport, units, size}: Props) {
+export function WeatherReadouts({airport, weather, units, size}: Props) {
   const {t} = useTranslation();
   const {isLarge} = useWindowLayout();
-  const {report, nowMs} = useWeatherReport(airport);
+  const {report, nowMs} = weather;
 
   if (!report) {
     return (

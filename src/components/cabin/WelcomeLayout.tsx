@@ -12,7 +12,7 @@ import {WelcomeMessage} from './WelcomeMessage';
 import type {WelcomePlan} from './WelcomePlan';
 
 const LANDSCAPE_TEXT_WIDTH_RATIO = 0.48;
-const PORTRAIT_TEXT_HEIGHT_RATIO = 0.3;
+const PORTRAIT_TEXT_HEIGHT_RATIO = 0.25;
 
 interface Props {
   plan: WelcomePlan;

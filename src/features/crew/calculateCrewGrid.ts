@@ -5,7 +5,7 @@ import {calculateCardLayout, type CardText} from './calculateCardLayout';
 
 /** Sizes are in points. */
 export const CREW_CARD_GAP_PT = 16;
-const MAX_CARD_WIDTH = 420;
+const MAX_CARD_WIDTH = 520;
 const MIN_CARD_WIDTH = 124;
 const MIN_PHOTO_SIZE = 80;
 const MAX_CARD_ASPECT_RATIO = 0.9;
