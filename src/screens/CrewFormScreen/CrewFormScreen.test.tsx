@@ -179,9 +179,7 @@ describe('the camera', () => {
     await pressButton('Take photo');
     await pressButton('Capture photo');
 
-    expect(await screen.findByRole('alert')).toHaveTextContent(
-      /couldn’t be taken/,
-    );
+    expect(await screen.findByRole('alert')).toHaveTextContent(/^No photo/);
   });
 
   it('opens when a denied permission is granted on request', async () => {

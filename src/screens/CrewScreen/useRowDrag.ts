@@ -10,6 +10,14 @@ import {calculateRowDrag, getScrollDirection} from './calculateRowDrag';
 const SCROLL_INTERVAL_MS = 16;
 const SCROLL_STEP_PT = 8;
 
+interface DragGesture {
+  index: number;
+  /** Relative to the window, so it excludes the scrolled distance. */
+  translationY: number;
+  startScrollY: number;
+  scrollY: number;
+}
+
 /** The drag in progress in a `ScrollView`, which scrolls while the dragged row crosses its edge. */
 export function useRowDrag(
   rowHeights: number[],
@@ -19,16 +27,11 @@ export function useRowDrag(
   const scrollViewRef = useRef<ScrollView>(null);
   const scrollYRef = useRef(0);
   const [viewportHeight, setViewportHeight] = useState(Infinity);
-  const [gesture, setGesture] = useState<{
-    index: number;
-    translationY: number;
-    startScrollY: number;
-    scrollY: number;
-  } | null>(null);
+  const [gesture, setGesture] = useState<DragGesture | null>(null);
 
   const scrollY = gesture?.scrollY;
   const scrolledDistance = gesture ? gesture.scrollY - gesture.startScrollY : 0;
-  const maxScrollY = sum(rowHeights) - viewportHeight;
+  const maxScrollY = Math.max(0, sum(rowHeights) - viewportHeight);
   const calculateDrag = (index: number, translationY: number) =>
     calculateRowDrag(rowHeights, index, translationY + scrolledDistance);
   const drag = gesture && calculateDrag(gesture.index, gesture.translationY);

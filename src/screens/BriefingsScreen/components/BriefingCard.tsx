@@ -29,7 +29,9 @@ interface Props {
 export function BriefingCard({slot, control, isColumn}: Props) {
   const {t} = useTranslation();
   const {field} = useController({control, name: `${slot}.enabled`});
-  const hasSideControls = useWindowLayout().isWide && !isColumn;
+  const {isWide, isNarrow} = useWindowLayout();
+  const hasSideControls = isWide && !isColumn;
+  const hasControlRow = !hasSideControls && !isNarrow;
 
   return (
     <View
@@ -45,7 +47,7 @@ export function BriefingCard({slot, control, isColumn}: Props) {
         value={field.value}
         onChange={field.onChange}
       />
-      <View className={hasSideControls ? 'flex-row gap-6' : 'grow gap-3'}>
+      <View className={hasSideControls ? 'flex-row gap-5' : 'grow gap-3'}>
         <View className={hasSideControls ? 'flex-1' : 'grow'}>
           <BriefingTextField
             slot={slot}
@@ -56,18 +58,15 @@ export function BriefingCard({slot, control, isColumn}: Props) {
         <View
           className={twJoin(
             'gap-2',
-            hasSideControls ? 'w-48' : 'flex-row flex-wrap',
+            hasSideControls && 'w-44',
+            hasControlRow && 'flex-row',
           )}>
           <VoicePicker
             slot={slot}
             control={control}
-            className={twJoin(!hasSideControls && 'grow-[4] basis-[150px]')}
+            className={twJoin(hasControlRow && 'flex-1')}
           />
-          <PreviewButton
-            slot={slot}
-            control={control}
-            className={twJoin(!hasSideControls && 'min-w-[120px] grow')}
-          />
+          <PreviewButton slot={slot} control={control} />
         </View>
       </View>
     </View>

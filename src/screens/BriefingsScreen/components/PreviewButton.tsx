@@ -1,5 +1,5 @@
+import CircleStop from 'lucide-react-native/icons/circle-stop';
 import Play from 'lucide-react-native/icons/play';
-import Square from 'lucide-react-native/icons/square';
 import {useWatch, type Control} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 
@@ -19,11 +19,10 @@ import {useServices} from '@/services/ServicesContext';
 interface Props {
   slot: BriefingSlot;
   control: Control<Briefings>;
-  className: string;
 }
 
 /** Speaks the text as it stands in the form, saved or not. */
-export function PreviewButton({slot, control, className}: Props) {
+export function PreviewButton({slot, control}: Props) {
   const {t} = useTranslation();
   const {clock} = useServices();
   const {altUnit} = useSettings().settings.units;
@@ -48,12 +47,12 @@ export function PreviewButton({slot, control, className}: Props) {
       accessibilityLabel={t(`briefings.${action}Slot`, {
         slot: t(`briefings.slot.${slot}`),
       })}
-      icon={isSpeaking ? Square : Play}
+      icon={isSpeaking ? CircleStop : Play}
       variant={isSpeaking ? 'primary' : 'tinted'}
       size="small"
       isDisabled={!isSpeaking && text.length > MAX_BRIEFING_LENGTH}
       onPress={isSpeaking ? stop : previewBriefing}
-      className={className}
+      className="min-w-[120px]"
     />
   );
 }

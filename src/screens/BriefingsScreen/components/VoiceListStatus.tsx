@@ -5,6 +5,7 @@ import {match} from 'ts-pattern';
 import {Button} from '@/components/Button';
 import {LoadingState} from '@/components/LoadingState';
 import {Notice} from '@/components/Notice';
+import {Text} from '@/components/Text';
 
 interface Props {
   status: QueryStatus;
@@ -19,7 +20,9 @@ export function VoiceListStatus({status, onRetry}: Props) {
       <LoadingState label={t('briefings.voice.loading')} />
     ))
     .with('success', () => (
-      <Notice tone="info" message={t('briefings.voice.none')} />
+      <Text className="px-3.5 text-sm text-gray-600">
+        {t('briefings.voice.none')}
+      </Text>
     ))
     .with('error', () => (
       <Notice tone="error" message={t('briefings.voice.loadFailed')}>

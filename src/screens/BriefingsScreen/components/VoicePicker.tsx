@@ -48,16 +48,17 @@ export function VoicePicker({slot, control, className}: Props) {
           'flex-row items-center gap-2 rounded-lg bg-gray-100 px-3 py-1.5',
           className,
         )}>
-        {isVoiceMissing && (
-          <TriangleAlert size={18} color={colors.warning.DEFAULT} />
-        )}
         <View className="flex-1">
           <Text className="text-2xs text-gray-600">
             {t(`briefings.voice.${isVoiceMissing ? 'missing' : 'title'}`)}
           </Text>
           <Text className="font-medium text-sm">{voiceName}</Text>
         </View>
-        <ChevronDown size={18} color={colors.gray[600]} />
+        {isVoiceMissing ? (
+          <TriangleAlert size={18} color={colors.warning.DEFAULT} />
+        ) : (
+          <ChevronDown size={18} color={colors.gray[600]} />
+        )}
       </Touchable>
       <BottomSheet
         isVisible={isOpen}

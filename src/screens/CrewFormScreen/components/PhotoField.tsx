@@ -43,6 +43,9 @@ export function PhotoField({
 
   return (
     <Section title={t('crew.form.photo')} caption={t('crew.form.noPhoto')}>
+      {camera.error && (
+        <CameraErrorNotice error={camera.error} onRetry={camera.openCamera} />
+      )}
       <View className="flex-row flex-wrap gap-3">
         <Button
           label={t('crew.form.takePhoto')}
@@ -73,9 +76,6 @@ export function PhotoField({
           />
         )}
       </View>
-      {camera.error && (
-        <CameraErrorNotice error={camera.error} onRetry={camera.openCamera} />
-      )}
       {camera.isOpen && (
         <CameraModal
           onAccept={sourceUri =>
