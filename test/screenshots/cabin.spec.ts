@@ -1,96 +1,105 @@
+import {readFileSync} from 'node:fs';
+
+import {
+  addCrewMember,
+  LONGEST_CREW_NAME,
+  LONGEST_POSITION,
+  LONGEST_WELCOME_TEXT,
+  pickImage,
+  renderPng,
+} from './cabinActions';
 import {defineScenario} from './fixtures';
 
-const MAP_RENDER_DELAY_MS = 3000;
-const LONGEST_WELCOME_TEXT =
-  'Welcome on board. Make yourself comfortable, and enjoy the view across the Alps.';
-const LONGEST_NAME = 'Sample Crew Member With The Longest Name';
+const MAP_OPTIONS = {renderDelayMs: 3000};
+const DEPARTURE_TIME = '2027-06-21T10:20:00Z';
+const LONGEST_AIRFIELD_NAME =
+  'Lakeside Estate and Mountain Lodge Private Landing Strip Two';
+const CREWS = {
+  one: [{name: 'Sample Pilot'}],
+  two: [
+    {name: 'Sample Pilot'},
+    {name: LONGEST_CREW_NAME, otherPosition: LONGEST_POSITION},
+  ],
+  many: [...'ABCDEFGHIJ'].map(letter => ({name: `Sample Member ${letter}`})),
+};
 
-defineScenario('crew', ['tablet'], async (app, captureState) => {
+defineScenario('cabin pages', ['tablet'], async (app, captureState) => {
+  await app.setTime(DEPARTURE_TIME);
   await app.downloadRegion('Europe');
-  await app.pressButton('Back');
-  await app.pressButton(/^Crew/);
-  await captureState('crew-empty');
-  await app.pressButton('Add crew member');
-  await app.pressButton('Save');
-  await captureState('crew_form-errors');
-
-  await app.enterText('Name', LONGEST_NAME);
-  for (const camera of ['denied', 'blocked', 'no_hardware', 'granted']) {
-    await app.setDevice({camera});
-    await app.pressButton('Take photo');
-    await captureState(`camera-${camera}`);
-  }
-  await app.pressButton('Capture photo');
-  await captureState('camera-review');
-  await app.pressButton('Close camera');
-  await app.pressButton('Save');
-
   await app.loadSampleData();
-  await app.pressButton(/^Crew/);
-  await captureState('crew-list');
-  await app.pressButton('Reorder');
-  await captureState('crew-reorder');
-  await app.pressButton(/^Edit Sample Captain/);
-  await captureState('crew_form-edit');
-  await app.pressButton('Delete crew member');
-  await captureState('crew_form-delete');
+  await app.startPausedFlight('EGLF', 'LIRA');
+  await captureState('display-welcome', MAP_OPTIONS);
+  await app.seekFlight(50);
+  await app.waitForDisplayPage('Crew page');
+  await captureState('display-crew');
+  await app.seekFlight(97);
+  await app.waitForDisplayPage('Arrival picture');
+  await captureState('display-arrival_picture');
 });
 
-defineScenario('branding', ['tablet'], async (app, captureState) => {
-  await app.downloadRegion('Europe');
-  await app.setDevice({network: 'offline'});
-  await app.pressButton('Back');
-  await app.pressButton(/^Branding/);
-  await captureState('branding-default');
+for (const [crewSize, members] of Object.entries(CREWS)) {
+  defineScenario(
+    `crew of ${crewSize}`,
+    ['tablet'],
+    async (app, captureState) => {
+      await app.downloadRegion('Europe');
+      await app.pressButton('Back');
+      await app.pressButton(/^Crew/);
+      for (const {name, otherPosition} of members) {
+        await addCrewMember(app, name, otherPosition);
+      }
+      await captureState(`crew-list_of_${crewSize}`);
 
-  await app.loadSampleData();
-  await app.setDevice({network: 'online'});
-  await app.pressButton(/^Branding/);
-  await captureState('branding-logo');
-  await app.enterText('Welcome text', LONGEST_WELCOME_TEXT);
-  await captureState('branding-longest_text');
-});
+      await app.pressButton('Back');
+      await app.startPausedFlight('EGLF', 'LIRA');
+      await app.seekFlight(50);
+      await app.waitForDisplayPage('Crew page');
+      await captureState(`display-crew_of_${crewSize}`);
+    },
+  );
+}
 
 defineScenario(
-  'the tablet pages of a flight',
+  'cabin pages with the longest text',
   ['tablet'],
   async (app, captureState) => {
-    await app.setTime('2027-06-21T10:20:00Z');
+    const photoSvg = readFileSync('src/assets/cities/aspen.svg', 'utf8');
+    const photoPng = await renderPng(app, photoSvg);
+    await app.setTime(DEPARTURE_TIME);
     await app.downloadRegion('Europe');
     await app.loadSampleData();
-    await app.startPausedFlight('EGLF', 'LIRA');
-    await captureState('display-welcome', {renderDelayMs: MAP_RENDER_DELAY_MS});
+    await app.pressButton(/^Branding/);
+    await app.enterText('Welcome text', LONGEST_WELCOME_TEXT);
+    await app.pressButton('Save');
+    await app.pressButton(/^Airports/);
+    await app.pressButton(/^Sample Airfield/);
+    await pickImage(app, 'Choose photo', photoPng);
+    await app.waitForText('Replace photo');
+    await app.pressButton('Edit');
+    await app.enterText('Name', LONGEST_AIRFIELD_NAME);
+    await app.enterText(/^City/, '');
+    await app.pressButton('Save');
+    await app.page.reload();
+
+    await app.startPausedFlight('EGLF', 'Lakeside Estate');
+    await captureState('display-welcome_longest_text', MAP_OPTIONS);
     await app.seekFlight(50);
-    await app.waitForDisplayPage('Crew page');
-    await captureState('display-crew');
-    await app.seekFlight(97);
+    await app.waitForDisplayPage('Route view');
+    await app.seekFlight(95);
     await app.waitForDisplayPage('Arrival picture');
-    await captureState('display-arrival_picture');
+    await captureState('display-arrival_photo');
   },
 );
 
-defineScenario('destination weather', ['tablet'], async (app, captureState) => {
-  const metarLabel = 'Destination METAR (optional)';
-  await app.setTime('2027-06-21T10:30:00Z');
-  await app.downloadRegion('Europe');
-  await app.setDevice({network: 'offline', playbackRate: 0});
-  await app.pressButton('Start Flight');
-  await app.chooseRoute('EGLF', 'LIRA');
-
-  await app.enterText(
-    metarLabel,
-    'LIRA 211020Z 24012KT 9999 FEW030 27/16 Q1015',
-  );
-  await captureState('flight_setup-metar', {
-    scrollTarget: app.page.getByText(/^Observed at/),
-  });
-  await app.enterText(metarLabel, 'EGLF 211020Z 24012KT CAVOK 19/11 Q1018');
-  await captureState('flight_setup-metar_error', {
-    scrollTarget: app.page.getByText(/^That METAR is for/),
-  });
-
-  await app.enterText(metarLabel, '');
-  await app.pressButton('Start');
-  await app.waitForText('Weather unavailable');
-  await captureState('display-weather_unavailable');
-});
+defineScenario(
+  'welcome page without a logo or weather',
+  ['tablet'],
+  async (app, captureState) => {
+    await app.setTime(DEPARTURE_TIME);
+    await app.downloadRegion('Europe');
+    await app.setDevice({network: 'offline'});
+    await app.startPausedFlight('EGLF', 'LIRA');
+    await app.waitForText('Weather unavailable');
+    await captureState('display-weather_unavailable', MAP_OPTIONS);
+  },
+);
