@@ -17,7 +17,7 @@ defineScenario('settings', ALL_DEVICE_TYPES, async (app, captureState) => {
       await app.pressButton(/^Set PIN/);
       await app.enterPin('2580');
       await app.enterPin('2580');
-      await app.page.getByRole('dialog').waitFor({state: 'hidden'});
+      await app.page.getByLabel('PIN digit').first().waitFor({state: 'hidden'});
     },
   });
   await app.page

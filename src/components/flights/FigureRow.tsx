@@ -1,17 +1,20 @@
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import {twJoin} from 'tailwind-merge';
 
 import {Text} from '@/components/Text';
-import {useWindowLayout} from '@/hooks/useWindowLayout';
+import {NARROW_WINDOW_MAX_WIDTH} from '@/constants/layout';
 import {joinQuantity, type Quantity} from '@/utils/formatQuantity';
 
 interface Props {
   figures: {label: string; quantity: Quantity}[];
 }
 
-/** A narrow window gets one line per figure. */
+/** A narrow column gets one line per figure. */
 export function FigureRow({figures}: Props) {
-  const {isNarrow} = useWindowLayout();
+  const {width, height, fontScale} = useWindowDimensions();
+  // A column in landscape is about as wide as the window's shorter side.
+  const isNarrow =
+    Math.min(width, height) / fontScale <= NARROW_WINDOW_MAX_WIDTH;
   return (
     <View
       className={twJoin(

@@ -12,8 +12,8 @@ export function HomeMenu() {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const items = useMenuItems();
-  const {isLandscape, isLarge} = useWindowLayout();
-  const isGrid = isLarge && !isLandscape;
+  const {isLandscape, isLarge, isWide} = useWindowLayout();
+  const isGrid = isWide && !isLandscape;
 
   return (
     <View

@@ -11,7 +11,8 @@ import {FlightHeader} from './FlightHeader';
 export function LastFlightRow({flight}: {flight: PastFlight}) {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
-  const date = formatFlightDate(flight, 'D MMMM');
+  // The no-break space keeps the day with its month.
+  const date = formatFlightDate(flight, 'D\u00a0MMMM');
 
   return (
     <FlightHeader

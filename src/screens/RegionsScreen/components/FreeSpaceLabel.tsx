@@ -6,16 +6,18 @@ import {Text} from '@/components/Text';
 import {colors} from '@/constants/colors';
 import {formatFreeSpace} from '@/features/regions/formatDownload';
 import {useFreeBytes} from '@/hooks/useFreeBytes';
+import {useWindowLayout} from '@/hooks/useWindowLayout';
 
 export function FreeSpaceLabel() {
   const {t} = useTranslation();
+  const {isNarrow} = useWindowLayout();
   const freeBytes = useFreeBytes();
   if (freeBytes === undefined) {
     return null;
   }
   return (
     <View className="flex-row items-center gap-1.5 pr-2.5">
-      <HardDrive size={16} color={colors.gray[600]} />
+      {!isNarrow && <HardDrive size={16} color={colors.gray[600]} />}
       <Text className="text-sm text-gray-600">
         {t('regions.free', {size: formatFreeSpace(freeBytes)})}
       </Text>
