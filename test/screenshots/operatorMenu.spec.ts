@@ -33,12 +33,27 @@ defineScenario(
     });
 
     await reopenMenu(app);
-    await app.pressButton(/^Change destination/);
-    await captureState('display-change_destination');
-
-    await reopenMenu(app);
     await app.pressButton('End flight');
     await captureState('display-end_flight');
+    await app.pressButton('Close');
+
+    await app.seekFlight(20);
+    await app.longPressDisplay();
+    await app.pressButton(/^Change destination/);
+    await captureState('display-change_destination');
+    await app.pressButton(/^Return to/);
+    await app.waitForText(/^Farnborough$/);
+    await captureState('display-info_returning');
+
+    await app.setDevice({storage: 'full'});
+    await app.longPressDisplay();
+    await app.pressButton('End flight');
+    await captureState('display-end_flight_failed', {
+      async prepare() {
+        await app.pressButton('End flight');
+        await app.waitForText(/Free up some storage/);
+      },
+    });
   },
 );
 

@@ -39,7 +39,7 @@ const SIZES = {
   },
   smallHeadline: {
     label: 'text-sm',
-    value: 'font-light text-[46px] leading-[56px]',
+    value: 'font-light text-[44px] leading-[54px]',
     word: 'text-3xl',
     unit: 'text-base',
     iconSize: 16,

@@ -40,7 +40,7 @@ export function PinInput({prompt, error, onChange, onSubmit}: Props) {
   }
 
   return (
-    <View className="gap-3 pb-2">
+    <View className="gap-4">
       <Text
         role={error ? 'alert' : undefined}
         className={twJoin('text-md', error ? 'text-error' : 'text-gray-600')}>
@@ -56,22 +56,25 @@ export function PinInput({prompt, error, onChange, onSubmit}: Props) {
         keyboardType="number-pad"
         inputCount={PIN_LENGTH}
         handleTextChange={handleTextChange}
-        tintColor={colors.primary.DEFAULT}
-        offTintColor={colors.gray[200]}
+        tintColor={error ? colors.error.DEFAULT : colors.primary.DEFAULT}
+        offTintColor={colors.gray[300]}
         containerStyle={styles.cells}
-        textInputStyle={{...styles.cell, height: isCompact ? 46 : 64}}
+        textInputStyle={{...styles.cell, ...(isCompact && styles.compactCell)}}
       />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  cells: {justifyContent: 'center'},
+  cells: {justifyContent: 'flex-start', gap: 12},
   cell: {
-    width: 58,
+    flexGrow: 1,
+    height: 76,
+    margin: 0,
     borderWidth: 2,
     borderBottomWidth: 2,
     borderRadius: 12,
     backgroundColor: colors.gray[50],
   },
+  compactCell: {height: 48, maxWidth: 64},
 });

@@ -30,7 +30,7 @@ export function AltitudeProfile({flight}: {flight: Flight}) {
     <View
       role="img"
       aria-label={t('display.altitudeProfile')}
-      className="flex-1"
+      className="flex-1 overflow-hidden"
       onLayout={event => setSize(event.nativeEvent.layout)}>
       <AltitudeChart
         width={size.width}

@@ -32,7 +32,7 @@ export function FlightInfoPage({flight}: {flight: Flight}) {
         className={twJoin('flex-1', format.spacing, isSideBySide && 'flex-row')}
         onLayout={event => setPageSize(event.nativeEvent.layout)}>
         <View className="flex-1 gap-1">
-          <View className="flex-row justify-between gap-4">
+          <View className="flex-row justify-between gap-2">
             <LiveReadout
               name="timeLeft"
               label={

@@ -5,6 +5,7 @@ import {match} from 'ts-pattern';
 import {BottomSheet} from '@/components/BottomSheet';
 import {Confirmation} from '@/components/Confirmation';
 import {PinPrompt} from '@/components/pin/PinPrompt';
+import {COMPACT_WINDOW_MAX_HEIGHT} from '@/constants/layout';
 import {MINUTE_MS} from '@/constants/time';
 import {useFlightActions} from '@/hooks/useFlightActions';
 import {usePinHash} from '@/hooks/usePinHash';
@@ -40,8 +41,9 @@ export function OperatorSheet({flight, onClose, onLeave}: Props) {
     useState<keyof typeof STEP_TITLE_KEYS>('pin');
   const step =
     requestedStep === 'pin' && pinHash === null ? 'menu' : requestedStep;
-  const {isWide, isCompact} = useWindowLayout();
-  const hasColumns = step === 'menu' && isWide && isCompact;
+  const {height, isWide} = useWindowLayout();
+  const hasColumns =
+    step === 'menu' && isWide && height <= COMPACT_WINDOW_MAX_HEIGHT;
   const restartIdleTimeout = useIdleTimeout(onClose, IDLE_TIMEOUT_MS);
 
   return (

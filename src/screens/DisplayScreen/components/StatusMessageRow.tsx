@@ -18,8 +18,13 @@ export function StatusMessageRow({
   const {t} = useTranslation();
   const {isLarge, isNarrow} = useWindowLayout();
 
+  // The minimum width keeps a short message unwrapped beside a long one.
   return (
-    <View className="shrink flex-row items-center gap-3">
+    <View
+      className={twJoin(
+        'shrink flex-row items-center gap-3',
+        isLarge ? 'min-w-[186px]' : 'min-w-[144px]',
+      )}>
       <View>
         <Icon size={isLarge ? 26 : 20} color={colors.display.highlight} />
       </View>
