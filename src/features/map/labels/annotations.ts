@@ -89,7 +89,7 @@ function updateHighlight(
   area: PlacementArea,
   bounds: Rect,
 ): PlacedLabel | null {
-  if (!label || repeatsTag(label, tags, settings)) {
+  if (!label || repeatsTag(label, settings)) {
     return null;
   }
   // Text that a panel pushed away from its symbol returns when the panel moves.
@@ -143,8 +143,9 @@ export function updateAnnotations(
   };
   const aircraftBox =
     aircraftPoint && getAircraftBox(aircraftPoint, settings.aircraftSizePt);
+  const candidates = input.labels.filter(label => !repeatsTag(label, settings));
   const keyLabelRects = listKeyLabelRects(
-    input.labels,
+    candidates,
     input.highlightedLabel,
     view,
     settings,
@@ -168,9 +169,6 @@ export function updateAnnotations(
       !yieldsToHighlight(placed, highlight) &&
       intersectsRect(sweptView, placed.bounds) &&
       !obstacles.some(obstacle => intersectsRect(obstacle, placed.bounds)),
-  );
-  const candidates = input.labels.filter(
-    label => !repeatsTag(label, tags, settings),
   );
   const panels = aircraftBox ? [...area.panels, aircraftBox] : area.panels;
   const labels = placeLabels(candidates, {

@@ -6,13 +6,14 @@ import {listTagPlacements, type TagPlacement} from './listTagPlacements';
 import {measureWidthEm} from './measureText';
 import {wrapText, type WrappedText} from './wrapText';
 
+const MIN_FORMAT_WIDTH_EM = 7.5;
 /** A compact format is for a tag that has no room in the regular one. Font sizes are for a tablet. */
 const FORMATS = [
   {isCompact: false, fontSizePt: 19, maxWidthEm: 14},
   {isCompact: true, fontSizePt: 16, maxWidthEm: 18},
   {isCompact: true, fontSizePt: 16, maxWidthEm: 13},
   {isCompact: true, fontSizePt: 16, maxWidthEm: 9.5},
-  {isCompact: true, fontSizePt: 16, maxWidthEm: 7.5},
+  {isCompact: true, fontSizePt: 16, maxWidthEm: MIN_FORMAT_WIDTH_EM},
 ];
 const HORIZONTAL_PADDING_EM = 0.6;
 const VERTICAL_PADDING_EM = 0.35;
@@ -42,6 +43,13 @@ export interface TagOptions {
   scale: number;
 }
 
+export function getTagIdent(
+  {ident = null}: MapEndpoint,
+  {pointsPerNm}: Projection,
+): string | null {
+  return pointsPerNm >= MIN_IDENT_POINTS_PER_NM ? ident : null;
+}
+
 function measureTag(lines: readonly string[], fontSize: number): Size {
   const textWidthEm = Math.max(...lines.map(measureWidthEm));
   const textHeightEm = lines.length * LINE_HEIGHT_EM;
@@ -58,18 +66,19 @@ export function listCandidateTags(
   options: TagOptions,
   view: Rect,
 ): EndpointTag[] {
-  const {name, ident: airportIdent = null} = options[role];
-  const ident =
-    options.projection.pointsPerNm >= MIN_IDENT_POINTS_PER_NM
-      ? airportIdent
-      : null;
+  const {name} = options[role];
+  const ident = getTagIdent(options[role], options.projection);
+  const text = ident ? `${name} ${ident}` : name;
+  // Text that fits the narrowest format is one line in every compact format.
+  const formats =
+    measureWidthEm(text) <= MIN_FORMAT_WIDTH_EM ? FORMATS.slice(0, 2) : FORMATS;
   const leaderLengthPt = options.aircraftSizePt / 2;
 
-  return FORMATS.flatMap(({isCompact, fontSizePt, maxWidthEm}) => {
+  return formats.flatMap(({isCompact, fontSizePt, maxWidthEm}) => {
     const fontSize = Math.round(fontSizePt * options.scale);
-    const text = wrapText(ident ? `${name} ${ident}` : name, maxWidthEm);
-    const content = {role, name, ident, ...text, fontSize, isCompact};
-    const size = measureTag(text.lines, fontSize);
+    const wrappedText = wrapText(text, maxWidthEm);
+    const content = {role, name, ident, ...wrappedText, fontSize, isCompact};
+    const size = measureTag(wrappedText.lines, fontSize);
     return listTagPlacements(point, size, leaderLengthPt, view).map(
       placement => ({
         ...content,

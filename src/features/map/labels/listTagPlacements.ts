@@ -7,11 +7,13 @@ import {
   type Size,
 } from '../geometry';
 
-/** Unit steps from the endpoint to its tag, best first. */
+/** Steps from the endpoint to its tag, best first. */
 // prettier-ignore
-const SIDE_DIRECTIONS = [[0, -1], [0, 1], [1, 0], [-1, 0]];
+const SIDE_STEPS = [[0, -1], [0, 1], [1, 0], [-1, 0]];
 // prettier-ignore
-const DIAGONAL_DIRECTIONS = [[1, -1], [-1, -1], [1, 1], [-1, 1]];
+const DIAGONAL_STEPS = [[1, -1], [-1, -1], [1, 1], [-1, 1]];
+/** The share of the leader's length that a diagonal leader spans on each axis. */
+const DIAGONAL_SPAN_RATIO = 0.85;
 /** A leader meets the straight edge of its tag, at least this far from the rounded corner. */
 const CORNER_CLEARANCE_PT = 14;
 
@@ -23,21 +25,27 @@ export interface TagPlacement {
   box: Rect;
 }
 
-/** Slides a tag along the edge that its leader meets, as far into `view` as that edge allows. */
-function slideIntoView(placement: TagPlacement, view: Rect): TagPlacement {
+/** Shifts a tag along the edge that its leader meets: into `view`, then to either end of that edge. */
+function listShiftedPlacements(
+  placement: TagPlacement,
+  view: Rect,
+): TagPlacement[] {
   const {point, leaderEnd, box} = placement;
   const [axis, extent] =
     leaderEnd.x === point.x
       ? (['x', 'width'] as const)
       : (['y', 'height'] as const);
   const maxShift = Math.max(0, box[extent] / 2 - CORNER_CLEARANCE_PT);
+  const minStart = box[axis] - maxShift;
+  const maxStart = box[axis] + maxShift;
   const visibleStart = clamp(
     box[axis],
     view[axis],
     view[axis] + view[extent] - box[extent],
   );
-  const start = clamp(visibleStart, box[axis] - maxShift, box[axis] + maxShift);
-  return {...placement, box: {...box, [axis]: start}};
+  return [clamp(visibleStart, minStart, maxStart), minStart, maxStart].map(
+    start => ({...placement, box: {...box, [axis]: start}}),
+  );
 }
 
 /** The ways to put a tag of `size` beside `point`, best first. */
@@ -47,8 +55,7 @@ export function listTagPlacements(
   leaderLengthPt: number,
   view: Rect,
 ): TagPlacement[] {
-  function createPlacement([stepX, stepY]: number[]): TagPlacement {
-    const stepPt = leaderLengthPt / Math.hypot(stepX, stepY);
+  function createPlacement([stepX, stepY]: number[], stepPt: number) {
     const leaderEnd = {
       x: point.x + stepX * stepPt,
       y: point.y + stepY * stepPt,
@@ -61,10 +68,12 @@ export function listTagPlacements(
     return {point, leaderEnd, box: createCenteredRect(center, width, height)};
   }
 
-  const sides = SIDE_DIRECTIONS.map(createPlacement);
+  const sides = SIDE_STEPS.map(step => createPlacement(step, leaderLengthPt));
   return [
     ...sides,
-    ...sides.map(side => slideIntoView(side, view)),
-    ...DIAGONAL_DIRECTIONS.map(createPlacement),
+    ...sides.flatMap(side => listShiftedPlacements(side, view)),
+    ...DIAGONAL_STEPS.map(step =>
+      createPlacement(step, leaderLengthPt * DIAGONAL_SPAN_RATIO),
+    ),
   ];
 }

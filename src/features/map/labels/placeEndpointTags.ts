@@ -15,8 +15,8 @@ import {
 
 /** Added to `calculateCost`, in which standing near the route costs 1. */
 const COSTS = {
-  coveredKeyLabel: 1.5,
   compactFormat: 2,
+  coveredKeyLabel: 5,
   coveredRoute: 10,
   underAircraft: 100,
   brokenWord: 200,

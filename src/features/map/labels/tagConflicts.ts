@@ -2,7 +2,11 @@ import {calculateDistanceNm} from '@/utils/geo';
 
 import {createCenteredRect, uniteRects, type Rect} from '../geometry';
 import {ENDPOINT_MARKER_SIZE_PT} from '../markerSizes';
-import type {EndpointTag, TagOptions} from './listCandidateTags';
+import {
+  getTagIdent,
+  type EndpointTag,
+  type TagOptions,
+} from './listCandidateTags';
 import type {MapLabel} from './MapLabel';
 
 /** Farther from an airport, a label with its tag's name is a namesake. */
@@ -20,14 +24,12 @@ export function listTagRects({bounds, point, leaderEnd}: EndpointTag): Rect[] {
 
 export function repeatsTag(
   label: MapLabel,
-  tags: readonly EndpointTag[],
-  options: TagOptions,
+  {origin, destination, projection}: TagOptions,
 ): boolean {
-  return tags.some(
-    ({role, name, ident}) =>
-      ident === null &&
-      name === label.name &&
-      calculateDistanceNm(options[role], label.position) <=
-        MAX_CITY_DISTANCE_NM,
+  return [origin, destination].some(
+    endpoint =>
+      endpoint.name === label.name &&
+      getTagIdent(endpoint, projection) === null &&
+      calculateDistanceNm(endpoint, label.position) <= MAX_CITY_DISTANCE_NM,
   );
 }
