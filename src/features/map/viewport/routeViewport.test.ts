@@ -52,14 +52,14 @@ describe.each([
   });
 
   test.each(ROUTES)(
-    'projects the endpoints of %s over 200 points apart',
+    'projects the endpoints of %s over 160 points apart',
     (_, origin, destination) => {
       const fit = updateRouteFit(null, {...INPUT, layout, origin, destination});
 
       const {project} = fit.viewport.projection;
       expect(
         measureDistance(project(origin), project(destination)),
-      ).toBeGreaterThan(200);
+      ).toBeGreaterThan(160);
     },
   );
 });

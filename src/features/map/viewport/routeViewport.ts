@@ -21,7 +21,8 @@ import {
   type RouteFitInput,
 } from './routeFit';
 
-const MAX_WORLD_SIZE_PT = TILE_SIZE_PT * 2 ** 10.5;
+/** The most detailed tiles look crude at a greater magnification. */
+const MAX_WORLD_SIZE_PT = TILE_SIZE_PT * 2 ** 10;
 const ROUTE_SAMPLE_STEP_NM = 50;
 /** Room around an aircraft that left the view, as a share of the route's size. */
 const OFF_ROUTE_SLACK_RATIO = 0.15;
