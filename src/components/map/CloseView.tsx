@@ -47,16 +47,17 @@ export function CloseView({flight, layout}: Props) {
 
   const {projection, area} = scene.viewport;
   const aircraftSizePt = Math.round(CLOSE_AIRCRAFT_SIZE_PT * scale);
+  const coverScale = calculateCoverScale(camera, layout);
   const scaleBar = layOutScaleBar(
     {
-      pointsPerNm: measurePointsPerNm(projection, camera.to.position),
+      pointsPerNm:
+        measurePointsPerNm(projection, camera.to.position) * coverScale,
       unit: units.distanceUnit,
       isOutsideRegion: scene.isOutsideRegion,
     },
     layout,
     scale,
   );
-  const coverScale = calculateCoverScale(camera, layout);
   return (
     <>
       {/* Remounting applies a jump and its tiles in the same frame. */}
