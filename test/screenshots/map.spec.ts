@@ -15,12 +15,12 @@ defineScenario(
   ALL_DEVICE_TYPES,
   async (app, captureState) => {
     await startFlight(app, 'KTEB', 'EGLF', '2027-03-20T16:30:00Z');
-    await app.seekFlight(18);
     await app.lockPage('Close');
+    await app.seekFlight(16);
     await app.waitForText(/No detailed map/);
     await captureState('display-close_outside_region', MAP_OPTIONS);
-    await app.seekFlight(45);
     await app.lockPage('Far');
+    await app.seekFlight(45);
     await captureState('display-globe', MAP_OPTIONS);
   },
 );
@@ -30,8 +30,8 @@ defineScenario(
   ALL_DEVICE_TYPES,
   async (app, captureState) => {
     await startFlight(app, 'LPPT', 'LGAV', '2027-03-20T17:20:00Z');
-    await app.seekFlight(35);
     await app.lockPage('Far');
+    await app.seekFlight(35);
     await captureState('display-night', MAP_OPTIONS);
     await app.lockPage('Close');
     await captureState('display-close_coast', MAP_OPTIONS);
@@ -51,8 +51,9 @@ defineScenario(
     await app.chooseRoute('EGLW', 'EGLL');
     await app.chooseOption('Helicopter');
     await app.pressButton('Start');
-    await app.seekFlight(40);
+    await app.waitForText(/^Touch and hold/);
     await app.lockPage('Far');
+    await app.seekFlight(40);
     await app.waitForText(/on your right/, GUIDE_TIMEOUT_MS);
     await captureState('display-short_route', MAP_OPTIONS);
     await app.lockPage('Close');
