@@ -22,6 +22,8 @@ const SYMBOL_GAP_PT = 4;
 /** The name of an area may move by these x and y offsets in line heights, within the area. */
 // prettier-ignore
 const AREA_OFFSETS_IN_LINES = [[0, 0], [0, 1], [0, -1], [-1, 0], [1, 0], [0, 2], [0, -2], [-1, -1], [1, -1], [-1, 1], [1, 1]];
+/** A name is wide, so it leaves its area sooner when it moves sideways. */
+const HORIZONTAL_OFFSET_WEIGHT = 3;
 const MIN_AREA_RADIUS_PT = 10;
 
 interface TextSlot {
@@ -90,7 +92,8 @@ function listTextSlots(
     const lineHeight = fontSize * LINE_HEIGHT_EM;
     const maxOffset = estimateAreaRadius(label, projection);
     return AREA_OFFSETS_IN_LINES.filter(
-      ([x, y]) => Math.hypot(x, y) * lineHeight <= maxOffset,
+      ([x, y]) =>
+        Math.hypot(x * HORIZONTAL_OFFSET_WEIGHT, y) * lineHeight <= maxOffset,
     ).map(([x, y]) => createSlot(x * lineHeight, y * lineHeight));
   }
   const sideOffset = (symbolSize + width) / 2 + SYMBOL_GAP_PT;
