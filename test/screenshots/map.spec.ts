@@ -16,7 +16,7 @@ defineScenario(
   async (app, captureState) => {
     await startFlight(app, 'KTEB', 'EGLF', '2027-03-20T16:30:00Z');
     await app.lockPage('Close');
-    await app.seekFlight(16);
+    await app.seekFlight(28);
     await app.waitForText(/No detailed map/);
     await captureState('display-close_outside_region', MAP_OPTIONS);
     await app.lockPage('Far');
