@@ -13,7 +13,7 @@ import {formatLocalTime} from '@/utils/formatTime';
 
 const CLOCK_INTERVAL_MS = 10 * SECOND_MS;
 /** The two pairs share a row where both fit. */
-const PAIR_CLASSES = 'grow basis-[260px] flex-row flex-wrap';
+const PAIR_CLASSES = 'shrink grow basis-[260px] flex-row flex-wrap';
 
 interface FactProps {
   label: string;

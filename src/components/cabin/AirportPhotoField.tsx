@@ -57,11 +57,13 @@ export function AirportPhotoField({airport}: {airport: Airport}) {
             size="small"
             isBusy={isPicking}
             onPress={pickImage}
+            className="grow"
           />
           {hasPhoto && (
             <DestructiveButton
               label={t('cabin.airportPhoto.remove')}
               isDisabled={isPicking}
+              className="grow"
               confirmation={{
                 title: t('cabin.airportPhoto.removeTitle'),
                 message: t('cabin.airportPhoto.removeMessage'),

@@ -1,18 +1,18 @@
 import {useTranslation} from 'react-i18next';
-import {Platform, View} from 'react-native';
+import {Platform, useWindowDimensions, View} from 'react-native';
 import {twJoin} from 'tailwind-merge';
 
 import {FormTextField} from '@/components/FormTextField';
 import {Section} from '@/components/Section';
 import {Text} from '@/components/Text';
-import {useWindowLayout} from '@/hooks/useWindowLayout';
 
 import type {AirportForm} from '../useAirportForm';
 
 export function DetailsSection({form}: {form: AirportForm}) {
   const {t} = useTranslation();
-  const {isNarrow} = useWindowLayout();
-  const shortFieldClasses = isNarrow ? undefined : 'min-w-40 flex-1';
+  // An enlarged label would wrap and misalign the two short fields.
+  const isStacked = useWindowDimensions().fontScale > 1;
+  const shortFieldClasses = isStacked ? undefined : 'min-w-40 flex-1';
   const commonProps = {
     control: form.control,
     autoCorrect: false,
@@ -41,7 +41,7 @@ export function DetailsSection({form}: {form: AirportForm}) {
           autoCapitalize="words"
           onSubmitEditing={() => form.setFocus('ident')}
         />
-        <View className={twJoin('gap-4', !isNarrow && 'flex-row flex-wrap')}>
+        <View className={twJoin('gap-4', !isStacked && 'flex-row flex-wrap')}>
           <FormTextField
             {...commonProps}
             name="ident"
