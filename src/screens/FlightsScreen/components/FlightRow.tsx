@@ -30,14 +30,14 @@ export function FlightRow({flight, isSelected, onPress}: Props) {
   const {units} = useSettings().settings;
   const names = getRouteNames(flight);
   const outcome = getFlightOutcome(flight);
-  const figures = Object.values(formatSummary(flight, units)).map(quantity =>
-    joinQuantity(quantity).replace(' ', NO_BREAK_SPACE),
-  );
+  const figures = Object.values(formatSummary(flight, units))
+    .map(quantity => joinQuantity(quantity).replace(' ', NO_BREAK_SPACE))
+    .join(' · ');
   const caption = {
     arrived: figures,
-    ended_early: [t('flights.outcome.ended_early'), ...figures],
-    not_flown: [t('flights.outcome.not_flown')],
-  }[outcome].join(' · ');
+    ended_early: `${t('flights.outcome.ended_early')}\n${figures}`,
+    not_flown: t('flights.outcome.not_flown'),
+  }[outcome];
   const label = [
     t('flights.spokenRoute', names),
     formatFlightDate(flight, 'D MMMM YYYY'),

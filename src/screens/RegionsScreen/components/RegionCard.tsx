@@ -42,7 +42,7 @@ export function RegionCard({region, isLoading}: Props) {
         </View>
       )}
       <View className="flex-row flex-wrap items-center justify-end gap-x-3 gap-y-2 py-2.5 pl-4 pr-2.5">
-        <View className="min-h-11 grow basis-24 justify-center">
+        <View className="min-h-11 grow basis-[84px] justify-center">
           {download ? (
             <DownloadProgress
               region={region}
@@ -53,7 +53,7 @@ export function RegionCard({region, isLoading}: Props) {
             <PackDetails region={region} />
           )}
         </View>
-        <View className="flex-row items-center gap-1.5">
+        <View className="flex-row items-center gap-1">
           {isLoading && (
             <ActivityIndicator
               accessible
