@@ -1,6 +1,11 @@
 import {readFileSync} from 'node:fs';
 
-import {LONGEST_WELCOME_TEXT, pickImage, renderPng} from './cabinActions';
+import {
+  LONGEST_WELCOME_TEXT,
+  MAP_OPTIONS,
+  pickImage,
+  renderPng,
+} from './cabinActions';
 import {defineScenario} from './fixtures';
 
 defineScenario('branding', ['tablet'], async (app, captureState) => {
@@ -11,27 +16,28 @@ defineScenario('branding', ['tablet'], async (app, captureState) => {
   await app.setDevice({network: 'offline'});
   await app.pressButton('Back');
   await app.pressButton(/^Branding/);
-  await captureState('branding-default');
+  await captureState('branding-default', MAP_OPTIONS);
 
   await app.loadSampleData();
   await app.setDevice({network: 'online'});
   await app.pressButton(/^Branding/);
-  await captureState('branding-logo');
+  await captureState('branding-logo', MAP_OPTIONS);
   await pickImage(app, 'Replace logo', darkLogoPng);
-  await captureState('branding-dark_logo');
+  await captureState('branding-dark_logo', MAP_OPTIONS);
   await app.enterText('Welcome text', `${LONGEST_WELCOME_TEXT} Thank you.`);
-  await captureState('branding-too_long');
+  await captureState('branding-too_long', MAP_OPTIONS);
   await app.enterText('Welcome text', LONGEST_WELCOME_TEXT);
-  await captureState('branding-longest_text');
+  await captureState('branding-longest_text', MAP_OPTIONS);
   await app.pressButton('Back');
-  await captureState('branding-unsaved');
+  await captureState('branding-unsaved', MAP_OPTIONS);
   await app.pressButton('Keep editing');
 
   await app.setDevice({systemServices: 'slow'});
   await pickImage(app, 'Replace logo', darkLogoPng);
-  await captureState('branding-importing_logo');
+  await captureState('branding-importing_logo', MAP_OPTIONS);
   await app.setDevice({systemServices: 'failing'});
   await captureState('branding-logo_failed', {
+    ...MAP_OPTIONS,
     async prepare() {
       await pickImage(app, 'Replace logo', darkLogoPng);
       await app.waitForText(/^That picture couldn’t be added/);

@@ -5,12 +5,12 @@ import {
   LONGEST_CREW_NAME,
   LONGEST_POSITION,
   LONGEST_WELCOME_TEXT,
+  MAP_OPTIONS,
   pickImage,
   renderPng,
 } from './cabinActions';
 import {defineScenario} from './fixtures';
 
-const MAP_OPTIONS = {renderDelayMs: 3000};
 const DEPARTURE_TIME = '2027-06-21T10:20:00Z';
 const LONGEST_AIRFIELD_NAME =
   'Lakeside Estate and Mountain Lodge Private Landing Strip Two';

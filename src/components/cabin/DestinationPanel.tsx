@@ -41,7 +41,7 @@ export function DestinationPanel({plan}: {plan: WelcomePlan}) {
         'flex-row',
         isLarge ? 'gap-6 px-8 py-6' : 'gap-2 p-3.5',
       )}>
-      <View className={twJoin('shrink', groupClasses)}>
+      <View className={twJoin(groupClasses, weather.report && 'shrink')}>
         <Readout
           icon={Clock}
           label={t(`cabin.welcome.localTime.${labelLength}`, {city})}
@@ -56,7 +56,7 @@ export function DestinationPanel({plan}: {plan: WelcomePlan}) {
           size={size}
         />
       </View>
-      <View className={groupClasses}>
+      <View className={twJoin(groupClasses, !weather.report && 'shrink')}>
         <WeatherReadouts
           airport={destination}
           weather={weather}

@@ -2,12 +2,12 @@ import {useTranslation} from 'react-i18next';
 import {Image, View} from 'react-native';
 
 import {colors} from '@/constants/colors';
-import {useWindowLayout} from '@/hooks/useWindowLayout';
 import type {Logo} from '@/models/Branding';
 import {useServices} from '@/services/ServicesContext';
 
 import {AppMark} from '../AppMark';
 import {DisplayText} from '../display/DisplayText';
+import {usePageLayout} from './usePageLayout';
 
 const COMPACT_SCALE = 0.7;
 /** In points. Equal areas give wide and square logos the same visual weight. */
@@ -31,7 +31,7 @@ const TONES = {
 export function OperatorLogo({logo}: {logo: Logo | null}) {
   const {t} = useTranslation();
   const {fileStore} = useServices();
-  const {isLarge} = useWindowLayout();
+  const {isLarge} = usePageLayout();
 
   if (logo === null) {
     return (

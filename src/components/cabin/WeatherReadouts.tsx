@@ -31,13 +31,13 @@ export function WeatherReadouts({airport, weather, units, size}: Props) {
     return (
       <View
         className={twJoin(
-          'grow items-center justify-center gap-3',
+          'shrink grow items-center justify-center gap-3',
           isLarge && 'flex-row',
         )}>
         <CloudOff size={28} color={colors.display.caption} />
         <DisplayText
           className={twJoin(
-            'text-display-caption',
+            'shrink text-display-caption',
             isLarge ? 'text-xl' : 'text-xs',
           )}>
           {t('weather.unavailable')}
