@@ -30,7 +30,7 @@ export function Chip({
       aria-checked={isSelected}
       aria-label={accessibilityLabel ?? label}
       onPress={() => onPress()}
-      className="justify-center">
+      className="justify-center py-1">
       <View
         className={twJoin(
           'flex-row items-center gap-1.5 rounded-full border px-3.5 py-[7px]',

@@ -4,11 +4,14 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type {ReactNode} from 'react';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 
 import {colors} from '@/constants/colors';
+import {MAX_FONT_SCALE} from '@/constants/layout';
 
 import {Text} from './Text';
+
+const LINE_HEIGHT = 20;
 
 const TONES = {
   info: {icon: Info, palette: colors.primary},
@@ -29,12 +32,13 @@ interface Props {
 export function Notice({tone, message, title, icon, children}: Props) {
   const {palette} = TONES[tone];
   const Icon = icon ?? TONES[tone].icon;
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   return (
     <View
       role={tone === 'error' ? 'alert' : undefined}
       className="flex-row gap-3 rounded-xl p-3.5"
       style={{backgroundColor: palette.tint}}>
-      <Icon size={20} color={palette.DEFAULT} />
+      <Icon size={LINE_HEIGHT * fontScale} color={palette.DEFAULT} />
       <View className="flex-1 items-start gap-2.5">
         <View className="gap-0.5 self-stretch">
           {title ? (
