@@ -39,6 +39,9 @@ defineScenario(
     await app.seekFlight(100);
     await app.waitForDisplayPage('Arrival summary');
     await captureState('display-arrived', MAP_OPTIONS);
+    await app.longPressDisplay();
+    await app.pressButton('Leave display');
+    await captureState('home-active_flight');
   },
 );
 
