@@ -1,5 +1,5 @@
 import X from 'lucide-react-native/icons/x';
-import type {ReactNode} from 'react';
+import {useRef, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Modal, Pressable, ScrollView, StyleSheet, View} from 'react-native';
 import {KeyboardAvoidingView} from 'react-native-keyboard-controller';
@@ -42,6 +42,7 @@ export function BottomSheet({
   onTouchStart,
 }: Props) {
   const {t} = useTranslation();
+  const scrollViewRef = useRef<ScrollView>(null);
   const insets = useSafeAreaInsets();
   const {isLarge, isWide} = useWindowLayout();
   // Above a landscape phone's keyboard, a header would leave a list no room.
@@ -57,6 +58,7 @@ export function BottomSheet({
       animationType="fade"
       supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
       aria-label={title}
+      onShow={() => scrollViewRef.current?.flashScrollIndicators()}
       onRequestClose={onClose}>
       <Pressable
         aria-hidden
@@ -110,6 +112,8 @@ export function BottomSheet({
               </View>
               {isScrollable ? (
                 <ScrollView
+                  ref={scrollViewRef}
+                  persistentScrollbar
                   keyboardShouldPersistTaps="handled"
                   contentContainerClassName="gap-5 px-5 pb-5 pt-1">
                   {children}
@@ -126,7 +130,8 @@ export function BottomSheet({
           </View>
         </KeyboardAvoidingView>
       </SafeAreaView>
-      <ToastHost />
+      {/* On a phone, a toast at the bottom would cover the sheet's text. */}
+      <ToastHost isAtTop={!isLarge} />
     </Modal>
   );
 }

@@ -11,9 +11,10 @@ import {Text} from './Text';
 
 const TOAST_DURATION_MS = 2500;
 const FOOTER_CLEARANCE = 92;
+const TOP_MARGIN = 12;
 
 /** A modal covers the root's host, so each modal renders the same toast in a host of its own. */
-export function ToastHost() {
+export function ToastHost({isAtTop}: {isAtTop?: boolean}) {
   const {clock} = useServices();
   const insets = useSafeAreaInsets();
   const [toast, setToast] = useAtom(toastAtom, {store: toastStore});
@@ -27,18 +28,29 @@ export function ToastHost() {
   if (!toast) {
     return null;
   }
+  const message = (
+    <View className="max-w-[480px] rounded-lg bg-black/85 px-5 py-3">
+      <Text className="text-center font-medium text-md text-white">
+        {toast.message}
+      </Text>
+    </View>
+  );
   return (
     <View
       pointerEvents="none"
       className="absolute inset-x-5 items-center"
-      style={{bottom: insets.bottom + FOOTER_CLEARANCE}}>
-      <KeyboardStickyView offset={{opened: FOOTER_CLEARANCE}}>
-        <View className="max-w-[480px] rounded-lg bg-black/85 px-5 py-3">
-          <Text className="text-center font-medium text-md text-white">
-            {toast.message}
-          </Text>
-        </View>
-      </KeyboardStickyView>
+      style={
+        isAtTop
+          ? {top: insets.top + TOP_MARGIN}
+          : {bottom: insets.bottom + FOOTER_CLEARANCE}
+      }>
+      {isAtTop ? (
+        message
+      ) : (
+        <KeyboardStickyView offset={{opened: FOOTER_CLEARANCE}}>
+          {message}
+        </KeyboardStickyView>
+      )}
     </View>
   );
 }
