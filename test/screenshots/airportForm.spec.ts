@@ -14,7 +14,7 @@ defineScenario(
     await app.setDevice({gps: 'services_off'});
     await app.pressButton('Use current position');
     await captureState('airport_form-position_failed', {
-      scrollTarget: app.page.getByText(/^Location is switched off/),
+      scrollTarget: app.getButton('Open Settings'),
     });
     await app.setDevice({gps: 'no_signal'});
     await app.pressButton('Use current position');
@@ -54,11 +54,12 @@ defineScenario(
     await app.pressButton('Edit');
     await captureState('airport_form-edit');
     await app.enterText('Name', 'Lakeside Estate');
+    await app.pressButton('Back');
+    await captureState('airport_form-unsaved');
+    await app.pressButton('Keep editing');
     await app.setDevice({storage: 'full'});
     await captureState('airport_form-save_failed', {
       prepare: () => app.pressButton('Save'),
     });
-    await app.pressButton('Back');
-    await captureState('airport_form-unsaved');
   },
 );

@@ -19,9 +19,14 @@ defineScenario(
     await app.enterText('Search airports', 'qqqq');
     await captureState('airports-no_results');
     await app.enterText('Search airports', 'saint');
+    const listFooter = app.getButton('Add your own airfield');
     await captureState('airports-truncated', {
-      scrollTarget: app.getButton('Add your own airfield'),
-      prepare: () => app.waitForText('Albert Whitted'),
+      scrollTarget: listFooter,
+      // The footer moves once the last rows are measured.
+      prepare: async () => {
+        await app.waitForText('Albert Whitted');
+        await listFooter.scrollIntoViewIfNeeded();
+      },
     });
     await app.enterText('Search airports', 'london');
     await captureState('airports-results', {

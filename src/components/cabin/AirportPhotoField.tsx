@@ -41,7 +41,7 @@ export function AirportPhotoField({airport}: {airport: Airport}) {
   return (
     <View className="flex-row flex-wrap overflow-hidden rounded-xl border border-gray-200">
       {source !== 'none' && (
-        <View className="min-h-52 grow basis-72 bg-display-background">
+        <View className="min-h-56 grow basis-72 bg-display-background">
           <AirportPicture airport={airport} photoPath={photoPath} />
         </View>
       )}
