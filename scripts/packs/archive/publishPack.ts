@@ -30,7 +30,7 @@ import {regionIdSchema, type RegionId} from '@/models/RegionId';
 import {InputFileError} from '../InputFileError';
 
 /** The part of a version that the app shows. Raise it for a new release of the maps. */
-const MAP_EDITION = '2027.1';
+const MAP_EDITION = '2027.2';
 const CONTENT_HASH_LENGTH = 8;
 /** Matches only the files that this module writes, complete or not. */
 const PACK_FILE_PATTERN = new RegExp(
