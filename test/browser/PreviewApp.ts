@@ -1,6 +1,5 @@
 import {expect} from '@playwright/test';
 
-const LONG_PRESS_DURATION_MS = 1200;
 const DOWNLOAD_TIMEOUT_MS = 180_000;
 
 /** Drives the app, and the simulated device around it, as a user would. */
@@ -93,11 +92,23 @@ export class PreviewApp {
     await expect(sheet).toBeHidden();
   }
 
-  /** Ends in Display Mode, after the gesture hint has cleared. */
+  /** From the first-run screen. Ends on Flight Setup, with the simulated flight paused. */
+  async setUpFlightWithoutMap(originIdent, destinationIdent) {
+    await this.setDevice({playbackRate: 0});
+    await this.pressButton('Download a map');
+    await this.pressButton('Continue without a map');
+    await this.chooseRoute(originIdent, destinationIdent);
+  }
+
   async startPausedFlight(originIdent, destinationIdent) {
     await this.setDevice({playbackRate: 0});
     await this.pressButton('Start Flight');
     await this.chooseRoute(originIdent, destinationIdent);
+    await this.startFlight();
+  }
+
+  /** From Flight Setup. Ends in Display Mode, after the gesture hint has cleared. */
+  async startFlight() {
     await this.pressButton('Start');
     await this.waitForText(/^Touch and hold/);
     await expect(this.page.getByText(/^Touch and hold/)).toBeHidden();
@@ -113,7 +124,12 @@ export class PreviewApp {
   }
 
   async longPressDisplay() {
-    await this.page.mouse.click(160, 200, {delay: LONG_PRESS_DURATION_MS});
+    const sheet = this.page.getByRole('dialog');
+    await expect(sheet).toHaveCount(0);
+    await this.page.mouse.move(160, 200);
+    await this.page.mouse.down();
+    await expect(sheet).toBeVisible();
+    await this.page.mouse.up();
   }
 
   async lockPage(optionName) {

@@ -1,12 +1,7 @@
 import {readFileSync} from 'node:fs';
 
-import {
-  LONGEST_WELCOME_TEXT,
-  MAP_OPTIONS,
-  pickImage,
-  renderPng,
-} from './cabinActions';
-import {defineScenario} from './fixtures';
+import {LONGEST_WELCOME_TEXT, pickImage, renderPng} from './cabinActions';
+import {defineScenario, MAP_OPTIONS} from './fixtures';
 
 defineScenario('branding', ['tablet'], async (app, captureState) => {
   const logoSvg = readFileSync('dev/sampleData/logo.svg', 'utf8');

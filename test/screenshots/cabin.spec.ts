@@ -5,11 +5,10 @@ import {
   LONGEST_CREW_NAME,
   LONGEST_POSITION,
   LONGEST_WELCOME_TEXT,
-  MAP_OPTIONS,
   pickImage,
   renderPng,
 } from './cabinActions';
-import {defineScenario} from './fixtures';
+import {defineScenario, MAP_OPTIONS} from './fixtures';
 
 const DEPARTURE_TIME = '2027-06-21T10:20:00Z';
 const LONGEST_AIRFIELD_NAME =

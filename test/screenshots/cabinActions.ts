@@ -1,4 +1,3 @@
-export const MAP_OPTIONS = {renderDelayMs: 3000};
 export const LONGEST_WELCOME_TEXT =
   'Welcome on board. Make yourself comfortable, and enjoy the view across the Alps.';
 export const LONGEST_CREW_NAME = 'Sample Crew Member With The Longest Name';

@@ -1,7 +1,5 @@
-import {ALL_DEVICE_TYPES, defineScenario} from './fixtures';
-import {setUpFlightWithoutMap, startFlight} from './flightActions';
+import {ALL_DEVICE_TYPES, defineScenario, MAP_OPTIONS} from './fixtures';
 
-const MAP_OPTIONS = {renderDelayMs: 4000};
 const LONGEST_ORIGIN_NAME =
   'Northern Lakeside Estate and Country Club Helicopter Landing';
 const LONGEST_DESTINATION_NAME =
@@ -49,10 +47,10 @@ defineScenario(
   'long city names and the largest values',
   ALL_DEVICE_TYPES,
   async (app, captureState) => {
-    await setUpFlightWithoutMap(app, 'SAZS', 'LEST');
+    await app.setUpFlightWithoutMap('SAZS', 'LEST');
     await app.chooseOption('km');
     await app.chooseOption('km/h');
-    await startFlight(app);
+    await app.startFlight();
     await app.seekFlight(2);
     await app.lockPage('Info');
     await captureState('display-info_largest_values');
@@ -80,9 +78,9 @@ defineScenario(
     await addAirfield(app, 'ZZ01', LONGEST_ORIGIN_NAME, '47.1');
     await addAirfield(app, 'ZZ02', LONGEST_DESTINATION_NAME, '47.4');
     await app.pressButton('Back');
-    await setUpFlightWithoutMap(app, 'ZZ01', 'ZZ02');
+    await app.setUpFlightWithoutMap('ZZ01', 'ZZ02');
     await app.chooseOption('Helicopter');
-    await startFlight(app);
+    await app.startFlight();
     await app.seekFlight(50);
     await app.lockPage('Info');
     await captureState('display-info_longest_names');

@@ -1,5 +1,4 @@
 import {ALL_DEVICE_TYPES, defineScenario} from './fixtures';
-import {setUpFlightWithoutMap, startFlight} from './flightActions';
 
 defineScenario(
   'the start of a flight before the first fix',
@@ -8,8 +7,8 @@ defineScenario(
     // At a fixed time the flight has always just started, so each reload repeats the hint.
     await app.page.clock.setFixedTime('2027-06-21T10:20:00Z');
     await app.setDevice({gps: 'no_signal'});
-    await setUpFlightWithoutMap(app, 'EGLF', 'LIRA');
-    await startFlight(app);
+    await app.setUpFlightWithoutMap('EGLF', 'LIRA');
+    await app.startFlight();
     await captureState('display-gesture_hint', {
       async prepare() {
         await app.page.reload();
@@ -29,9 +28,9 @@ defineScenario(
   ALL_DEVICE_TYPES,
   async (app, captureState) => {
     await app.setTime('2027-06-21T10:20:00Z');
-    await setUpFlightWithoutMap(app, 'LEST', 'EDSB');
+    await app.setUpFlightWithoutMap('LEST', 'EDSB');
     await app.chooseOption('Single engine');
-    await startFlight(app);
+    await app.startFlight();
     await app.seekFlight(40);
     await app.lockPage('Far');
     await captureState('display-no_map');

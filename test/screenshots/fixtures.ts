@@ -2,6 +2,8 @@ import {test as appTest, expectAccessible} from '../browser/fixtures';
 
 /** Covers the tile loading and the fades after a change of window size. */
 const DEFAULT_RENDER_DELAY_MS = 900;
+/** Options of `captureState` for a state with a large map. */
+export const MAP_OPTIONS = {renderDelayMs: 4000};
 
 /** A scenario is driven in the last window of its device type. `insets` is the safe area. */
 const WINDOWS = {

@@ -1,6 +1,4 @@
-import {ALL_DEVICE_TYPES, defineScenario} from './fixtures';
-
-const GLOBE_RENDER_DELAY_MS = 4000;
+import {ALL_DEVICE_TYPES, defineScenario, MAP_OPTIONS} from './fixtures';
 
 defineScenario(
   'choosing a route',
@@ -17,9 +15,7 @@ defineScenario(
     await app.chooseRoute('EGLF', 'EGLF');
     await captureState('flight_setup-same_airport');
     await app.chooseRoute('EGLF', 'OMDB');
-    await captureState('flight_setup-outside_map', {
-      renderDelayMs: GLOBE_RENDER_DELAY_MS,
-    });
+    await captureState('flight_setup-outside_map', MAP_OPTIONS);
     await app.chooseRoute('EGLF', 'LIRA');
     await captureState('flight_setup-ready');
     await captureState('flight_setup-options', {

@@ -1,10 +1,9 @@
-import {ALL_DEVICE_TYPES, defineScenario} from './fixtures';
+import {ALL_DEVICE_TYPES, defineScenario, MAP_OPTIONS} from './fixtures';
 
-const MAP_OPTIONS = {renderDelayMs: 4000};
 /** The window guide keeps its previous subject for 20 seconds. */
 const GUIDE_TIMEOUT_MS = 60_000;
 
-async function startFlight(app, originIdent, destinationIdent, isoTime) {
+async function startFlightAtTime(app, originIdent, destinationIdent, isoTime) {
   await app.setTime(isoTime);
   await app.downloadRegion('Europe');
   await app.startPausedFlight(originIdent, destinationIdent);
@@ -14,7 +13,7 @@ defineScenario(
   'a long flight into the night',
   ALL_DEVICE_TYPES,
   async (app, captureState) => {
-    await startFlight(app, 'KTEB', 'EGLF', '2027-03-20T16:30:00Z');
+    await startFlightAtTime(app, 'KTEB', 'EGLF', '2027-03-20T16:30:00Z');
     await app.lockPage('Close');
     await app.seekFlight(28);
     await app.waitForText(/No detailed map/);
@@ -29,7 +28,7 @@ defineScenario(
   'a flight over the sea at dusk',
   ALL_DEVICE_TYPES,
   async (app, captureState) => {
-    await startFlight(app, 'LPPT', 'LGAV', '2027-03-20T17:20:00Z');
+    await startFlightAtTime(app, 'LPPT', 'LGAV', '2027-03-20T17:20:00Z');
     await app.lockPage('Far');
     await app.seekFlight(35);
     await captureState('display-night', MAP_OPTIONS);
@@ -50,8 +49,7 @@ defineScenario(
     await app.pressButton('Start Flight');
     await app.chooseRoute('EGLW', 'EGLL');
     await app.chooseOption('Helicopter');
-    await app.pressButton('Start');
-    await app.waitForText(/^Touch and hold/);
+    await app.startFlight();
     await app.lockPage('Far');
     await app.seekFlight(40);
     await app.waitForText(/on your right/, GUIDE_TIMEOUT_MS);

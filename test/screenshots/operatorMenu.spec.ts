@@ -1,5 +1,4 @@
 import {ALL_DEVICE_TYPES, defineScenario} from './fixtures';
-import {setUpFlightWithoutMap, startFlight} from './flightActions';
 
 const PIN = '2580';
 
@@ -13,8 +12,8 @@ defineScenario(
   'the operator menu',
   ALL_DEVICE_TYPES,
   async (app, captureState) => {
-    await setUpFlightWithoutMap(app, 'EGLF', 'LIRA');
-    await startFlight(app);
+    await app.setUpFlightWithoutMap('EGLF', 'LIRA');
+    await app.startFlight();
     await app.lockPage('Info');
     await app.longPressDisplay();
     await captureState('display-menu');
