@@ -113,5 +113,9 @@ export default defineConfig(
     ['src/services/native/**/*.{ts,tsx}'],
     [TOOLING_IMPORTS, ...createUpperLayerPatterns(LAYERS.length - 1)],
   ),
-  {files: ['**/*.test.{ts,tsx}'], ...jest.configs['flat/recommended']},
+  {
+    files: ['**/*.test.{ts,tsx}'],
+    extends: [jest.configs['flat/recommended']],
+    rules: {'jest/consistent-test-it': ['error', {fn: 'it'}]},
+  },
 );

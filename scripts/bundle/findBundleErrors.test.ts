@@ -16,22 +16,19 @@ function findErrors(extraModules) {
   return findBundleErrors(sourceMap, PROJECT_DIRECTORY);
 }
 
-test.each(['dev', 'scripts', 'test'])(
-  'reports a module from %s/',
-  directory => {
-    const source = path.join(directory, 'module.ts');
+it.each(['dev', 'scripts', 'test'])('reports a module from %s/', directory => {
+  const source = path.join(directory, 'module.ts');
 
-    expect(findErrors({[source]: ''})).toEqual([
-      `${source} is development tooling`,
-    ]);
-  },
-);
+  expect(findErrors({[source]: ''})).toEqual([
+    `${source} is development tooling`,
+  ]);
+});
 
-test("accepts a module from a library's own test directory", () => {
+it("accepts a module from a library's own test directory", () => {
   expect(findErrors({'node_modules/library/test/index.js': ''})).toEqual([]);
 });
 
-test('reports an empty NativeWind style module', () => {
+it('reports an empty NativeWind style module', () => {
   expect(findErrors({[STYLE_MODULE]: ''})).toEqual([
     'NativeWind compiled no style for flex-1',
   ]);

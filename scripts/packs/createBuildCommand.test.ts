@@ -9,7 +9,7 @@ async function runCommand(commandArguments, runBuild = jest.fn()) {
   return runBuild.mock.calls[0][0];
 }
 
-test('builds every region by default, Europe first', async () => {
+it('builds every region by default, Europe first', async () => {
   expect((await runCommand([])).regionIds).toEqual([
     'europe',
     'north_america',
@@ -18,7 +18,7 @@ test('builds every region by default, Europe first', async () => {
   ]);
 });
 
-test('builds each repeated --region once', async () => {
+it('builds each repeated --region once', async () => {
   const {regionIds} = await runCommand([
     '--region=asia',
     '--region=europe',
@@ -28,7 +28,7 @@ test('builds each repeated --region once', async () => {
   expect(regionIds).toEqual(['europe', 'asia']);
 });
 
-test.each(['North America', 'north-america', ' NORTH_AMERICA '])(
+it.each(['North America', 'north-america', ' NORTH_AMERICA '])(
   'accepts --region "%s"',
   async text => {
     expect((await runCommand(['--region', text])).regionIds).toEqual([
@@ -37,17 +37,17 @@ test.each(['North America', 'north-america', ' NORTH_AMERICA '])(
   },
 );
 
-test('names an unknown region and lists the known ones', async () => {
+it('names an unknown region and lists the known ones', async () => {
   await expect(runCommand(['--region=africa'])).rejects.toThrow(
     /--region.*'africa'.*europe, north_america, asia, world/,
   );
 });
 
-test('names an unknown option', async () => {
+it('names an unknown option', async () => {
   await expect(runCommand(['--peak-file=a'])).rejects.toThrow('--peak-file');
 });
 
-test('reports an unusable input file as a command error', async () => {
+it('reports an unusable input file as a command error', async () => {
   const runBuild = jest
     .fn()
     .mockRejectedValue(

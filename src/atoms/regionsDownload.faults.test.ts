@@ -54,7 +54,7 @@ describe.each(FAULTS)('%s', (_name, fault, expectedFailure) => {
     await fixture.startDownload();
   });
 
-  test('fails the download and keeps the verified bytes', () => {
+  it('fails the download and keeps the verified bytes', () => {
     expect(fixture.getSummary()).toMatchObject({
       state: 'failed',
       failure: expectedFailure,
@@ -63,7 +63,7 @@ describe.each(FAULTS)('%s', (_name, fault, expectedFailure) => {
     });
   });
 
-  test('leaves a download that a retry completes from downloadedBytes', async () => {
+  it('leaves a download that a retry completes from downloadedBytes', async () => {
     server.chunkFaults.clear();
     server.requestedChunkIndexes = [];
     await fixture.startDownload();
@@ -72,7 +72,7 @@ describe.each(FAULTS)('%s', (_name, fault, expectedFailure) => {
   });
 });
 
-test('retries a single dropped connection without the user', async () => {
+it('retries a single dropped connection without the user', async () => {
   server.chunkFaults.set(1, (response, chunk) => {
     server.chunkFaults.clear();
     dropConnection(response, chunk);
@@ -81,7 +81,7 @@ test('retries a single dropped connection without the user', async () => {
   expect(fixture.isInstalled(fixture.europe)).toBe(true);
 });
 
-test('reports a timeout without repeating the request', async () => {
+it('reports a timeout without repeating the request', async () => {
   server.chunkFaults.set(1, () => fixture.expireTimeouts());
   await fixture.startDownload();
   expect(server.requestedChunkIndexes).toEqual([0, 1]);
@@ -103,14 +103,14 @@ describe.each([
     await fixture.startDownload();
   });
 
-  test('fails the download as version_changed', () => {
+  it('fails the download as version_changed', () => {
     expect(fixture.getSummary()).toMatchObject({
       state: 'failed',
       failure: {reason: 'version_changed'},
     });
   });
 
-  test('replaces the partial file on a retry', async () => {
+  it('replaces the partial file on a retry', async () => {
     await fixture.startDownload(fixture.getSummary().targetPack);
     expect(fixture.isInstalled(update)).toBe(true);
     expect(fixture.services.fileStore.files.size).toBe(1);

@@ -33,7 +33,7 @@ function recordSnapshots() {
   return snapshots;
 }
 
-test('a kill at any write of an update recovers to exactly one intact pack', async () => {
+it('a kill at any write of an update recovers to exactly one intact pack', async () => {
   await fixture.startDownload();
   const update = server.publishPack('europe', '2');
   const snapshots = recordSnapshots();
@@ -50,7 +50,7 @@ test('a kill at any write of an update recovers to exactly one intact pack', asy
   }
 });
 
-test('a partial file shorter than downloadedBytes resumes from its last whole chunk', async () => {
+it('a partial file shorter than downloadedBytes resumes from its last whole chunk', async () => {
   await fixture.startStalledDownload(2);
   await fixture.store.set(pauseDownloadAtom, 'europe');
   const {filePath} = fixture.getSummary().download;
@@ -62,7 +62,7 @@ test('a partial file shorter than downloadedBytes resumes from its last whole ch
   expect(fixture.isInstalled(fixture.europe)).toBe(true);
 });
 
-test('a cancelled download stays paused after a restart', async () => {
+it('a cancelled download stays paused after a restart', async () => {
   await fixture.startStalledDownload(1);
   await fixture.store.set(pauseDownloadAtom, 'europe');
   const restarted = fixture.cloneStoredState();
@@ -70,7 +70,7 @@ test('a cancelled download stays paused after a restart', async () => {
   expect(restarted.getSummary().state).toBe('paused');
 });
 
-test('a download that lost its connection resumes on recovery', async () => {
+it('a download that lost its connection resumes on recovery', async () => {
   server.chunkFaults.set(1, response => response.destroy());
   await fixture.startDownload();
   server.chunkFaults.clear();
@@ -78,7 +78,7 @@ test('a download that lost its connection resumes on recovery', async () => {
   expect(fixture.isInstalled(fixture.europe)).toBe(true);
 });
 
-test('recovery does not repeat a request to a server that ignores Range', async () => {
+it('recovery does not repeat a request to a server that ignores Range', async () => {
   server.chunkFaults.set(0, (response, _chunk, packBytes) =>
     response.end(packBytes),
   );
@@ -87,14 +87,14 @@ test('recovery does not repeat a request to a server that ignores Range', async 
   expect(server.requestedChunkIndexes).toEqual([0]);
 });
 
-test('a missing file leaves no active pack', async () => {
+it('a missing file leaves no active pack', async () => {
   const {filePath} = seedInstalledRegion(services);
   services.fileStore.files.delete(filePath);
   await fixture.store.set(recoverRegionsAtom);
   expect(fixture.store.get(activePackAtom)).toBeNull();
 });
 
-test('a truncated file makes another installed pack active', async () => {
+it('a truncated file makes another installed pack active', async () => {
   const {filePath} = seedInstalledRegion(services);
   seedInstalledRegion(services, {regionId: 'asia'});
   services.fileStore.files.set(filePath, new Uint8Array(10));

@@ -18,18 +18,18 @@ beforeEach(async () => {
 afterEach(() => server.stop());
 
 describe('a download', () => {
-  test('installs the published bytes and leaves no other file', async () => {
+  it('installs the published bytes and leaves no other file', async () => {
     await fixture.startDownload();
     expect(fixture.isInstalled(europe)).toBe(true);
     expect(services.fileStore.files.size).toBe(1);
   });
 
-  test('requests each chunk once when started twice', async () => {
+  it('requests each chunk once when started twice', async () => {
     await Promise.all([fixture.startDownload(), fixture.startDownload()]);
     expect(server.requestedChunkIndexes).toEqual([0, 1, 2]);
   });
 
-  test('keeps downloadedBytes when cancelled', async () => {
+  it('keeps downloadedBytes when cancelled', async () => {
     await fixture.startStalledDownload(1);
     await fixture.store.set(pauseDownloadAtom, 'europe');
     expect(fixture.getSummary()).toMatchObject({
@@ -38,7 +38,7 @@ describe('a download', () => {
     });
   });
 
-  test('resumes from downloadedBytes after cancellation', async () => {
+  it('resumes from downloadedBytes after cancellation', async () => {
     await fixture.startStalledDownload(1);
     await fixture.store.set(pauseDownloadAtom, 'europe');
     await fixture.startDownload();
@@ -46,21 +46,21 @@ describe('a download', () => {
     expect(fixture.isInstalled(europe)).toBe(true);
   });
 
-  test('leaves no file when deleted in progress', async () => {
+  it('leaves no file when deleted in progress', async () => {
     await fixture.startStalledDownload(1);
     await fixture.store.set(deletePackAtom, 'europe', 'download');
     expect(fixture.getSummary().download).toBeNull();
     expect(services.fileStore.files.size).toBe(0);
   });
 
-  test('keeps the identity of the active pack of another region', async () => {
+  it('keeps the identity of the active pack of another region', async () => {
     seedInstalledRegion(services, {regionId: 'asia'});
     const activePack = fixture.store.get(activePackAtom);
     await fixture.startDownload();
     expect(fixture.store.get(activePackAtom)).toBe(activePack);
   });
 
-  test('fails when a write is lost without an error', async () => {
+  it('fails when a write is lost without an error', async () => {
     jest.spyOn(services.fileStore, 'copyIntoFile').mockResolvedValue();
     await fixture.startDownload();
     expect(fixture.getSummary()).toMatchObject({
@@ -69,7 +69,7 @@ describe('a download', () => {
     });
   });
 
-  test('runs beside the download of another region', async () => {
+  it('runs beside the download of another region', async () => {
     const asia = server.publishPack('asia');
     await Promise.all([
       fixture.startDownload(),
@@ -83,20 +83,20 @@ describe('a download', () => {
 });
 
 describe('free space', () => {
-  test('is sufficient at exactly 1.0 GB plus the pack size', async () => {
+  it('is sufficient at exactly 1.0 GB plus the pack size', async () => {
     services.fileStore.freeBytes = 1e9 + europe.entry.sizeBytes;
     await fixture.startDownload();
     expect(fixture.isInstalled(europe)).toBe(true);
   });
 
-  test('prevents any request when it is one byte short', async () => {
+  it('prevents any request when it is one byte short', async () => {
     services.fileStore.freeBytes = 1e9 + europe.entry.sizeBytes - 1;
     await fixture.startDownload();
     expect(fixture.getSummary().failure.reason).toBe('insufficient_space');
     expect(server.requestedChunkIndexes).toEqual([]);
   });
 
-  test('is reported when the disk fills during a download', async () => {
+  it('is reported when the disk fills during a download', async () => {
     fixture.fillDiskAtChunk(1);
     await fixture.startDownload();
     expect(fixture.getSummary()).toMatchObject({
@@ -105,7 +105,7 @@ describe('free space', () => {
     });
   });
 
-  test('lets a retry repair a partly written chunk once it is restored', async () => {
+  it('lets a retry repair a partly written chunk once it is restored', async () => {
     fixture.fillDiskAtChunk(1);
     await fixture.startDownload();
     services.fileStore.freeBytes = 40e9;
@@ -113,7 +113,7 @@ describe('free space', () => {
     expect(fixture.isInstalled(europe)).toBe(true);
   });
 
-  test('fails the download when progress cannot be recorded', async () => {
+  it('fails the download when progress cannot be recorded', async () => {
     server.chunkFaults.set(1, (response, chunk) => {
       jest.spyOn(services.keyValueStore, 'set').mockImplementation(() => {
         throw new Error('ENOSPC');
@@ -129,7 +129,7 @@ describe('free space', () => {
 });
 
 describe('an update', () => {
-  test('keeps the old pack until the new one is verified', async () => {
+  it('keeps the old pack until the new one is verified', async () => {
     await fixture.startDownload();
     server.chunkFaults.set(2, response =>
       response.writeHead(206).end('corrupt'),
@@ -138,7 +138,7 @@ describe('an update', () => {
     expect(fixture.isInstalled(europe)).toBe(true);
   });
 
-  test('replaces the file of the old pack', async () => {
+  it('replaces the file of the old pack', async () => {
     await fixture.startDownload();
     const update = server.publishPack('europe', '2');
     await fixture.startDownload(update.entry);

@@ -5,7 +5,7 @@ import {AppProviders} from './AppProviders';
 import {BottomSheet} from './BottomSheet';
 import {Text} from './Text';
 
-test("calls onClose for Android's Back button", async () => {
+it("calls onClose for Android's Back button", async () => {
   const onClose = jest.fn();
   await renderAsync(
     <AppProviders services={createFakeServices()}>

@@ -13,18 +13,18 @@ function mountInput(platform, isEnabled) {
   return {autoFocus: result.current, focusCount: focusInput.mock.calls.length};
 }
 
-test('focuses on mount on iOS', () => {
+it('focuses on mount on iOS', () => {
   expect(mountInput('ios', true)).toEqual({autoFocus: true, focusCount: 0});
 });
 
-test('focuses after a delay on Android', () => {
+it('focuses after a delay on Android', () => {
   expect(mountInput('android', true)).toEqual({
     autoFocus: false,
     focusCount: 1,
   });
 });
 
-test('does not focus when disabled', () => {
+it('does not focus when disabled', () => {
   expect(mountInput('android', false)).toEqual({
     autoFocus: false,
     focusCount: 0,

@@ -17,11 +17,11 @@ function formatTime(timeZone) {
   return convertToTimeZone(TIME_MS, timeZone).format('HH:mm Z');
 }
 
-test('uses the older name of a zone that the device does not list', () => {
+it('uses the older name of a zone that the device does not list', () => {
   expect(formatTime('Asia/Kolkata')).toBe('15:30 +05:30');
 });
 
-test.each([
+it.each([
   ['Etc/GMT+5', '05:00 -05:00'],
   ['Etc/GMT-12', '22:00 +12:00'],
   ['Etc/GMT', '10:00 +00:00'],
@@ -29,6 +29,6 @@ test.each([
   expect(formatTime(timeZone)).toBe(expected);
 });
 
-test('returns null for an unknown zone', () => {
+it('returns null for an unknown zone', () => {
   expect(convertToTimeZone(TIME_MS, 'Europe/Unknown')).toBeNull();
 });

@@ -2,7 +2,7 @@ import {screen} from '@testing-library/react-native';
 
 import {pressButton, renderApp} from '../renderApp';
 
-test('a fresh install offers Download a map, with only Airports and Settings beside it', async () => {
+it('a fresh install offers Download a map, with only Airports and Settings beside it', async () => {
   await renderApp();
   const [mainAction, ...links] = screen.getAllByRole('button');
   expect(mainAction).toHaveTextContent('Download a map');
@@ -12,7 +12,7 @@ test('a fresh install offers Download a map, with only Airports and Settings bes
   ]);
 });
 
-test('a fresh install lists built-in airports only', async () => {
+it('a fresh install lists built-in airports only', async () => {
   await renderApp();
   await pressButton('Airports');
   expect(await screen.findByText('Major airports')).toBeOnTheScreen();

@@ -9,7 +9,7 @@ const server = new PackServer();
 
 afterAll(() => server.stop());
 
-test('0.8 GB of free space blocks the Europe download with both figures', async () => {
+it('0.8 GB of free space blocks the Europe download with both figures', async () => {
   server.publishPack('europe');
   const services = createFakeServices({config: await server.start()});
   services.fileStore.freeBytes = 0.8e9;

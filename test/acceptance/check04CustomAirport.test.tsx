@@ -37,7 +37,7 @@ function getRouteLineEnd() {
   return screen.root.findByType(PlannedRoute.type).props.destination;
 }
 
-test('the route line ends at a custom destination', async () => {
+it('the route line ends at a custom destination', async () => {
   await startFlightToNewAirfield();
   await layOutMaps();
   expect(getRouteLineEnd()).toMatchObject({lat: 47.1, lon: 8.2});
@@ -47,7 +47,7 @@ test('the route line ends at a custom destination', async () => {
   ).toBeOnTheScreen();
 });
 
-test('the destination of the active flight cannot be deleted', async () => {
+it('the destination of the active flight cannot be deleted', async () => {
   await startFlightToNewAirfield();
   await longPressDisplay();
   await pressButton('Leave display');
@@ -57,7 +57,7 @@ test('the destination of the active flight cannot be deleted', async () => {
   expect(screen.queryByRole('button', {name: 'Delete airfield'})).toBeNull();
 });
 
-test('the destination can be deleted once the flight has ended', async () => {
+it('the destination can be deleted once the flight has ended', async () => {
   await startFlightToNewAirfield();
   await longPressDisplay();
   await pressButton('End flight');
@@ -68,7 +68,7 @@ test('the destination can be deleted once the flight has ended', async () => {
   expect(await screen.findByText('No airports found')).toBeOnTheScreen();
 });
 
-test('the route line follows a destination that is corrected during the flight', async () => {
+it('the route line follows a destination that is corrected during the flight', async () => {
   await startFlightToNewAirfield();
   await longPressDisplay();
   await pressButton('Leave display');

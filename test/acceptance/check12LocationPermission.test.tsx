@@ -17,24 +17,24 @@ async function pressStartWithLocationDenied() {
   return services;
 }
 
-test('Start shows the settings prompt instead of Display Mode when location is denied', async () => {
+it('Start shows the settings prompt instead of Display Mode when location is denied', async () => {
   await pressStartWithLocationDenied();
   expect(screen.getByText('Location access is needed')).toBeOnTheScreen();
   expect(getCurrentPageName()).toBeNull();
 });
 
-test('the prompt opens the system settings', async () => {
+it('the prompt opens the system settings', async () => {
   const services = await pressStartWithLocationDenied();
   await pressButton('Open Settings');
   expect(services.permissions.openAppSettings).toHaveBeenCalledTimes(1);
 });
 
-test('a refused Start stores no active flight', async () => {
+it('a refused Start stores no active flight', async () => {
   await restartApp(await pressStartWithLocationDenied());
   expect(screen.getByRole('button', {name: 'Start Flight'})).toBeOnTheScreen();
 });
 
-test('Start opens Display Mode once the permission has been granted', async () => {
+it('Start opens Display Mode once the permission has been granted', async () => {
   const services = await pressStartWithLocationDenied();
   await pressButton('Open Settings');
   services.permissions.requestLocation.mockResolvedValue('granted');

@@ -44,7 +44,7 @@ beforeAll(() => {
   Root = getComponent();
 });
 
-test('mounts the Home screen', async () => {
+it('mounts the Home screen', async () => {
   await renderAsync(<Root />);
 
   expect(
@@ -52,7 +52,7 @@ test('mounts the Home screen', async () => {
   ).toBeOnTheScreen();
 });
 
-test('hides the splash screen after mounting', async () => {
+it('hides the splash screen after mounting', async () => {
   BootSplash.hide.mockClear();
 
   await renderAsync(<Root />);
@@ -60,7 +60,7 @@ test('hides the splash screen after mounting', async () => {
   expect(BootSplash.hide).toHaveBeenCalledTimes(1);
 });
 
-test('requests the manifest from the local pack server in a debug build', async () => {
+it('requests the manifest from the local pack server in a debug build', async () => {
   const {downloadFile} = jest.requireMock('@dr.pogodin/react-native-fs');
   downloadFile.mockReturnValue({
     jobId: 1,

@@ -14,14 +14,14 @@ function readText(path) {
   return readFileSync(path, 'utf8');
 }
 
-test.each([
+it.each([
   `${ANDROID_DIRECTORY}/java/app/cabinatlas/MainActivity.kt`,
   'ios/CabinAtlas/SceneDelegate.swift',
 ])('%s starts the registered component', path => {
   expect(readText(path)).toContain(`"${appName}"`);
 });
 
-test('both projects have the version of package.json', () => {
+it('both projects have the version of package.json', () => {
   expect(readText('android/app/build.gradle')).toContain(
     `versionName "${version}"`,
   );
@@ -30,7 +30,7 @@ test('both projects have the version of package.json', () => {
   ).toEqual([version, version]);
 });
 
-test.each(Object.values(fonts))('iOS bundles and registers %s', font => {
+it.each(Object.values(fonts))('iOS bundles and registers %s', font => {
   expect(readText(XCODE_PROJECT_PATH)).toContain(
     `${font}.ttf in Resources */,`,
   );
@@ -39,7 +39,7 @@ test.each(Object.values(fonts))('iOS bundles and registers %s', font => {
   );
 });
 
-test.each(['backup_rules', 'data_extraction_rules'])(
+it.each(['backup_rules', 'data_extraction_rules'])(
   '%s.xml excludes the pack directory',
   name => {
     expect(readText(`${ANDROID_DIRECTORY}/res/xml/${name}.xml`)).toContain(
@@ -48,7 +48,7 @@ test.each(['backup_rules', 'data_extraction_rules'])(
   },
 );
 
-test('Android requests only the permissions that the app needs', () => {
+it('Android requests only the permissions that the app needs', () => {
   const manifest = readText(`${ANDROID_DIRECTORY}/AndroidManifest.xml`);
 
   expect(manifest.match(/(?<="android\.permission\.)\w+(?=" \/>)/g)).toEqual([

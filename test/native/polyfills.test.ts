@@ -41,7 +41,7 @@ beforeAll(() => {
   jest.requireActual('@/polyfills');
 });
 
-test('decodes a compressed tile with a non-ASCII label', async () => {
+it('decodes a compressed tile with a non-ASCII label', async () => {
   const {PackReader} = jest.requireActual('@/features/map/pack/PackReader');
   const reader = new PackReader(fileStore, 'pack');
 
@@ -50,13 +50,13 @@ test('decodes a compressed tile with a non-ASCII label', async () => {
   expect(tile.labels.map(label => label.name)).toEqual([RIVER.name]);
 });
 
-test('creates distinct ids', () => {
+it('creates distinct ids', () => {
   const {createId} = jest.requireActual('@/utils/createId');
 
   expect(createId()).not.toBe(createId());
 });
 
-test('verifies a PIN against its hash', () => {
+it('verifies a PIN against its hash', () => {
   const {createPinHash, verifyPin} = jest.requireActual(
     '@/features/pin/pinHash',
   );
@@ -66,7 +66,7 @@ test('verifies a PIN against its hash', () => {
   expect(verifyPin('2469', pinHash)).toBe(false);
 });
 
-test.each([
+it.each([
   [1, 'Try again in 1 second.'],
   [2, 'Try again in 2 seconds.'],
 ])('selects the plural form for count=%d', (count, expected) => {

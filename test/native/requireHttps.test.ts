@@ -32,11 +32,11 @@ function runBuildPhase(configuration, envFileText) {
   });
 }
 
-test('a debug build needs no .env.production', () => {
+it('a debug build needs no .env.production', () => {
   expect(runBuildPhase('Debug', null)).toMatchObject({status: 0, stdout: ''});
 });
 
-test.each([
+it.each([
   null,
   'PACK_BASE_URL=',
   'PACK_BASE_URL=https://',
@@ -49,7 +49,7 @@ test.each([
   });
 });
 
-test.each([
+it.each([
   'PACK_BASE_URL=https://packs.example',
   'export PACK_BASE_URL = "https://packs.example"',
 ])('a release build accepts %p and disables cleartext HTTP', envFileText => {

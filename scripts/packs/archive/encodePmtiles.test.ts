@@ -23,7 +23,7 @@ async function readTileText(reader, tileId) {
   return Buffer.from(data).toString();
 }
 
-test('the pmtiles reader finds every tile across several leaf directories', async () => {
+it('the pmtiles reader finds every tile across several leaf directories', async () => {
   const tiles = Array.from({length: 1500}, (_, index) => [
     3 * (1500 - index),
     `tile ${index % 700}`,
@@ -37,7 +37,7 @@ test('the pmtiles reader finds every tile across several leaf directories', asyn
   expect(texts).toEqual(tiles.map(([, text]) => text));
 });
 
-test('a tile that was not written is absent', async () => {
+it('a tile that was not written is absent', async () => {
   expect(
     await openArchive([
       [0, 'a'],
@@ -46,7 +46,7 @@ test('a tile that was not written is absent', async () => {
   ).toBeUndefined();
 });
 
-test('stores identical tiles once', async () => {
+it('stores identical tiles once', async () => {
   const header = await openArchive([
     [1, 'sea'],
     [2, 'land'],
@@ -56,7 +56,7 @@ test('stores identical tiles once', async () => {
   expect(header).toMatchObject({numAddressedTiles: 3, numTileContents: 2});
 });
 
-test('the header states the tile type, zoom range and bounds', async () => {
+it('the header states the tile type, zoom range and bounds', async () => {
   const header = await openArchive([
     [0, 'a'],
     [zxyToTileId(8, 1, 1), 'b'],
@@ -74,12 +74,12 @@ test('the header states the tile type, zoom range and bounds', async () => {
   });
 });
 
-test('widens bounds that cross the antimeridian to all longitudes', async () => {
+it('widens bounds that cross the antimeridian to all longitudes', async () => {
   expect(
     await openArchive([[0, 'a']], [172, 5, -50, 75]).getHeader(),
   ).toMatchObject({minLon: -180, maxLon: 180});
 });
 
-test('stores the metadata', async () => {
+it('stores the metadata', async () => {
   expect(await openArchive([[0, 'a']]).getMetadata()).toEqual({name: 'Test'});
 });

@@ -16,7 +16,7 @@ function publishText(regionId, text) {
   return publishPack(getPath(), regionId, Buffer.from(text));
 }
 
-test('hashes each chunk, including the short last one', async () => {
+it('hashes each chunk, including the short last one', async () => {
   const chunks = ['a'.repeat(PACK_CHUNK_SIZE_BYTES), 'b'];
 
   const {chunkHashes} = await publishText('europe', chunks.join(''));
@@ -26,7 +26,7 @@ test('hashes each chunk, including the short last one', async () => {
   );
 });
 
-test('changed content gets a new version', async () => {
+it('changed content gets a new version', async () => {
   const original = await publishText('europe', 'a');
 
   const changed = await publishText('europe', 'b');
@@ -34,7 +34,7 @@ test('changed content gets a new version', async () => {
   expect(changed.version).not.toBe(original.version);
 });
 
-test('restored content gets its original version', async () => {
+it('restored content gets its original version', async () => {
   const original = await publishText('europe', 'a');
   await publishText('europe', 'b');
 
@@ -43,7 +43,7 @@ test('restored content gets its original version', async () => {
   expect(restored.version).toBe(original.version);
 });
 
-test('keeps the manifest entries of other regions', async () => {
+it('keeps the manifest entries of other regions', async () => {
   await publishText('europe', 'old');
   const asia = await publishText('asia', 'a');
   const europe = await publishText('europe', 'new');
@@ -51,7 +51,7 @@ test('keeps the manifest entries of other regions', async () => {
   expect(await readPackEntries(getPath())).toEqual([asia, europe]);
 });
 
-test('removes a superseded pack', async () => {
+it('removes a superseded pack', async () => {
   await publishText('europe', 'old');
 
   const {fileName} = await publishText('europe', 'new');
@@ -59,7 +59,7 @@ test('removes a superseded pack', async () => {
   expect(readdirSync(getPath())).toEqual([fileName, 'manifest.json']);
 });
 
-test('removes the partial files of an interrupted build', async () => {
+it('removes the partial files of an interrupted build', async () => {
   writeFile('world-0123abcd.pmtiles.partial', '');
   writeFile('manifest.json.partial', '');
 
@@ -68,7 +68,7 @@ test('removes the partial files of an interrupted build', async () => {
   expect(readdirSync(getPath())).toEqual([fileName, 'manifest.json']);
 });
 
-test('keeps files that the builder did not write', async () => {
+it('keeps files that the builder did not write', async () => {
   writeFile('europe-backup.pmtiles', '');
 
   await publishText('europe', 'a');
@@ -76,13 +76,13 @@ test('keeps files that the builder did not write', async () => {
   expect(readdirSync(getPath())).toContain('europe-backup.pmtiles');
 });
 
-test('names the path of a corrupt manifest', async () => {
+it('names the path of a corrupt manifest', async () => {
   const filePath = writeFile('manifest.json', '{"packs": 1}');
 
   await expect(prepareOutputDirectory(getPath())).rejects.toThrow(filePath);
 });
 
-test('names an output directory that is a file', async () => {
+it('names an output directory that is a file', async () => {
   const filePath = writeFile('packs', '');
 
   await expect(prepareOutputDirectory(filePath)).rejects.toThrow(

@@ -3,14 +3,14 @@ import {calculateSignedArea, createRectangleRing, reversePath} from './path';
 
 const BOUNDS = {minX: 0, minY: 0, maxX: 10, maxY: 10};
 
-test('splits a line that leaves the bounds and returns', () => {
+it('splits a line that leaves the bounds and returns', () => {
   expect(clipPaths([[5, 2, 15, 2, 15, 8, 5, 8]], 'line', BOUNDS)).toEqual([
     [5, 2, 10, 2],
     [10, 8, 5, 8],
   ]);
 });
 
-test('a ring around the bounds becomes the bounds', () => {
+it('a ring around the bounds becomes the bounds', () => {
   const ring = createRectangleRing({minX: -5, minY: -5, maxX: 15, maxY: 15});
 
   expect(clipPaths([ring], 'polygon', BOUNDS).map(calculateSignedArea)).toEqual(
@@ -18,7 +18,7 @@ test('a ring around the bounds becomes the bounds', () => {
   );
 });
 
-test('a clipped hole is still a hole', () => {
+it('a clipped hole is still a hole', () => {
   const hole = reversePath(
     createRectangleRing({minX: 5, minY: 5, maxX: 15, maxY: 15}),
   );
@@ -28,7 +28,7 @@ test('a clipped hole is still a hole', () => {
   );
 });
 
-test('drops a ring that wraps around a corner without entering the bounds', () => {
+it('drops a ring that wraps around a corner without entering the bounds', () => {
   const ring = [-5, -5, 5, -5, 5, -2, -2, -2, -2, 5, -5, 5, -5, -5];
 
   expect(clipPaths([ring], 'polygon', BOUNDS)).toEqual([]);

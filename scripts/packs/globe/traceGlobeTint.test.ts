@@ -36,7 +36,7 @@ function filterContainedPoints(rings, points) {
   );
 }
 
-test('d3-geo fills a tint but neither its hole nor the rest of the sphere', () => {
+it('d3-geo fills a tint but neither its hole nor the rest of the sphere', () => {
   const rings = traceCell(
     {lat: 15, lon: 0},
     ({lat, lon}) => Math.hypot(lat - 7, lon - 7) - 3,
@@ -51,7 +51,7 @@ test('d3-geo fills a tint but neither its hole nor the rest of the sphere', () =
   ).toEqual([[1, 1]]);
 });
 
-test.each([
+it.each([
   [90, 89.9],
   [-75, -89.9],
 ])('the cell below %d° reaches latitude %d°', (north, lat) => {
@@ -65,7 +65,7 @@ test.each([
   ).toEqual([[172, lat]]);
 });
 
-test('coarsens a detailed cell until it fits the vertex limit', () => {
+it('coarsens a detailed cell until it fits the vertex limit', () => {
   const rings = traceCell(
     {lat: 15, lon: 0},
     ({lat, lon}) => Math.sin(6 * lat) * Math.sin(6 * lon) + 0.3,

@@ -22,27 +22,27 @@ function listZooms(labels, name) {
     .map(([tileId]) => tileIdToZxy(tileId)[0]);
 }
 
-test('stores a label in one tile of each zoom from its minimum', () => {
+it('stores a label in one tile of each zoom from its minimum', () => {
   expect(listZooms([createLabel('A')], 'A')).toEqual([5, 6, 7, 8]);
 });
 
-test('stores an island one zoom early', () => {
+it('stores an island one zoom early', () => {
   const island = createLabel('A', {details: {kind: 'island'}});
 
   expect(listZooms([island], 'A')[0]).toBe(4);
 });
 
-test('omits a label above its maximum zoom', () => {
+it('omits a label above its maximum zoom', () => {
   expect(listZooms([createLabel('A', {maxTileZoom: 6})], 'A')).toEqual([5, 6]);
 });
 
-test('stores a polar label in the last zoom that its latitude has', () => {
+it('stores a polar label in the last zoom that its latitude has', () => {
   expect(listZooms([createLabel('A', {lat: 78, minZoom: 8})], 'A')).toContain(
     7,
   );
 });
 
-test('drops the less important of two adjacent labels of one kind', () => {
+it('drops the less important of two adjacent labels of one kind', () => {
   expect(
     listZooms(
       [createLabel('Minor', {minZoom: 7}), createLabel('Major')],
@@ -51,7 +51,7 @@ test('drops the less important of two adjacent labels of one kind', () => {
   ).toEqual([]);
 });
 
-test('keeps adjacent labels of different kinds', () => {
+it('keeps adjacent labels of different kinds', () => {
   const labels = [
     createLabel('Major'),
     createLabel('Minor', {minZoom: 7, details: {kind: 'range'}}),
@@ -60,7 +60,7 @@ test('keeps adjacent labels of different kinds', () => {
   expect(listZooms(labels, 'Minor')).toEqual([7, 8]);
 });
 
-test('keeps a remote village in a tile that larger towns fill', () => {
+it('keeps a remote village in a tile that larger towns fill', () => {
   const details = {kind: 'city'};
   const towns = cross(
     range(45.1, 45.85, 0.05),
@@ -72,7 +72,7 @@ test('keeps a remote village in a tile that larger towns fill', () => {
   expect(listZooms([...towns, village], 'Village')).toEqual([8]);
 });
 
-test('stores the anchors of one area as one feature', () => {
+it('stores the anchors of one area as one feature', () => {
   const anchors = rankLabels([createLabel('A'), createLabel('A', {lon: 60})]);
 
   const {features} = buildLabelLayers([], () => anchors).get(0);

@@ -1,13 +1,10 @@
 import {normalizeLabelName} from './normalizeLabelName';
 
-test.each(['Łódź', 'São Paulo', 'Timișoara'])(
-  'keeps the accents of %s',
-  name => {
-    expect(normalizeLabelName(name)).toBe(name);
-  },
-);
+it.each(['Łódź', 'São Paulo', 'Timișoara'])('keeps the accents of %s', name => {
+  expect(normalizeLabelName(name)).toBe(name);
+});
 
-test.each([
+it.each([
   ['Ḩamāh', 'Hamah'],
   ['Hà Nội', 'Ha Noi'],
   ['Gəncə', 'Ganca'],
@@ -15,6 +12,6 @@ test.each([
   expect(normalizeLabelName(name)).toBe(expected);
 });
 
-test.each(['Москва', '東京', ' '])('returns null for "%s"', name => {
+it.each(['Москва', '東京', ' '])('returns null for "%s"', name => {
   expect(normalizeLabelName(name)).toBeNull();
 });

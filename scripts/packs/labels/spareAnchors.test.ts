@@ -11,13 +11,13 @@ const SQUARE = {
 };
 const findArea = createAreaLookup([SQUARE]);
 
-test('spreads the anchors to just inside the borders', () => {
+it('spreads the anchors to just inside the borders', () => {
   const [west, east] = extent(listSpareAnchors(findArea, 5), ({lon}) => lon);
 
   expect([Math.floor(west), Math.ceil(east)]).toEqual([10, 30]);
 });
 
-test('ranks every spare anchor after the main one', () => {
+it('ranks every spare anchor after the main one', () => {
   const anchors = listSpareAnchors(findArea, 5);
 
   expect(min(anchors, ({properties}) => properties.rank)).toBeGreaterThan(
@@ -25,11 +25,11 @@ test('ranks every spare anchor after the main one', () => {
   );
 });
 
-test('has no anchor at a zoom where the name does not fit', () => {
+it('has no anchor at a zoom where the name does not fit', () => {
   expect(listSpareAnchors(findArea, 0)).toEqual([]);
 });
 
-test('centres an anchor on an area that is narrower than its name', () => {
+it('centres an anchor on an area that is narrower than its name', () => {
   const findNarrowArea = createAreaLookup([
     {...SQUARE, label: {...SQUARE.label, name: 'Turkmenistan'}},
   ]);

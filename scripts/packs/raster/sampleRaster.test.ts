@@ -1,7 +1,7 @@
 import {createWorldRaster} from '../../../test/packs/createIslandSources';
 import {sampleRaster} from './sampleRaster';
 
-test('interpolates every channel at the requested positions', () => {
+it('interpolates every channel at the requested positions', () => {
   const raster = createWorldRaster(({lat, lon}) => [
     10 * (lon + 180),
     10 * (lat + 90),
@@ -15,7 +15,7 @@ test('interpolates every channel at the requested positions', () => {
   ]);
 });
 
-test('blends the two sides of the antimeridian', () => {
+it('blends the two sides of the antimeridian', () => {
   const raster = createWorldRaster(({lon}) => [lon < 0 ? 100 : 200]);
 
   const [samples] = sampleRaster(raster, {lons: [180, 180.1], lats: [0, -0.1]});
@@ -23,7 +23,7 @@ test('blends the two sides of the antimeridian', () => {
   expect(samples[0]).toBeCloseTo(150);
 });
 
-test('is 0 outside a regional raster', () => {
+it('is 0 outside a regional raster', () => {
   const raster = {
     ...createWorldRaster(() => [100]),
     cellWidthDeg: 0.01,

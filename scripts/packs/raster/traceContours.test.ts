@@ -11,10 +11,10 @@ function traceRingAreas(borderValue, centerValue) {
   );
 }
 
-test('surrounds a summit with one clockwise ring per interval', () => {
+it('surrounds a summit with one clockwise ring per interval', () => {
   expect(traceRingAreas(0, 20)).toEqual({1: [1.125], 2: [0.125]});
 });
 
-test('surrounds a pit with a counterclockwise ring', () => {
+it('surrounds a pit with a counterclockwise ring', () => {
   expect(traceRingAreas(10, 0)).toEqual({1: [-0.5]});
 });

@@ -31,36 +31,36 @@ function getChannel({values}, channel) {
     .map(value => value / PATCH_VALUE_SCALE);
 }
 
-test('converts metres to root metres', async () => {
+it('converts metres to root metres', async () => {
   expect(getChannel(await readGeoTiff([100, 400, 900, 2500]), 0)).toEqual([
     10, 20, 30, 50,
   ]);
 });
 
-test('clamps land below sea level to 0', async () => {
+it('clamps land below sea level to 0', async () => {
   expect(getChannel(await readGeoTiff([100, 100, 100, -28]), 0)).toEqual([
     10, 10, 10, 0,
   ]);
 });
 
-test('reads the north-west corner', async () => {
+it('reads the north-west corner', async () => {
   expect(await readGeoTiff([1, 1, 1, 1])).toMatchObject({west: 11, north: 48});
 });
 
-test('reads the cell size', async () => {
+it('reads the cell size', async () => {
   expect(await readGeoTiff([1, 1, 1, 1])).toMatchObject({
     cellWidthDeg: 0.5,
     cellHeightDeg: 0.25,
   });
 });
 
-test('moves a PixelIsPoint grid by half a cell', async () => {
+it('moves a PixelIsPoint grid by half a cell', async () => {
   expect(
     await readGeoTiff([1, 1, 1, 1], {GTRasterTypeGeoKey: 2}),
   ).toMatchObject({west: 10.75, north: 48.125});
 });
 
-test('turns a south-up grid north-up', async () => {
+it('turns a south-up grid north-up', async () => {
   const patch = await readGeoTiff([1, 4, 9, 16], {
     ModelPixelScale: [0.5, -0.25, 0],
   });
@@ -68,7 +68,7 @@ test('turns a south-up grid north-up', async () => {
   expect([patch.north, getChannel(patch, 0)]).toEqual([48.5, [3, 4, 1, 2]]);
 });
 
-test('no-data cells have no coverage', async () => {
+it('no-data cells have no coverage', async () => {
   expect(
     getChannel(
       await readGeoTiff([100, -32768, NaN, -999], {GDAL_NODATA: '-999'}),
@@ -77,13 +77,13 @@ test('no-data cells have no coverage', async () => {
   ).toEqual([1, 0, 0, 0]);
 });
 
-test('names the coordinate system of a projected file', async () => {
+it('names the coordinate system of a projected file', async () => {
   await expect(
     readGeoTiff([1, 1, 1, 1], {ProjectedCSTypeGeoKey: 3857}),
   ).rejects.toThrow('expected EPSG:4326, found EPSG:3857');
 });
 
-test('rejects a truncated file', async () => {
+it('rejects a truncated file', async () => {
   const filePath = writeFile(
     'dem.tif',
     encodeGeoTiff([1, 4, 9, 16]).subarray(0, -8),
@@ -92,7 +92,7 @@ test('rejects a truncated file', async () => {
   await expect(readElevationFile(filePath)).rejects.toThrow('truncated');
 });
 
-test('names the option and the path of a file that is not a GeoTIFF', async () => {
+it('names the option and the path of a file that is not a GeoTIFF', async () => {
   const filePath = writeFile('dem.tif', 'text');
 
   await expect(readElevationFile(filePath)).rejects.toThrow(

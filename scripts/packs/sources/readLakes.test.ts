@@ -4,7 +4,7 @@ import {readLakes} from './readLakes';
 
 const lakes = readLakes();
 
-test.each([
+it.each([
   ['the Venetian Lagoon', [12.3, 45.38]],
   ['Sydney Harbour', [151.255, -33.85]],
 ])('has one outline of %s', (_name, position) => {

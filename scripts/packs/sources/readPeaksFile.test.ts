@@ -17,7 +17,7 @@ function readFeatures(features, prefix = '') {
   );
 }
 
-test.each([
+it.each([
   {name: 'Mönch', meters: 4107},
   {name: 'Mönch', ele: '4107'},
   {name: 'Mönch', ele: '4106,9 m'},
@@ -28,7 +28,7 @@ test.each([
   ]);
 });
 
-test('reads a file with a byte order mark', async () => {
+it('reads a file with a byte order mark', async () => {
   const {peaks} = await readFeatures(
     [createFeature({name: 'Mönch', meters: 4107})],
     '\uFEFF',
@@ -37,7 +37,7 @@ test('reads a file with a byte order mark', async () => {
   expect(peaks).toEqual([EXPECTED_PEAK]);
 });
 
-test('counts the features that have no drawable name or no height', async () => {
+it('counts the features that have no drawable name or no height', async () => {
   const propertySets = [
     {name: 'Mönch', meters: 4107},
     {name: '富士山', meters: 3776},
@@ -52,7 +52,7 @@ test('counts the features that have no drawable name or no height', async () => 
   expect(skippedCount).toBe(3);
 });
 
-test.each(['4.107', '4,107', 13474])(
+it.each(['4.107', '4,107', 13474])(
   'names the feature whose height is %j',
   async meters => {
     await expect(
@@ -61,7 +61,7 @@ test.each(['4.107', '4,107', 13474])(
   },
 );
 
-test('names the feature whose coordinates are not degrees', async () => {
+it('names the feature whose coordinates are not degrees', async () => {
   const feature = createFeature(
     {name: 'Mönch', meters: 4107},
     [2642800, 1156400],
@@ -72,13 +72,13 @@ test('names the feature whose coordinates are not degrees', async () => {
   );
 });
 
-test('rejects a file without one usable peak', async () => {
+it('rejects a file without one usable peak', async () => {
   await expect(readFeatures([createFeature({title: 'Mönch'})])).rejects.toThrow(
     'no feature has',
   );
 });
 
-test('names the option and the path of a missing file', async () => {
+it('names the option and the path of a missing file', async () => {
   const filePath = getPath('missing.geojson');
 
   await expect(readPeaksFile(filePath)).rejects.toThrow(

@@ -14,7 +14,7 @@ function listContours(zoom) {
   return buildContourLayer(SLOPE, zoom).features[0].paths;
 }
 
-test('every contour has the higher ground on its right', () => {
+it('every contour has the higher ground on its right', () => {
   const directions = listContours(8).map(path =>
     path.at(-1) < path[1] ? 'north' : 'south',
   );
@@ -22,6 +22,6 @@ test('every contour has the higher ground on its right', () => {
   expect(new Set(directions)).toEqual(new Set(['north']));
 });
 
-test('an overview has fewer contours than the maximum zoom', () => {
+it('an overview has fewer contours than the maximum zoom', () => {
   expect(listContours(7).length).toBeLessThan(listContours(8).length);
 });

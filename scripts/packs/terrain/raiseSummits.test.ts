@@ -13,10 +13,10 @@ function raiseProfile(elevationM) {
   return [...heights].map(height => Math.round(height ** 2));
 }
 
-test('raises the ground to the height of a peak, only around it', () => {
+it('raises the ground to the height of a peak, only around it', () => {
   expect(raiseProfile(3600)).toEqual([2500, 3600, 2500]);
 });
 
-test('does not lower the ground to a peak below it', () => {
+it('does not lower the ground to a peak below it', () => {
   expect(raiseProfile(2000)).toEqual([2500, 2500, 2500]);
 });

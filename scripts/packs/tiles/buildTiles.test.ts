@@ -63,18 +63,18 @@ async function readMiddleRowPixel(layer, widthFraction) {
   return {red, green, blue, alpha};
 }
 
-test('an open-ocean tile has only water layers', async () => {
+it('an open-ocean tile has only water layers', async () => {
   expect(Object.keys(await buildLayers(OPEN_OCEAN))).toEqual([
     'ocean',
     expect.stringMatching(/^depth/),
   ]);
 });
 
-test('an inland tile has no ocean', async () => {
+it('an inland tile has no ocean', async () => {
   expect(await buildLayers(SUMMIT)).not.toHaveProperty('ocean');
 });
 
-test('land is a hole in the ocean that ends at the coast', async () => {
+it('land is a hole in the ocean that ends at the coast', async () => {
   const [{x, y, zoom}] = listTileAddresses([20, 15, 20, 15], 8);
   const {ocean} = await buildLayers(EAST_COAST);
 
@@ -83,7 +83,7 @@ test('land is a hole in the ocean that ends at the coast', async () => {
   expect(Math.max(...hole.map(([lon]) => lon))).toBeCloseTo(EAST_COAST.lon, 3);
 });
 
-test.each([
+it.each([
   ['transparent on land', 0.54, 0],
   ['opaque offshore', 0.6, 255],
 ])('the seabed image is %s', async (_name, widthFraction, expectedAlpha) => {
@@ -94,13 +94,13 @@ test.each([
   );
 });
 
-test('every layer of a coastal tile has a paint rule', async () => {
+it('every layer of a coastal tile has a paint rule', async () => {
   expect(PAINT_RULES.map(({layer}) => layer)).toEqual(
     expect.arrayContaining(Object.keys(await buildLayers(EAST_COAST))),
   );
 });
 
-test.each(['contours', 'majorRoads'])(
+it.each(['contours', 'majorRoads'])(
   'adds %s only at close zoom',
   async layerName => {
     expect(Object.keys(await buildLayers(SUMMIT, {zoom: 8}))).toContain(
@@ -112,7 +112,7 @@ test.each(['contours', 'majorRoads'])(
   },
 );
 
-test('no depth band reaches the land', async () => {
+it('no depth band reaches the land', async () => {
   const {ocean, ...layers} = await buildLayers(EAST_COAST);
   const [, land] = ocean.feature(0).loadGeometry();
 
@@ -121,7 +121,7 @@ test('no depth band reaches the land', async () => {
   expect(bandWest).toBeGreaterThan(Math.max(...land.map(({x}) => x)));
 });
 
-test('an elevation file above the snow line turns the green summit white', async () => {
+it('an elevation file above the snow line turns the green summit white', async () => {
   const builtIn = await buildLayers(SUMMIT);
   const patched = await buildLayers(SUMMIT, {elevationPatch: PLATEAU_PATCH});
 
@@ -131,7 +131,7 @@ test('an elevation file above the snow line turns the green summit white', async
   );
 });
 
-test('an elevation file does not change the relief outside its coverage', async () => {
+it('an elevation file does not change the relief outside its coverage', async () => {
   const builtIn = await buildLayers(EAST_COAST);
   const patched = await buildLayers(EAST_COAST, {
     elevationPatch: PLATEAU_PATCH,
@@ -140,7 +140,7 @@ test('an elevation file does not change the relief outside its coverage', async 
   expect(getImageUri(patched.relief)).toBe(getImageUri(builtIn.relief));
 });
 
-test('stores labels with their properties', async () => {
+it('stores labels with their properties', async () => {
   const properties = {name: 'Zürich', rank: -3, minZoom: 4.5, isCapital: false};
   const pointLayers = encodeLayers([
     {

@@ -11,7 +11,7 @@ function hasCloseTile(regionId, lat, lon) {
   );
 }
 
-test('a regional pack has the whole world at low zoom', () => {
+it('a regional pack has the whole world at low zoom', () => {
   const tiles = listTiles(REGION_COVERAGE.europe).filter(
     ({zoom}) => zoom === MAX_WORLDWIDE_ZOOM,
   );
@@ -19,7 +19,7 @@ test('a regional pack has the whole world at low zoom', () => {
   expect(tiles).toHaveLength(4 ** MAX_WORLDWIDE_ZOOM);
 });
 
-test.each([
+it.each([
   ['north_america', 'Honolulu', 21.3, -157.9],
   ['north_america', 'Panama City', 9, -79.5],
   ['north_america', 'Barbados', 13.1, -59.5],
@@ -34,6 +34,6 @@ test.each([
   expect(hasCloseTile(regionId, lat, lon)).toBe(true);
 });
 
-test('a regional pack has no detail outside its coverage', () => {
+it('a regional pack has no detail outside its coverage', () => {
   expect(hasCloseTile('north_america', 51.5, 0)).toBe(false);
 });

@@ -65,25 +65,25 @@ async function renderMap(overrides) {
   return {readBytes};
 }
 
-test('shows the origin before the first fix', async () => {
+it('shows the origin before the first fix', async () => {
   await renderMap();
 
   expect(screen.getByText('Evolène')).toBeOnTheScreen();
 });
 
-test('shows the scale in the chosen unit', async () => {
+it('shows the scale in the chosen unit', async () => {
   await renderMap({units: {...DEFAULT_SETTINGS.units, distanceUnit: 'km'}});
 
   expect(screen.getByText('10 km')).toBeOnTheScreen();
 });
 
-test('reads no tile while it is inactive', async () => {
+it('reads no tile while it is inactive', async () => {
   const {readBytes} = await renderMap({isActive: false});
 
   expect(readBytes).not.toHaveBeenCalled();
 });
 
-test('keeps the previous scene while the tiles after a jump load', async () => {
+it('keeps the previous scene while the tiles after a jump load', async () => {
   const {readBytes} = await renderMap();
   readBytes.mockReturnValue(new Promise(() => {}));
 
@@ -93,7 +93,7 @@ test('keeps the previous scene while the tiles after a jump load', async () => {
   expect(listMapTexts()).toContain('Sion');
 });
 
-test('ends at the latest of several jumps during one load', async () => {
+it('ends at the latest of several jumps during one load', async () => {
   await renderMap();
   const position = {lat: 45, lon: 9};
 
@@ -115,11 +115,11 @@ describe('after a rotation', () => {
     });
   });
 
-  test('shows no label on the enlarged previous tiles', () => {
+  it('shows no label on the enlarged previous tiles', () => {
     expect(listMapTexts()).toEqual([]);
   });
 
-  test('shows the labels once the new tiles have loaded', async () => {
+  it('shows the labels once the new tiles have loaded', async () => {
     await advanceTime(TILE_LOAD_DURATION_MS);
 
     expect(listMapTexts()).toContain('Sion');

@@ -48,15 +48,15 @@ describe('the globe just after an orientation change', () => {
     });
   });
 
-  test('drops the scene of the previous orientation', () => {
+  it('drops the scene of the previous orientation', () => {
     expect(listMapTexts()).not.toContain('GREENLAND');
   });
 
-  test('shows the route while the new scene loads', () => {
+  it('shows the route while the new scene loads', () => {
     expect(screen.getByText('London')).toBeVisible();
   });
 
-  test('shows the new scene once it has loaded', async () => {
+  it('shows the new scene once it has loaded', async () => {
     await advanceTime(TILE_LOAD_DURATION_MS);
 
     expect(listMapTexts()).toContain('GREENLAND');

@@ -7,7 +7,7 @@ import {
 } from '../../../test/factories/overlays';
 
 describe('the dotted course', () => {
-  test('keeps its dot positions as the aircraft flies along it', () => {
+  it('keeps its dot positions as the aircraft flies along it', () => {
     const [, position] = sampleGreatCircle(
       OVERLAY_INPUT.origin,
       OVERLAY_INPUT.destination,
@@ -22,7 +22,7 @@ describe('the dotted course', () => {
     );
   });
 
-  test('is absent from a past flight', () => {
+  it('is absent from a past flight', () => {
     expect(
       layOutOverlay({trail: [OVERLAY_INPUT.origin, getPosition(500, 300)]})
         .courseDots,
@@ -36,13 +36,13 @@ describe('the trail', () => {
       .trailTiles.map(tile => tile.shapes[0].data)
       .join('');
 
-  test('starts at the origin when take-off was recorded just past it', () => {
+  it('starts at the origin when take-off was recorded just past it', () => {
     const trail = [getPosition(320, 160), getPosition(500, 300)];
 
     expect(getPathData(trail)).toContain('M300.0 150.0L320.0 160.0');
   });
 
-  test('is not joined to the origin when the first fix came en route', () => {
+  it('is not joined to the origin when the first fix came en route', () => {
     const trail = [getPosition(500, 300), getPosition(600, 400)];
 
     expect(getPathData(trail)).not.toContain('300.0 150.0');

@@ -7,7 +7,7 @@ const TILE = {
   viewBox: {x: 808, y: -24, width: 2256, height: 2256},
 };
 
-test('puts every edge of a tile on a physical pixel', () => {
+it('puts every edge of a tile on a physical pixel', () => {
   const {bounds} = snapTileToPixels(TILE, PIXEL_RATIO);
 
   expect(Object.values(bounds).map(lengthPt => lengthPt * PIXEL_RATIO)).toEqual(
@@ -15,7 +15,7 @@ test('puts every edge of a tile on a physical pixel', () => {
   );
 });
 
-test('does not move or scale the drawing', () => {
+it('does not move or scale the drawing', () => {
   const {bounds, viewBox} = snapTileToPixels(TILE, PIXEL_RATIO);
 
   expect(Object.values(viewBox)).toEqual(

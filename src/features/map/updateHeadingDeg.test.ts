@@ -14,7 +14,7 @@ function getNextHeadingDeg(previousDeg, trackDeg) {
   );
 }
 
-test.each([
+it.each([
   [350, 10, 370],
   [10, 350, -10],
 ])(
@@ -24,15 +24,15 @@ test.each([
   },
 );
 
-test('keeps the last heading while the track is unknown', () => {
+it('keeps the last heading while the track is unknown', () => {
   expect(getNextHeadingDeg(200, null)).toBe(200);
 });
 
-test('points at the destination before the first track', () => {
+it('points at the destination before the first track', () => {
   expect(getNextHeadingDeg(null, null)).toBeCloseTo(90);
 });
 
-test('keeps pointing up the screen after crossing the pole', () => {
+it('keeps pointing up the screen after crossing the pole', () => {
   const projection = createScreenProjection({lat: 89, lon: 0}, 20);
   const aircraft = {position: {lat: 89, lon: 180}, trackDeg: 180};
 

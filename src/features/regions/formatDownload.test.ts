@@ -5,7 +5,7 @@ import {
   formatTimeLeft,
 } from './formatDownload';
 
-test.each([
+it.each([
   [0, '0 MB'],
   [1, '1 MB'],
   [48.2e6, '49 MB'],
@@ -14,7 +14,7 @@ test.each([
   expect(formatSize(bytes)).toBe(expected);
 });
 
-test.each([
+it.each([
   [1, '5 s left'],
   [42, '45 s left'],
   [58, '1 min left'],
@@ -27,7 +27,7 @@ test.each([
   expect(formatTimeLeft(download, 100)).toBe(expected);
 });
 
-test('shows different figures when free space is one byte short', () => {
+it('shows different figures when free space is one byte short', () => {
   const failure = {
     reason: 'insufficient_space',
     freeBytes: 1.06e9 - 1,
@@ -38,6 +38,6 @@ test('shows different figures when free space is one byte short', () => {
   );
 });
 
-test('omits the content hash from a version', () => {
+it('omits the content hash from a version', () => {
   expect(formatPackVersion('2027.1+70bc06df')).toBe('Version 2027.1');
 });

@@ -32,12 +32,12 @@ function getParseOutcome(bytes) {
 }
 
 describe('parseManifest', () => {
-  test('reads a file saved with a byte order mark and CRLF', () => {
+  it('reads a file saved with a byte order mark and CRLF', () => {
     const bytes = Buffer.from(`\uFEFF${encodeManifest()}\r\n`);
     expect(parseManifest(bytes).packs).toEqual([entry]);
   });
 
-  test.each([
+  it.each([
     '../europe.pmtiles',
     'a/../../europe.pmtiles',
     '/europe.pmtiles',
@@ -50,12 +50,12 @@ describe('parseManifest', () => {
     );
   });
 
-  test('rejects a pack with fewer hashes than chunks', () => {
+  it('rejects a pack with fewer hashes than chunks', () => {
     const bytes = encodeManifest({chunkHashes: entry.chunkHashes.slice(1)});
     expect(getParseOutcome(bytes)).toBe('invalid_manifest');
   });
 
-  test.each([
+  it.each([
     ['bytes', fc.uint8Array({maxLength: 2000})],
     ['JSON', fc.json().map(text => Buffer.from(text))],
     [
@@ -94,11 +94,11 @@ describe('fetchManifest', () => {
 
   afterEach(() => fixture.server.stop());
 
-  test('resolves to the published packs', async () => {
+  it('resolves to the published packs', async () => {
     expect((await fetchManifest(fixture.services)).packs).toEqual([entry]);
   });
 
-  test.each([
+  it.each([
     [
       'a captive portal',
       response => response.end('\n<!doctype html>'),

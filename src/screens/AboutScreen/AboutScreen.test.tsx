@@ -8,11 +8,11 @@ beforeEach(async () => {
   await pressButton('About');
 });
 
-test('shows the app version', () => {
+it('shows the app version', () => {
   expect(screen.getByText('Version 1.0.0')).toBeOnTheScreen();
 });
 
-test('credits the sources whose licence requires it', () => {
+it('credits the sources whose licence requires it', () => {
   for (const source of [
     '© OpenStreetMap contributors',
     'GeoNames',

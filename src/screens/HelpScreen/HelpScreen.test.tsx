@@ -21,14 +21,14 @@ async function requestCity(city) {
   await pressButton('Send request');
 }
 
-test('collapses an expanded topic when it is pressed', async () => {
+it('collapses an expanded topic when it is pressed', async () => {
   await openHelp();
   const topicBody = screen.getByText(/system maps app/);
   await pressButton('No signal in flight mode');
   expect(topicBody).not.toBeOnTheScreen();
 });
 
-test.each([
+it.each([
   ['ios', 'Guided Access'],
   ['android', 'Screen pinning'],
 ])(
@@ -45,7 +45,7 @@ test.each([
 describe('a city request', () => {
   beforeEach(openHelp);
 
-  test('opens the mail app', async () => {
+  it('opens the mail app', async () => {
     await requestCity(' São Paulo ');
     expect(services.sharing.composeMail).toHaveBeenCalledWith(
       'support@example.com',
@@ -55,7 +55,7 @@ describe('a city request', () => {
     expect(services.sharing.shareText).not.toHaveBeenCalled();
   });
 
-  test('is shared with the address when the device has no mail app', async () => {
+  it('is shared with the address when the device has no mail app', async () => {
     services.sharing.composeMail.mockRejectedValue(new Error('No mail app'));
     await requestCity('São Paulo');
     expect(services.sharing.shareText).toHaveBeenCalledWith(
@@ -64,13 +64,13 @@ describe('a city request', () => {
     );
   });
 
-  test('is shared when the build has no support address', async () => {
+  it('is shared when the build has no support address', async () => {
     services.config.supportEmail = null;
     await requestCity('São Paulo');
     expect(services.sharing.shareText).toHaveBeenCalledWith(SUBJECT, BODY);
   });
 
-  test('is refused without a city', async () => {
+  it('is refused without a city', async () => {
     await requestCity('  ');
     expect(screen.getByText('Enter the name of a city.')).toBeOnTheScreen();
     expect(services.sharing.composeMail).not.toHaveBeenCalled();

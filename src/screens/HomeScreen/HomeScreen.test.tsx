@@ -30,7 +30,7 @@ function rotateWindow() {
   });
 }
 
-test('shows the active region and the free storage', async () => {
+it('shows the active region and the free storage', async () => {
   seedInstalledRegion(services, {regionId: 'asia'});
   await renderApp(services);
   expect(
@@ -38,14 +38,14 @@ test('shows the active region and the free storage', async () => {
   ).toHaveTextContent(/^Asia/);
 });
 
-test('shows the date and route of the last flight', async () => {
+it('shows the date and route of the last flight', async () => {
   seedPastFlight(services);
   await renderApp(services);
   expect(screen.getByText('Last flight · 31 May')).toBeOnTheScreen();
   expect(screen.getByLabelText('London to Rome')).toBeOnTheScreen();
 });
 
-test('Fly return opens Flight Setup with the last route reversed', async () => {
+it('Fly return opens Flight Setup with the last route reversed', async () => {
   seedPastFlight(services);
   await renderApp(services);
   await pressButton('Fly return');
@@ -53,21 +53,21 @@ test('Fly return opens Flight Setup with the last route reversed', async () => {
   expect(queryButton(/^To\b/)).toHaveTextContent(/EGLF/);
 });
 
-test('keeps past flights reachable without a map', async () => {
+it('keeps past flights reachable without a map', async () => {
   seedPastFlight(services);
   await renderApp(services);
   expect(queryButton('Download a map')).toBeOnTheScreen();
   expect(queryButton('Flights')).toBeOnTheScreen();
 });
 
-test('asks for a download when the pack file is missing', async () => {
+it('asks for a download when the pack file is missing', async () => {
   services.fileStore.files.delete(seedInstalledRegion(services).filePath);
   await renderApp(services);
   expect(screen.getByText(/Map file damaged/)).toBeOnTheScreen();
   expect(queryButton('Download a map')).toBeOnTheScreen();
 });
 
-test.each([
+it.each([
   ['has Crew and Branding rows on a tablet', true, 2],
   ['has no Crew or Branding row on a phone', false, 0],
 ])('%s', async (_title, isTablet, expectedRowCount) => {
@@ -88,34 +88,34 @@ describe('with an active flight', () => {
     await pressButton('Leave display');
   });
 
-  test('offers no second flight', () => {
+  it('offers no second flight', () => {
     expect(queryButton(/Start Flight|Fly return/)).toBeNull();
   });
 
-  test('offers no second flight through Regions', async () => {
+  it('offers no second flight through Regions', async () => {
     await pressButton(/^Regions/);
     expect(queryButton('Continue without a map')).toBeNull();
   });
 
-  test('resumes the display', async () => {
+  it('resumes the display', async () => {
     await pressButton('Resume display');
     expect(getCurrentPageName()).toBe('Flight Info');
   });
 
-  test('keeps the flight when ending it is not confirmed', async () => {
+  it('keeps the flight when ending it is not confirmed', async () => {
     await pressButton('End flight');
     await pressButton('Keep flying');
     expect(queryButton('Resume display')).toBeOnTheScreen();
   });
 
-  test('keeps the confirmation open through a rotation', async () => {
+  it('keeps the confirmation open through a rotation', async () => {
     await pressButton('End flight');
     act(rotateWindow);
     act(rotateWindow);
     expect(queryButton('End now')).toBeOnTheScreen();
   });
 
-  test('ends the flight after confirmation', async () => {
+  it('ends the flight after confirmation', async () => {
     await pressButton('End flight');
     await pressButton('End now');
     expect(screen.getByText('Last flight · 1 June')).toBeOnTheScreen();

@@ -26,19 +26,19 @@ beforeEach(async () => {
 afterEach(() => server.stop());
 
 describe('a download', () => {
-  test('shows bytes and time left', async () => {
+  it('shows bytes and time left', async () => {
     await startStalledDownload(services, server);
     expect(getCard().getByText('5 MB of 10 MB')).toBeOnTheScreen();
     expect(getCard().getByText('5 s left')).toBeOnTheScreen();
   });
 
-  test('warns of a slow connection while a chunk is overdue', async () => {
+  it('warns of a slow connection while a chunk is overdue', async () => {
     await startStalledDownload(services, server);
     await advanceTime(15_000);
     expect(getCard().getByText('Slow connection…')).toBeOnTheScreen();
   });
 
-  test('keeps the screen awake until it completes', async () => {
+  it('keeps the screen awake until it completes', async () => {
     await startDownload(services);
     await findCardText('Installed');
     expect(services.screenControl.setKeepAwake.mock.calls).toEqual([
@@ -47,7 +47,7 @@ describe('a download', () => {
     ]);
   });
 
-  test('offers Start Flight when it completes', async () => {
+  it('offers Start Flight when it completes', async () => {
     await startDownload(services);
     await findCardText('Installed');
     expect(
@@ -55,14 +55,14 @@ describe('a download', () => {
     ).toBeOnTheScreen();
   });
 
-  test('can be cancelled and resumed', async () => {
+  it('can be cancelled and resumed', async () => {
     await startStalledDownload(services, server);
     await pressButton('Cancel Europe');
     await pressButton('Resume Europe');
     expect(await findCardText('Installed')).toBeOnTheScreen();
   });
 
-  test('can be retried after a refusal', async () => {
+  it('can be retried after a refusal', async () => {
     server.chunkFaults.set(1, response => response.writeHead(404).end());
     await startDownload(services);
     await findCardText(/error 404/);
@@ -71,7 +71,7 @@ describe('a download', () => {
     expect(await findCardText('Installed')).toBeOnTheScreen();
   });
 
-  test('reports a lost connection only on its card', async () => {
+  it('reports a lost connection only on its card', async () => {
     await startStalledDownload(services, server);
     disconnectServer(services);
     await restartApp(services);
@@ -81,7 +81,7 @@ describe('a download', () => {
     expect(screen.queryByText('Couldn’t check for maps')).toBeNull();
   });
 
-  test('continues after the user leaves the screen', async () => {
+  it('continues after the user leaves the screen', async () => {
     let sendChunk;
     server.chunkFaults.set(1, (response, chunk) => {
       sendChunk = () => response.writeHead(206).end(chunk);
@@ -95,13 +95,13 @@ describe('a download', () => {
     ).toBeOnTheScreen();
   });
 
-  test('shows its progress on Home', async () => {
+  it('shows its progress on Home', async () => {
     await startStalledDownload(services, server);
     await pressButton('Back');
     expect(screen.getByRole('progressbar')).toHaveAccessibilityValue({now: 41});
   });
 
-  test('replaces a request that never settled in the background', async () => {
+  it('replaces a request that never settled in the background', async () => {
     await startStalledDownload(services, server);
     await setAppState('background');
     await setAppState('active');

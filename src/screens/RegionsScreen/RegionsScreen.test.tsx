@@ -36,14 +36,14 @@ function getFirstCard() {
 }
 
 describe('the list', () => {
-  test('shows the size, version and state of a published region', async () => {
+  it('shows the size, version and state of a published region', async () => {
     await openRegions(services);
     expect(await findCardText('10 MB')).toBeOnTheScreen();
     expect(getCard().getByText('Version 1')).toBeOnTheScreen();
     expect(getCard().getByText('Not installed')).toBeOnTheScreen();
   });
 
-  test('picks up a newly published region without a restart', async () => {
+  it('picks up a newly published region without a restart', async () => {
     await openRegions(services);
     await findCardText('Not yet available', 'asia');
     server.publishPack('asia');
@@ -51,21 +51,21 @@ describe('the list', () => {
     expect(await findCardText('Download', 'asia')).toBeOnTheScreen();
   });
 
-  test('offers no download of a pack in a newer format', async () => {
+  it('offers no download of a pack in a newer format', async () => {
     server.publishPack('asia').entry.formatVersion = 2;
     await openRegions(services);
     await findCardText('Needs an app update', 'asia');
     expect(getCard('asia').queryByRole('button')).toBeNull();
   });
 
-  test('shows all four regions on a first run offline', async () => {
+  it('shows all four regions on a first run offline', async () => {
     disconnectServer(services);
     await openRegions(services);
     await waitForNetwork(() => screen.getByText(/can’t be reached/));
     expect(screen.getAllByText('Not installed')).toHaveLength(4);
   });
 
-  test('keeps the last known size while offline', async () => {
+  it('keeps the last known size while offline', async () => {
     await openRegions(services);
     await findCardText('10 MB');
     disconnectServer(services);
@@ -75,7 +75,7 @@ describe('the list', () => {
     expect(getCard().getByText('10 MB')).toBeOnTheScreen();
   });
 
-  test('reports an invalid manifest', async () => {
+  it('reports an invalid manifest', async () => {
     server.manifestFault = response => response.end('{}');
     await openRegions(services);
     expect(
@@ -83,7 +83,7 @@ describe('the list', () => {
     ).toBeOnTheScreen();
   });
 
-  test('fetches the manifest again on Try again', async () => {
+  it('fetches the manifest again on Try again', async () => {
     server.manifestFault = response => response.writeHead(500).end();
     await openRegions(services);
     await waitForNetwork(() => screen.getByText(/error 500/));
@@ -92,18 +92,18 @@ describe('the list', () => {
     expect(await findCardText('Download')).toBeOnTheScreen();
   });
 
-  test('puts an installed region first', async () => {
+  it('puts an installed region first', async () => {
     seedInstalledRegion(services, {regionId: 'asia'});
     await openRegions(services);
     expect(getFirstCard()).toHaveTextContent(/Asia/);
   });
 
-  test('keeps its order when a download starts', async () => {
+  it('keeps its order when a download starts', async () => {
     await startStalledDownload(services, server);
     expect(getFirstCard()).toHaveTextContent(/World/);
   });
 
-  test('leads to Flight Setup without a map', async () => {
+  it('leads to Flight Setup without a map', async () => {
     await openRegions(services);
     await pressButton('Continue without a map');
     expect(
@@ -113,7 +113,7 @@ describe('the list', () => {
 });
 
 describe('an installed region', () => {
-  test('is kept when its deletion is not confirmed', async () => {
+  it('is kept when its deletion is not confirmed', async () => {
     const {filePath} = seedInstalledRegion(services);
     await openRegions(services);
     await pressButton('Delete Europe');
@@ -121,7 +121,7 @@ describe('an installed region', () => {
     expect(services.fileStore.files.has(filePath)).toBe(true);
   });
 
-  test('is deleted after confirmation', async () => {
+  it('is deleted after confirmation', async () => {
     const {filePath} = seedInstalledRegion(services);
     await openRegions(services);
     await pressButton('Delete Europe');
@@ -130,7 +130,7 @@ describe('an installed region', () => {
     expect(services.fileStore.files.has(filePath)).toBe(false);
   });
 
-  test('stays active after it is chosen and the app restarts', async () => {
+  it('stays active after it is chosen and the app restarts', async () => {
     seedInstalledRegion(services);
     seedInstalledRegion(services, {regionId: 'asia'});
     await openRegions(services);
@@ -140,7 +140,7 @@ describe('an installed region', () => {
     expect(getCard('asia').getByText('In use')).toBeOnTheScreen();
   });
 
-  test('can be updated to a newly published version', async () => {
+  it('can be updated to a newly published version', async () => {
     seedInstalledRegion(services);
     server.publishPack('europe', '2');
     await openRegions(services);
@@ -150,13 +150,13 @@ describe('an installed region', () => {
     expect(getCard().getByText('Version 2')).toBeOnTheScreen();
   });
 
-  test('offers no download while it is up to date', async () => {
+  it('offers no download while it is up to date', async () => {
     await startDownload(services);
     await findCardText('Installed');
     expect(getCard().queryByText('Download')).toBeNull();
   });
 
-  test('with a truncated file is reported and can be downloaded again', async () => {
+  it('with a truncated file is reported and can be downloaded again', async () => {
     const {filePath} = seedInstalledRegion(services);
     services.fileStore.files.set(filePath, new Uint8Array(10));
     await renderApp(services);

@@ -28,19 +28,19 @@ function seedErrorLog() {
   store.set(logErrorAtom, 'crew.save', new TypeError('at lat=47.1'));
 }
 
-test('stores a default unit', async () => {
+it('stores a default unit', async () => {
   await openSettings();
   await pressControl('radio', 'km');
   expect(readStoredValue(settingsAtom).units.distanceUnit).toBe('km');
 });
 
-test('stores the dim level', async () => {
+it('stores the dim level', async () => {
   await openSettings();
   await pressControl('radio', '20%');
   expect(readStoredValue(settingsAtom).dimLevelPercent).toBe(20);
 });
 
-test.each([
+it.each([
   ['Welcome page', 'welcomeEnabled'],
   ['Crew page', 'crewPageEnabled'],
   ['Arrival picture', 'cityPictureEnabled'],
@@ -51,20 +51,20 @@ test.each([
   expect(readStoredValue(settingsAtom)[field]).toBe(false);
 });
 
-test('hides the tablet switches on a phone', async () => {
+it('hides the tablet switches on a phone', async () => {
   await openSettings();
   expect(screen.queryByText('Tablet pages')).toBeNull();
 });
 
 describe('diagnostics', () => {
-  test('are off by default', async () => {
+  it('are off by default', async () => {
     await openSettings();
     expect(
       screen.getByRole('switch', {name: 'Send diagnostics'}),
     ).not.toBeChecked();
   });
 
-  test('share each error without its message', async () => {
+  it('share each error without its message', async () => {
     seedErrorLog();
     await openSettings();
     await pressButton('Share error log');
@@ -74,7 +74,7 @@ describe('diagnostics', () => {
     );
   });
 
-  test('clear the log when switched off', async () => {
+  it('clear the log when switched off', async () => {
     seedErrorLog();
     await openSettings();
     await pressControl('switch', 'Send diagnostics');

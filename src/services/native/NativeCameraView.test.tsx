@@ -32,19 +32,19 @@ function capturePhoto(toImageAsync, dispose = jest.fn()) {
   return ref.current.capturePhoto();
 }
 
-test('scales a full-resolution photo down to a 1024 px JPEG', async () => {
+it('scales a full-resolution photo down to a 1024 px JPEG', async () => {
   expect(await capturePhoto(async () => createImage(3024, 4032))).toBe(
     'file:///caches/768x1024.jpg',
   );
 });
 
-test('does not enlarge a small photo', async () => {
+it('does not enlarge a small photo', async () => {
   expect(await capturePhoto(async () => createImage(640, 480))).toBe(
     'file:///caches/640x480.jpg',
   );
 });
 
-test('disposes of the native photo when decoding fails', async () => {
+it('disposes of the native photo when decoding fails', async () => {
   const dispose = jest.fn();
   const toImageAsync = jest.fn().mockRejectedValue(new Error('decoding'));
 

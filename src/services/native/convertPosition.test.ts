@@ -20,7 +20,7 @@ function convertCoords(overrides) {
 describe('on iOS', () => {
   beforeEach(() => setPlatform('ios'));
 
-  test('keeps every value of a complete position', () => {
+  it('keeps every value of a complete position', () => {
     expect(convertCoords({altitudeAccuracy: 8})).toEqual({
       t: 1_800_000_000_000,
       lat: 51.2758,
@@ -32,22 +32,22 @@ describe('on iOS', () => {
     });
   });
 
-  test('maps a speed and course of -1 to null', () => {
+  it('maps a speed and course of -1 to null', () => {
     expect(convertCoords({speed: -1, heading: -1})).toMatchObject({
       speedMs: null,
       courseDeg: null,
     });
   });
 
-  test('maps an altitude with a negative accuracy to null', () => {
+  it('maps an altitude with a negative accuracy to null', () => {
     expect(convertCoords({altitudeAccuracy: -1}).altM).toBeNull();
   });
 
-  test('keeps an altitude below sea level', () => {
+  it('keeps an altitude below sea level', () => {
     expect(convertCoords({altitude: -3, altitudeAccuracy: 8}).altM).toBe(-3);
   });
 
-  test('discards coordinates with a negative accuracy', () => {
+  it('discards coordinates with a negative accuracy', () => {
     expect(convertCoords({accuracy: -1})).toBeNull();
   });
 });
@@ -55,18 +55,18 @@ describe('on iOS', () => {
 describe('on Android', () => {
   beforeEach(() => setPlatform('android'));
 
-  test('corrects the ellipsoid altitude to sea level', () => {
+  it('corrects the ellipsoid altitude to sea level', () => {
     expect(convertCoords({altitude: 119}).altM).toBeCloseTo(73, 0);
   });
 
-  test('maps an altitude and accuracy of 0 to null', () => {
+  it('maps an altitude and accuracy of 0 to null', () => {
     expect(convertCoords({altitude: 0, accuracy: 0})).toMatchObject({
       altM: null,
       hAccM: null,
     });
   });
 
-  test('keeps a speed and course of 0, which can be real', () => {
+  it('keeps a speed and course of 0, which can be real', () => {
     expect(convertCoords({speed: 0, heading: 0})).toMatchObject({
       speedMs: 0,
       courseDeg: 0,

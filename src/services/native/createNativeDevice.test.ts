@@ -23,19 +23,19 @@ function watchBattery(powerState) {
   return {statuses, stopWatch};
 }
 
-test('rounds a float32 level of 20% to exactly 20', () => {
+it('rounds a float32 level of 20% to exactly 20', () => {
   const {statuses} = watchBattery({batteryLevel: Math.fround(0.2)});
 
   expect(statuses[0].levelPercent).toBe(20);
 });
 
-test('maps a level of -1 to null', () => {
+it('maps a level of -1 to null', () => {
   const {statuses} = watchBattery({batteryLevel: -1});
 
   expect(statuses[0].levelPercent).toBeNull();
 });
 
-test.each([
+it.each([
   ['unplugged', true],
   ['charging', false],
   ['full', false],
@@ -46,7 +46,7 @@ test.each([
   expect(statuses[0].isUnplugged).toBe(expected);
 });
 
-test.each([
+it.each([
   'RNDeviceInfo_powerStateDidChange',
   'RNDeviceInfo_batteryLevelDidChange',
 ])('reports the new status after %s', eventName => {
@@ -64,7 +64,7 @@ test.each([
   expect(statuses[1]).toEqual({levelPercent: 49, isUnplugged: true});
 });
 
-test('reports nothing after the watch stops', () => {
+it('reports nothing after the watch stops', () => {
   const {statuses, stopWatch} = watchBattery({batteryLevel: 0.5});
 
   stopWatch();

@@ -30,7 +30,7 @@ beforeEach(() => {
   setPlatform('android');
 });
 
-test('watches the GPS receiver without a distance filter', () => {
+it('watches the GPS receiver without a distance filter', () => {
   createNativeLocationSource().watchFixes(jest.fn());
 
   expect(Geolocation.watchPosition.mock.lastCall[2]).toEqual({
@@ -39,7 +39,7 @@ test('watches the GPS receiver without a distance filter', () => {
   });
 });
 
-test('keeps delivering fixes after another listener stops', () => {
+it('keeps delivering fixes after another listener stops', () => {
   const source = createNativeLocationSource();
   const onFix = jest.fn();
   const stopOtherWatch = source.watchFixes(jest.fn());
@@ -54,7 +54,7 @@ test('keeps delivering fixes after another listener stops', () => {
   );
 });
 
-test('clears the watch when the last listener stops', () => {
+it('clears the watch when the last listener stops', () => {
   const stopWatch = createNativeLocationSource().watchFixes(jest.fn());
 
   stopWatch();
@@ -62,7 +62,7 @@ test('clears the watch when the last listener stops', () => {
   expect(Geolocation.clearWatch).toHaveBeenCalledWith(1000);
 });
 
-test('restarts an Android watch that started with location off', () => {
+it('restarts an Android watch that started with location off', () => {
   createNativeLocationSource().watchFixes(jest.fn());
 
   emitUnavailableError();
@@ -72,7 +72,7 @@ test('restarts an Android watch that started with location off', () => {
   expect(Geolocation.watchPosition).toHaveBeenCalledTimes(2);
 });
 
-test('cancels a pending restart when the watch stops', () => {
+it('cancels a pending restart when the watch stops', () => {
   const stopWatch = createNativeLocationSource().watchFixes(jest.fn());
   emitUnavailableError();
 
@@ -82,7 +82,7 @@ test('cancels a pending restart when the watch stops', () => {
   expect(Geolocation.watchPosition).toHaveBeenCalledTimes(1);
 });
 
-test('keeps an iOS watch after a transient error', () => {
+it('keeps an iOS watch after a transient error', () => {
   setPlatform('ios');
   createNativeLocationSource().watchFixes(jest.fn());
 
@@ -92,7 +92,7 @@ test('keeps an iOS watch after a transient error', () => {
   expect(Geolocation.clearWatch).not.toHaveBeenCalled();
 });
 
-test.each([
+it.each([
   {
     platform: 'android',
     hasFeature: false,

@@ -30,14 +30,14 @@ async function setAppState(state) {
   await onChange(state);
 }
 
-test('keeps the screen awake without starting call mode', () => {
+it('keeps the screen awake without starting call mode', () => {
   createScreenControl('android').setKeepAwake(true);
 
   expect(InCallManager.setKeepScreenOn).toHaveBeenCalledWith(true);
   expect(InCallManager.start).not.toHaveBeenCalled();
 });
 
-test('returns the Android window to the system brightness', async () => {
+it('returns the Android window to the system brightness', async () => {
   const screenControl = createScreenControl('android');
   await screenControl.setBrightness(30);
 
@@ -47,7 +47,7 @@ test('returns the Android window to the system brightness', async () => {
 });
 
 describe('on iOS', () => {
-  test('restores the level from before the first of two changes', async () => {
+  it('restores the level from before the first of two changes', async () => {
     const screenControl = createScreenControl('ios');
     await screenControl.setBrightness(30);
     await screenControl.setBrightness(50);
@@ -57,7 +57,7 @@ describe('on iOS', () => {
     expect(mockLevel).toBe(0.8);
   });
 
-  test('ends at the original level when a restore overlaps a change', async () => {
+  it('ends at the original level when a restore overlaps a change', async () => {
     const screenControl = createScreenControl('ios');
 
     await Promise.all([
@@ -68,7 +68,7 @@ describe('on iOS', () => {
     expect(mockLevel).toBe(0.8);
   });
 
-  test('keeps the original level when a change overlaps a restore', async () => {
+  it('keeps the original level when a change overlaps a restore', async () => {
     const screenControl = createScreenControl('ios');
     await screenControl.setBrightness(30);
     await Promise.all([
@@ -81,7 +81,7 @@ describe('on iOS', () => {
     expect(mockLevel).toBe(0.8);
   });
 
-  test('restores the level when the app becomes inactive', async () => {
+  it('restores the level when the app becomes inactive', async () => {
     await createScreenControl('ios').setBrightness(30);
 
     await setAppState('inactive');
@@ -89,7 +89,7 @@ describe('on iOS', () => {
     expect(mockLevel).toBe(0.8);
   });
 
-  test('dims again when the app becomes active', async () => {
+  it('dims again when the app becomes active', async () => {
     await createScreenControl('ios').setBrightness(30);
     await setAppState('inactive');
 

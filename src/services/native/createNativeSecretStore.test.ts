@@ -17,13 +17,13 @@ async function createStoreWithSecret() {
   return store;
 }
 
-test('reads the value of a stored secret', async () => {
+it('reads the value of a stored secret', async () => {
   const store = await createStoreWithSecret();
 
   expect(await store.getSecret('pinHash')).toBe('hash');
 });
 
-test('reads null after the secret is removed', async () => {
+it('reads null after the secret is removed', async () => {
   const store = await createStoreWithSecret();
 
   await store.removeSecret('pinHash');
@@ -31,7 +31,7 @@ test('reads null after the secret is removed', async () => {
   expect(await store.getSecret('pinHash')).toBeNull();
 });
 
-test('ignores a keychain entry from an earlier installation', async () => {
+it('ignores a keychain entry from an earlier installation', async () => {
   await createStoreWithSecret();
 
   const reinstalledStore = createNativeSecretStore(new FakeKeyValueStore());
@@ -39,7 +39,7 @@ test('ignores a keychain entry from an earlier installation', async () => {
   expect(await reinstalledStore.getSecret('pinHash')).toBeNull();
 });
 
-test('stores a secret without a biometric prompt', async () => {
+it('stores a secret without a biometric prompt', async () => {
   await createStoreWithSecret();
 
   expect(setItem.mock.lastCall[2].accessControl).toBe('none');

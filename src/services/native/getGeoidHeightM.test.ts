@@ -6,7 +6,7 @@ function calculateErrorM(lat, lon) {
   return Math.abs(getGeoidHeightM({lat, lon}) - meanSeaLevel(lat, lon));
 }
 
-test('stays within 0.6 m RMS of the full EGM96 model', () => {
+it('stays within 0.6 m RMS of the full EGM96 model', () => {
   const squaredErrors = [];
   for (let lat = -89.9; lat < 90; lat += 2.3) {
     for (let lon = -179.9; lon < 180; lon += 2.3) {
@@ -18,7 +18,7 @@ test('stays within 0.6 m RMS of the full EGM96 model', () => {
   expect(Math.sqrt(sum / squaredErrors.length)).toBeLessThan(0.6);
 });
 
-test.each([
+it.each([
   [90, 180],
   [-90, -180],
   [0, 180],

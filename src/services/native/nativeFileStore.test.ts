@@ -56,21 +56,21 @@ beforeEach(() => {
 describe.each(PLATFORMS)('on %s', platform => {
   beforeEach(() => setPlatform(platform));
 
-  test('reports a missing file as a null size', async () => {
+  it('reports a missing file as a null size', async () => {
     expect(await fileStore.getSizeBytes('packs/missing')).toBeNull();
   });
 
-  test('lists a missing directory as empty', async () => {
+  it('lists a missing directory as empty', async () => {
     expect(await fileStore.listFileNames('packs')).toEqual([]);
   });
 
-  test('removes a missing file without an error', async () => {
+  it('removes a missing file without an error', async () => {
     await expect(
       fileStore.removeFile('packs/missing'),
     ).resolves.toBeUndefined();
   });
 
-  test('reads a byte range that is not valid UTF-8', async () => {
+  it('reads a byte range that is not valid UTF-8', async () => {
     fs.files.set('/documents/packs/a', Buffer.from([1, 0xff, 0x80, 2]));
 
     expect([...(await fileStore.readBytes('packs/a', 1, 2))]).toEqual([
@@ -78,13 +78,13 @@ describe.each(PLATFORMS)('on %s', platform => {
     ]);
   });
 
-  test('reads no bytes when length is 0', async () => {
+  it('reads no bytes when length is 0', async () => {
     writeText('packs/a', 'contents');
 
     expect(await fileStore.readBytes('packs/a', 0, 0)).toHaveLength(0);
   });
 
-  test('overwrites a partly written chunk at its offset', async () => {
+  it('overwrites a partly written chunk at its offset', async () => {
     writeText('packs/partial', 'aaaab');
     writeText('packs/chunk', 'bbbb');
 
@@ -93,7 +93,7 @@ describe.each(PLATFORMS)('on %s', platform => {
     expect(readText('packs/partial')).toBe('aaaabbbb');
   });
 
-  test('rejects a write at an offset of a missing file', async () => {
+  it('rejects a write at an offset of a missing file', async () => {
     writeText('packs/chunk', 'bbbb');
 
     await expect(
@@ -101,7 +101,7 @@ describe.each(PLATFORMS)('on %s', platform => {
     ).rejects.toThrow('offset=4');
   });
 
-  test('imports an image into a directory that does not exist yet', async () => {
+  it('imports an image into a directory that does not exist yet', async () => {
     fs.files.set('/caches/photo.jpg', Buffer.from('jpeg'));
 
     await fileStore.importImage('file:///caches/photo.jpg', 'images/a.jpg');
@@ -110,7 +110,7 @@ describe.each(PLATFORMS)('on %s', platform => {
   });
 });
 
-test.each([
+it.each([
   ['packs', true],
   ['images', false],
 ])('creates %s/ with iOS backup exclusion %s', async (directory, expected) => {
@@ -127,7 +127,7 @@ test.each([
 });
 
 describe('downloadFile', () => {
-  test('requests the range without compression', async () => {
+  it('requests the range without compression', async () => {
     stubResponse(206, 'body');
 
     await downloadChunk();
@@ -138,7 +138,7 @@ describe('downloadFile', () => {
     });
   });
 
-  test.each(PLATFORMS)(
+  it.each(PLATFORMS)(
     'moves a 206 body onto an existing file on %s',
     async platform => {
       setPlatform(platform);
@@ -151,29 +151,29 @@ describe('downloadFile', () => {
     },
   );
 
-  test('resolves with the status code of an HTTP error', async () => {
+  it('resolves with the status code of an HTTP error', async () => {
     stubResponse(404);
 
     expect(await downloadChunk()).toEqual({statusCode: 404});
   });
 
-  test('rejects on abort although the job never settles', async () => {
+  it('rejects on abort although the job never settles', async () => {
     expect((await abortPendingDownload()).message).toContain('aborted');
   });
 
-  test('stops the native job on abort', async () => {
+  it('stops the native job on abort', async () => {
     await abortPendingDownload();
 
     expect(fs.stopDownload).toHaveBeenCalledWith(7);
   });
 
-  test('leaves no file after an abort', async () => {
+  it('leaves no file after an abort', async () => {
     await abortPendingDownload();
 
     expect(fs.files.size).toBe(0);
   });
 
-  test('keeps a later download when an aborted job writes late', async () => {
+  it('keeps a later download when an aborted job writes late', async () => {
     await abortPendingDownload();
     const abortedJobPath = fs.downloadFile.mock.lastCall[0].toFile;
     stubResponse(206, 'complete');
@@ -184,13 +184,13 @@ describe('downloadFile', () => {
     expect(readText('packs/chunk')).toBe('complete');
   });
 
-  test('starts no job when the signal is already aborted', async () => {
+  it('starts no job when the signal is already aborted', async () => {
     await expect(downloadChunk(AbortSignal.abort())).rejects.toThrow('aborted');
 
     expect(fs.downloadFile).not.toHaveBeenCalled();
   });
 
-  test('rejects when iOS loses the connection and never settles', async () => {
+  it('rejects when iOS loses the connection and never settles', async () => {
     stubPendingJob();
     const download = downloadChunk();
 

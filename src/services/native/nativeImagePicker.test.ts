@@ -4,7 +4,7 @@ import {nativeImagePicker} from './nativeImagePicker';
 
 jest.mock('react-native-image-picker', () => ({launchImageLibrary: jest.fn()}));
 
-test('limits both dimensions, since the library ignores a single limit', async () => {
+it('limits both dimensions, since the library ignores a single limit', async () => {
   launchImageLibrary.mockResolvedValue({assets: [{uri: 'file:///a.jpg'}]});
 
   await nativeImagePicker.pickImage(800);
@@ -15,13 +15,13 @@ test('limits both dimensions, since the library ignores a single limit', async (
   });
 });
 
-test('resolves to null on cancellation', async () => {
+it('resolves to null on cancellation', async () => {
   launchImageLibrary.mockResolvedValue({didCancel: true});
 
   expect(await nativeImagePicker.pickImage(800)).toBeNull();
 });
 
-test('rejects when the library resolves with an error code', async () => {
+it('rejects when the library resolves with an error code', async () => {
   launchImageLibrary.mockResolvedValue({errorCode: 'others'});
 
   await expect(nativeImagePicker.pickImage(800)).rejects.toThrow(

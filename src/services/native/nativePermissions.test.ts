@@ -14,7 +14,7 @@ jest.mock('react-native-permissions', () =>
   jest.requireActual('react-native-permissions/mock'),
 );
 
-test.each([
+it.each([
   ['granted', 'granted', 'granted'],
   ['denied', 'granted', 'approximate'],
   ['blocked', 'granted', 'approximate'],
@@ -33,21 +33,21 @@ test.each([
 describe('on iOS', () => {
   beforeEach(() => setPlatform('ios'));
 
-  test('reports reduced accuracy as approximate', async () => {
+  it('reports reduced accuracy as approximate', async () => {
     check.mockResolvedValue('granted');
     checkLocationAccuracy.mockResolvedValue('reduced');
 
     expect(await getNativePermissions().checkLocation()).toBe('approximate');
   });
 
-  test('reports a revoked permission although the accuracy check rejects', async () => {
+  it('reports a revoked permission although the accuracy check rejects', async () => {
     check.mockResolvedValue('blocked');
     checkLocationAccuracy.mockRejectedValue(new Error('blocked by the user'));
 
     expect(await getNativePermissions().checkLocation()).toBe('blocked');
   });
 
-  test('requests full accuracy once the permission is granted', async () => {
+  it('requests full accuracy once the permission is granted', async () => {
     request.mockResolvedValue('granted');
 
     await getNativePermissions().requestLocation();
@@ -57,7 +57,7 @@ describe('on iOS', () => {
     });
   });
 
-  test('reports an unavailable camera as blocked', async () => {
+  it('reports an unavailable camera as blocked', async () => {
     request.mockResolvedValue('unavailable');
 
     expect(await getNativePermissions().requestCamera()).toBe('blocked');

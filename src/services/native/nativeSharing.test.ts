@@ -2,7 +2,7 @@ import {Linking} from 'react-native';
 
 import {nativeSharing} from './nativeSharing';
 
-test('keeps reserved URL characters inside the subject and body', async () => {
+it('keeps reserved URL characters inside the subject and body', async () => {
   await nativeSharing.composeMail('a@example.com', 'A&cc=b', 'São Paulo\n#1');
 
   const url = new URL(Linking.openURL.mock.lastCall[0]);

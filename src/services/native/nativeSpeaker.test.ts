@@ -41,19 +41,16 @@ afterEach(async () => {
   jest.clearAllMocks();
 });
 
-test.each(['finish', 'stopped'])(
-  'resolves on the %s event',
-  async eventName => {
-    const getResult = startSpeaking();
-    expect(await getResult()).toBe('pending');
+it.each(['finish', 'stopped'])('resolves on the %s event', async eventName => {
+  const getResult = startSpeaking();
+  expect(await getResult()).toBe('pending');
 
-    mockEmitter.emit(eventName, {id: 'utterance'});
+  mockEmitter.emit(eventName, {id: 'utterance'});
 
-    expect(await getResult()).toBe('resolved');
-  },
-);
+  expect(await getResult()).toBe('resolved');
+});
 
-test('ignores the end of an earlier utterance', async () => {
+it('ignores the end of an earlier utterance', async () => {
   const getResult = startSpeaking();
 
   mockEmitter.emit('stopped', {id: 'earlier'});
@@ -61,7 +58,7 @@ test('ignores the end of an earlier utterance', async () => {
   expect(await getResult()).toBe('pending');
 });
 
-test('rejects on an error event that precedes the utterance id', async () => {
+it('rejects on an error event that precedes the utterance id', async () => {
   const getResult = startSpeaking();
 
   mockEmitter.emit('failure', {id: 'utterance'});
@@ -69,7 +66,7 @@ test('rejects on an error event that precedes the utterance id', async () => {
   expect(await getResult()).toContain('Speech engine failed');
 });
 
-test('rejects when the engine cannot start', async () => {
+it('rejects when the engine cannot start', async () => {
   Speech.speak.mockRejectedValueOnce(new Error('Failed to initialize'));
 
   const getResult = startSpeaking();
@@ -77,7 +74,7 @@ test('rejects when the engine cannot start', async () => {
   expect(await getResult()).toBe('Failed to initialize');
 });
 
-test('stops and rejects speech that never finishes', async () => {
+it('stops and rejects speech that never finishes', async () => {
   const getResult = startSpeaking();
 
   await jest.runAllTimersAsync();
@@ -86,7 +83,7 @@ test('stops and rejects speech that never finishes', async () => {
   expect(Speech.stop).toHaveBeenCalledTimes(1);
 });
 
-test('leaves no listener or timer after the utterance', async () => {
+it('leaves no listener or timer after the utterance', async () => {
   const getResult = startSpeaking();
   mockEmitter.emit('finish', {id: 'utterance'});
   await getResult();
@@ -95,7 +92,7 @@ test('leaves no listener or timer after the utterance', async () => {
   expect(jest.getTimerCount()).toBe(0);
 });
 
-test.each([
+it.each([
   ['android', 1],
   ['ios', 0.5],
 ])('speaks at the normal rate of %s', (platform, expectedRate) => {
@@ -106,7 +103,7 @@ test.each([
   expect(Speech.speak.mock.lastCall[1].rate).toBe(expectedRate);
 });
 
-test('numbers the Android voices of each language', async () => {
+it('numbers the Android voices of each language', async () => {
   setPlatform('android');
   Speech.getAvailableVoices.mockResolvedValue([
     {identifier: 'en-us-x-iob-local', language: 'en-US'},
@@ -121,7 +118,7 @@ test('numbers the Android voices of each language', async () => {
   ]);
 });
 
-test('keeps the names of iOS voices', async () => {
+it('keeps the names of iOS voices', async () => {
   setPlatform('ios');
   Speech.getAvailableVoices.mockResolvedValue([
     {identifier: 'com.apple.Daniel', name: 'Daniel', language: 'en-GB'},

@@ -16,22 +16,22 @@ function buildHillBevel(side, {clip = TILE, unitsPerPoint = 8} = {}) {
   );
 }
 
-test('lights the west and north edges of a hill', () => {
+it('lights the west and north edges of a hill', () => {
   expect(buildHillBevel('lit')).toBe('M100 200l0 -100 100 0 5 5 -100 0 0 100Z');
 });
 
-test('shades the east and south edges of a hill', () => {
+it('shades the east and south edges of a hill', () => {
   expect(buildHillBevel('shaded')).toBe(
     'M200 100l0 100 -100 0 5 5 100 0 0 -100Z',
   );
 });
 
-test('keeps the shadow of a hill that lies just west of the clip', () => {
+it('keeps the shadow of a hill that lies just west of the clip', () => {
   expect(buildHillBevel('shaded', {clip: {...TILE, x: 202}})).toContain(
     'M200 100l0 100',
   );
 });
 
-test('narrows the bevels of a strongly magnified tile', () => {
+it('narrows the bevels of a strongly magnified tile', () => {
   expect(buildHillBevel('lit', {unitsPerPoint: 1.2})).toContain(' 2 2 ');
 });

@@ -15,23 +15,23 @@ function createPart(coordinates, isClosed = false) {
   return {coordinates: Int16Array.from(coordinates), isClosed, bounds};
 }
 
-test('closes a ring', () => {
+it('closes a ring', () => {
   const ring = createPart([10, 10, 90, 10, 50, 90], true);
 
   expect(buildPathData([ring], CLIP)).toBe('M10 10 90 10 50 90Z');
 });
 
-test('omits a part outside the clip', () => {
+it('omits a part outside the clip', () => {
   expect(buildPathData([createPart([200, 0, 300, 50])], CLIP)).toBe('');
 });
 
-test('keeps only the ends of a run of vertices beyond one edge', () => {
+it('keeps only the ends of a run of vertices beyond one edge', () => {
   const line = createPart([50, 10, 150, 10, 300, 40, 200, 60, 150, 90, 50, 90]);
 
   expect(buildPathData([line], CLIP)).toBe('M50 10 150 10 150 90 50 90');
 });
 
-test('keeps the corners of a ring that surrounds the clip', () => {
+it('keeps the corners of a ring that surrounds the clip', () => {
   const ring = createPart([-9, -9, 50, -9, 200, -9, 200, 200, -9, 200], true);
 
   expect(buildPathData([ring], CLIP)).toBe('M-9 -9 200 -9 200 200 -9 200Z');

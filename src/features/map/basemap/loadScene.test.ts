@@ -22,7 +22,7 @@ const listLayers = scene =>
   scene.tiles.flatMap(tile => tile.shapes.map(shape => shape.rule.layer));
 const listNames = scene => scene.labels.map(label => label.name);
 
-test.each([
+it.each([
   ['the Alps', ALPINE_POSITION],
   ['the antimeridian', {lat: -17, lon: 180}],
 ])('overlaps its tiles across the whole width at %s', async (_, center) => {
@@ -44,7 +44,7 @@ test.each([
   expect(uncoveredXs).toEqual([]);
 });
 
-test.each([1, 2, 2.625, 3.5])(
+it.each([1, 2, 2.625, 3.5])(
   'keeps each bitmap to about 1024 pixels at pixel ratio %d',
   async pixelRatio => {
     const {tiles} = await loadScene(
@@ -57,7 +57,7 @@ test.each([1, 2, 2.625, 3.5])(
   },
 );
 
-test('reuses the tiles of the previous scene', async () => {
+it('reuses the tiles of the previous scene', async () => {
   const source = new FakeMapSource();
   const viewport = createViewport();
   const previous = await loadScene(source, viewport, null);
@@ -73,7 +73,7 @@ test('reuses the tiles of the previous scene', async () => {
   );
 });
 
-test('reuses no tile of another pack', async () => {
+it('reuses no tile of another pack', async () => {
   const viewport = createViewport();
   const previous = await loadScene(new FakeMapSource(), viewport, null);
 
@@ -82,7 +82,7 @@ test('reuses no tile of another pack', async () => {
   expect(previous.tiles.filter(tile => scene.tiles.includes(tile))).toEqual([]);
 });
 
-test('fills and outlines a layer with one shape', async () => {
+it('fills and outlines a layer with one shape', async () => {
   const paths = [[0, 0, 4096, 0, 4096, 4096, 0, 4096, 0, 0]];
   const extraLayers = [{name: 'ocean', features: [{type: 'polygon', paths}]}];
 
@@ -97,7 +97,7 @@ test('fills and outlines a layer with one shape', async () => {
   ).toMatchObject([{rule: {type: 'fill'}, outline: {type: 'line'}}]);
 });
 
-test('draws no image from the network', async () => {
+it('draws no image from the network', async () => {
   const source = new FakeMapSource({
     reliefUri: 'https://example.invalid/relief.png',
   });
@@ -107,7 +107,7 @@ test('draws no image from the network', async () => {
   expect(new Set(listLayers(scene))).toEqual(new Set(['lakes', 'rivers']));
 });
 
-test('omits a town below its minZoom', async () => {
+it('omits a town below its minZoom', async () => {
   const [city] = ALPINE_LABELS;
   const town = {...city, name: 'Vex', minZoom: 8};
   const source = new FakeMapSource({labels: [city, town]});
@@ -117,7 +117,7 @@ test('omits a town below its minZoom', async () => {
   expect(listNames(scene)).toEqual(['Sion']);
 });
 
-test('labels a town below its minZoom when no city is near', async () => {
+it('labels a town below its minZoom when no city is near', async () => {
   const town = {...ALPINE_LABELS[0], name: 'Vex', minZoom: 8};
   const source = new FakeMapSource({labels: [town]});
 
@@ -126,7 +126,7 @@ test('labels a town below its minZoom when no city is near', async () => {
   expect(listNames(scene)).toEqual(['Vex']);
 });
 
-test('labels a coordinate grid without a pack', async () => {
+it('labels a coordinate grid without a pack', async () => {
   const viewport = createViewport({center: {lat: -33.4, lon: -70.8}});
 
   expect(listNames(await loadScene(null, viewport, null))).toContain(
@@ -134,7 +134,7 @@ test('labels a coordinate grid without a pack', async () => {
   );
 });
 
-test('labels coordinates over open sea', async () => {
+it('labels coordinates over open sea', async () => {
   const viewport = createViewport({center: {lat: 50, lon: -30}});
 
   const scene = await loadScene(new FakeMapSource(), viewport, null);
@@ -142,7 +142,7 @@ test('labels coordinates over open sea', async () => {
   expect(listNames(scene)).toContain('50°N 30°W');
 });
 
-test('draws the grid over the worldwide tiles outside the installed region', async () => {
+it('draws the grid over the worldwide tiles outside the installed region', async () => {
   const source = {
     getTiles: bbox => new FakeMapSource().getTiles(bbox, MAX_WORLDWIDE_ZOOM),
   };
@@ -152,7 +152,7 @@ test('draws the grid over the worldwide tiles outside the installed region', asy
   expect([...new Set(listLayers(scene))]).toEqual(['relief', 'grid']);
 });
 
-test('draws the grid when no tile is readable', async () => {
+it('draws the grid when no tile is readable', async () => {
   const scene = await loadScene(
     {getTiles: async () => []},
     createViewport(),
@@ -162,7 +162,7 @@ test('draws the grid when no tile is readable', async () => {
   expect(new Set(listLayers(scene))).toEqual(new Set(['grid']));
 });
 
-test.each([85.1, 87.9, 90, -89])('draws the grid at latitude %d', async lat => {
+it.each([85.1, 87.9, 90, -89])('draws the grid at latitude %d', async lat => {
   const viewport = createViewport({center: {lat, lon: 20}});
 
   const scene = await loadScene(new FakeMapSource(), viewport, null);

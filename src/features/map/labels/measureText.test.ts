@@ -2,13 +2,13 @@ import {measureTextWidth} from './measureText';
 
 const FONT_SIZE = 20;
 
-test('an accent adds no width', () => {
+it('an accent adds no width', () => {
   expect(measureTextWidth('Zürich', FONT_SIZE)).toBe(
     measureTextWidth('Zurich', FONT_SIZE),
   );
 });
 
-test('a CJK character is at least one em wide', () => {
+it('a CJK character is at least one em wide', () => {
   expect(measureTextWidth('東京', FONT_SIZE)).toBeGreaterThanOrEqual(
     2 * FONT_SIZE,
   );

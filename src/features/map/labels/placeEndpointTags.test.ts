@@ -13,7 +13,7 @@ import {containsPoint, containsRect, intersectsRect} from '../geometry';
 import {updateRouteFit} from '../viewport/routeViewport';
 
 describe('endpoint tags', () => {
-  test('stay off the course line', () => {
+  it('stay off the course line', () => {
     const {annotations, courseDots} = layOutOverlay({
       destination: {name: 'Milan', ...getPosition(300, 620)},
     });
@@ -25,7 +25,7 @@ describe('endpoint tags', () => {
     ).toEqual([]);
   });
 
-  test('keep a long name inside a narrow view', () => {
+  it('keep a long name inside a narrow view', () => {
     const view = {...TABLET_SCREEN, width: 330};
     const origin = {name: 'Santiago de Compostela', ...getPosition(110, 300)};
 
@@ -36,7 +36,7 @@ describe('endpoint tags', () => {
     ).toBe(true);
   });
 
-  test('stay off the symbol of the nearby feature', () => {
+  it('stay off the symbol of the nearby feature', () => {
     const label = createTown('Nyon', 300, 100);
 
     const {tags} = layOutOverlay({
@@ -49,13 +49,13 @@ describe('endpoint tags', () => {
     ).toEqual([]);
   });
 
-  test('leave room for the best-ranked city', () => {
+  it('leave room for the best-ranked city', () => {
     const labels = [createTown('Lausanne', 300, 100)];
 
     expect(listLabelLines(layOutOverlay({labels}))).toEqual(['Lausanne']);
   });
 
-  test('stay off an aircraft that is beside the endpoint', () => {
+  it('stay off an aircraft that is beside the endpoint', () => {
     const {annotations, aircraftBox} = layOutOverlay({
       labels: [],
       position: getPosition(362, 70),
@@ -66,7 +66,7 @@ describe('endpoint tags', () => {
     ).toEqual([]);
   });
 
-  test('do not overlap when the endpoints almost coincide', () => {
+  it('do not overlap when the endpoints almost coincide', () => {
     const {tags} = layOutOverlay({
       destination: {name: 'Annemasse', ...getPosition(304, 150)},
     }).annotations;
@@ -103,18 +103,18 @@ describe.each([
     scale: 0.8,
   }).annotations;
 
-  test('are complete', () => {
+  it('are complete', () => {
     expect(tags.map(tag => tag.lines.join(' '))).toEqual([
       `${name} ZZ02`,
       `${name} ZZ01`,
     ]);
   });
 
-  test('lie inside the map', () => {
+  it('lie inside the map', () => {
     expect(tags.filter(tag => !containsRect(area, tag.bounds))).toEqual([]);
   });
 
-  test('do not overlap', () => {
+  it('do not overlap', () => {
     expect(intersectsRect(tags[0].box, tags[1].box)).toBe(false);
   });
 });
@@ -124,17 +124,17 @@ describe('the city of an airport', () => {
   const labels = [createTown('Geneva', 100, 600)];
   const routeProjection = createScreenProjection(origin, 5);
 
-  test('has its own label in a close view', () => {
+  it('has its own label in a close view', () => {
     expect(listLabelLines(layOutOverlay({origin, labels}))).toEqual(['Geneva']);
   });
 
-  test('is followed by the ident on the tag of a close view', () => {
+  it('is followed by the ident on the tag of a close view', () => {
     expect(layOutOverlay({origin}).annotations.tags).toContainEqual(
       expect.objectContaining({name: 'Geneva', ident: 'LSGG'}),
     );
   });
 
-  test('is named only by the tag in a route view', () => {
+  it('is named only by the tag in a route view', () => {
     expect(
       listLabelLines(
         layOutOverlay({origin, labels, projection: routeProjection}),
@@ -142,13 +142,13 @@ describe('the city of an airport', () => {
     ).toEqual([]);
   });
 
-  test('is named only by the tag of an airfield without an ident', () => {
+  it('is named only by the tag of an airfield without an ident', () => {
     expect(
       listLabelLines(layOutOverlay({origin: {...origin, ident: null}, labels})),
     ).toEqual([]);
   });
 
-  test('does not hide a distant city of the same name', () => {
+  it('does not hide a distant city of the same name', () => {
     const overlay = layOutOverlay({
       origin,
       labels: [createTown('Geneva', -1600, 150)],

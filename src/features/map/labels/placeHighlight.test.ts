@@ -10,7 +10,7 @@ describe('the nearby feature', () => {
   const listHighlights = overlay =>
     overlay.annotations.labels.filter(placed => placed.label.isHighlighted);
 
-  test('replaces the label at its position', () => {
+  it('replaces the label at its position', () => {
     const previous = layOutOverlay();
     const [{label, point}] = previous.annotations.labels;
     const nearbyFeature = createFeature(
@@ -23,7 +23,7 @@ describe('the nearby feature', () => {
     expect(lines).not.toContain(label.name);
   });
 
-  test('has its text beside an aircraft that is above it', () => {
+  it('has its text beside an aircraft that is above it', () => {
     const label = createTown('Zermatt', 600, 300);
 
     const overlay = layOutOverlay({
@@ -35,7 +35,7 @@ describe('the nearby feature', () => {
     expect(intersectsRect(textBounds, overlay.aircraftBox)).toBe(false);
   });
 
-  test('keeps its text next to a symbol that lies on the route', () => {
+  it('keeps its text next to a symbol that lies on the route', () => {
     const nearbyFeature = createFeature(createTown('Zermatt', 600, 385));
 
     const [{textBounds}] = listHighlights(layOutOverlay({nearbyFeature}));
@@ -45,7 +45,7 @@ describe('the nearby feature', () => {
     ).toBe(true);
   });
 
-  test('returns to its best side when a panel has moved away', () => {
+  it('returns to its best side when a panel has moved away', () => {
     const nearbyFeature = createFeature(createTown('Zermatt', 800, 200));
     const panel = {x: 790, y: 100, width: 300, height: 200};
     const covered = layOutOverlay({nearbyFeature, obstacles: [panel]});
@@ -57,7 +57,7 @@ describe('the nearby feature', () => {
     );
   });
 
-  test('takes the highlight from the previous feature', () => {
+  it('takes the highlight from the previous feature', () => {
     const previous = layOutOverlay({
       nearbyFeature: createFeature(createTown('Sion', 400, 400)),
     });

@@ -22,7 +22,7 @@ function listOverlaps(rects) {
 }
 
 describe('labels', () => {
-  test('overlap neither each other, the panel nor the tags', () => {
+  it('overlap neither each other, the panel nor the tags', () => {
     const {labels, tags} = layOutOverlay().annotations;
 
     expect(labels.length).toBeGreaterThan(15);
@@ -35,7 +35,7 @@ describe('labels', () => {
     ).toEqual([]);
   });
 
-  test('lie wholly on the screen', () => {
+  it('lie wholly on the screen', () => {
     const {labels} = layOutOverlay().annotations;
 
     expect(
@@ -43,7 +43,7 @@ describe('labels', () => {
     ).toEqual([]);
   });
 
-  test('are omitted when they collide with a lower rank number', () => {
+  it('are omitted when they collide with a lower rank number', () => {
     const labels = [
       createTown('Minor', 800, 200, 2),
       createTown('Major', 805, 200, 1),
@@ -52,7 +52,7 @@ describe('labels', () => {
     expect(listLabelLines(layOutOverlay({labels}))).toEqual(['Major']);
   });
 
-  test('wrap a long name near its middle', () => {
+  it('wrap a long name near its middle', () => {
     const labels = [createTown('La Chapelle-Saint-Mesmin-sur-Loire', 800, 200)];
 
     expect(listLabelLines(layOutOverlay({labels}))).toEqual([
@@ -61,7 +61,7 @@ describe('labels', () => {
     ]);
   });
 
-  test('name a river once', () => {
+  it('name a river once', () => {
     const labels = [200, 900].map(x => ({
       kind: 'river',
       name: 'Po',
@@ -73,7 +73,7 @@ describe('labels', () => {
     expect(listLabelLines(layOutOverlay({labels}))).toEqual(['Po']);
   });
 
-  test('use the anchor of a sea that the aircraft will not pass over', () => {
+  it('use the anchor of a sea that the aircraft will not pass over', () => {
     const labels = [getPosition(640, 360), getPosition(900, 200)].map(
       position => ({
         kind: 'sea',
@@ -89,13 +89,13 @@ describe('labels', () => {
     expect(placed.label).toBe(labels[1]);
   });
 
-  test('move the name of a country in from the edge of the screen', () => {
+  it('move the name of a country in from the edge of the screen', () => {
     const labels = [{...createTown('India', 1165, 300), kind: 'country'}];
 
     expect(listLabelLines(layOutOverlay({labels}))).toEqual(['INDIA']);
   });
 
-  test('stay out of the gap between a panel and the edge of the screen', () => {
+  it('stay out of the gap between a panel and the edge of the screen', () => {
     const panel = {...PANEL, y: 630};
     const labels = [createTown('Turin', 300, 806)];
 
@@ -104,7 +104,7 @@ describe('labels', () => {
     );
   });
 
-  test('may be 45 points apart when they are the most important in view', () => {
+  it('may be 45 points apart when they are the most important in view', () => {
     const labels = [
       createTown('Aosta', 800, 200),
       createTown('Zermatt', 800, 245),
@@ -113,14 +113,14 @@ describe('labels', () => {
     expect(listLabelLines(layOutOverlay({labels}))).toHaveLength(2);
   });
 
-  test('take the side away from the route', () => {
+  it('take the side away from the route', () => {
     const [placed] = layOutOverlay({labels: [createTown('Zermatt', 560, 385)]})
       .annotations.labels;
 
     expect(placed.textAnchor).toBe('end');
   });
 
-  test.each([
+  it.each([
     ['ft', '14,692 ft'],
     ['m', '4,478 m'],
   ])('give the height of a peak in %s', (altUnit, expected) => {
@@ -140,7 +140,7 @@ describe('labels', () => {
     ]);
   });
 
-  test('leave the area of a panel that appears', () => {
+  it('leave the area of a panel that appears', () => {
     const banner = {x: 400, y: 0, width: 700, height: 200};
 
     const {labels} = layOutOverlay(
@@ -153,7 +153,7 @@ describe('labels', () => {
     ).toEqual([]);
   });
 
-  test('keep their placement while they are on a panning screen', () => {
+  it('keep their placement while they are on a panning screen', () => {
     const movedLabels = [];
     let previous = null;
 

@@ -11,7 +11,7 @@ function createSource(maxZoom = 8) {
   return {readTile, source: new PackMapSource({readTile})};
 }
 
-test('returns the tile that covers the box', async () => {
+it('returns the tile that covers the box', async () => {
   const {source} = createSource();
 
   expect(await source.getTiles(SION_BBOX, 8)).toEqual([
@@ -19,19 +19,19 @@ test('returns the tile that covers the box', async () => {
   ]);
 });
 
-test('returns the tiles on both sides of the antimeridian', async () => {
+it('returns the tiles on both sides of the antimeridian', async () => {
   const tiles = await createSource().source.getTiles([170, 1, -170, 2], 4);
 
   expect(tiles.map(tile => tile.address.x)).toEqual([15, 0]);
 });
 
-test('returns the shared ancestor of missing tiles once', async () => {
+it('returns the shared ancestor of missing tiles once', async () => {
   const tiles = await createSource(4).source.getTiles([6, 45, 9, 47], 8);
 
   expect(tiles).toEqual([{address: {zoom: 4, x: 8, y: 5}}]);
 });
 
-test('falls back to the parent of an unreadable tile', async () => {
+it('falls back to the parent of an unreadable tile', async () => {
   const {readTile, source} = createSource();
   readTile.mockRejectedValueOnce(new PackError('malformed', 'Corrupt'));
 
@@ -40,7 +40,7 @@ test('falls back to the parent of an unreadable tile', async () => {
   ]);
 });
 
-test('reports why a tile was unreadable', async () => {
+it('reports why a tile was unreadable', async () => {
   const {readTile, source} = createSource();
   const error = new PackError('malformed', 'Corrupt');
   readTile.mockRejectedValueOnce(error);
@@ -51,7 +51,7 @@ test('reports why a tile was unreadable', async () => {
   expect(onError).toHaveBeenCalledWith(error);
 });
 
-test('reads a tile again after a failure', async () => {
+it('reads a tile again after a failure', async () => {
   const {readTile, source} = createSource();
   readTile.mockRejectedValueOnce(new PackError('read_failed', 'Busy'));
   await source.getTiles(SION_BBOX, 8);
@@ -61,7 +61,7 @@ test('reads a tile again after a failure', async () => {
   ]);
 });
 
-test('reads a tile once for concurrent views', async () => {
+it('reads a tile once for concurrent views', async () => {
   const {readTile, source} = createSource();
 
   await Promise.all([
@@ -72,7 +72,7 @@ test('reads a tile once for concurrent views', async () => {
   expect(readTile).toHaveBeenCalledTimes(1);
 });
 
-test('evicts an old tile when the cache is full', async () => {
+it('evicts an old tile when the cache is full', async () => {
   const {readTile, source} = createSource();
   const spanDeg = (2 * CACHED_TILE_COUNT * 360) / 2 ** 8;
   await source.getTiles(SION_BBOX, 8);

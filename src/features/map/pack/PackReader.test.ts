@@ -51,7 +51,7 @@ function createCorruptedBytesArbitrary(bytes) {
   });
 }
 
-test('reads the labels of a tile at their positions', async () => {
+it('reads the labels of a tile at their positions', async () => {
   const tile = await createReader(createPackBytes()).reader.readTile(ADDRESS);
 
   expect(tile.labels[0]).toMatchObject({
@@ -61,7 +61,7 @@ test('reads the labels of a tile at their positions', async () => {
   });
 });
 
-test('skips a label of an unknown kind', async () => {
+it('skips a label of an unknown kind', async () => {
   const labels = [{kind: 'volcano', name: 'New', position: ALPINE_POSITION}];
 
   const tile = await createReader(createPackBytes({labels})).reader.readTile(
@@ -71,13 +71,13 @@ test('skips a label of an unknown kind', async () => {
   expect(tile.labels).toEqual([]);
 });
 
-test('resolves to null for a tile that the pack lacks', async () => {
+it('resolves to null for a tile that the pack lacks', async () => {
   const {reader} = createReader(createPackBytes());
 
   expect(await reader.readTile({zoom: 8, x: 0, y: 0})).toBeNull();
 });
 
-test('reads only the byte ranges of the requested tile', async () => {
+it('reads only the byte ranges of the requested tile', async () => {
   const {fileStore, reader} = createReader(
     encodePack([
       [{zoom: 0, x: 0, y: 0}, new Uint8Array(1_000_000)],
@@ -95,7 +95,7 @@ test('reads only the byte ranges of the requested tile', async () => {
   expect(totalBytes).toBeLessThan(20_000);
 });
 
-test('reports a missing file as read_failed', async () => {
+it('reports a missing file as read_failed', async () => {
   const reader = new PackReader(new FakeFileStore(), 'missing');
 
   await expect(reader.readTile(ADDRESS)).rejects.toMatchObject({
@@ -103,7 +103,7 @@ test('reports a missing file as read_failed', async () => {
   });
 });
 
-test('recovers after a failed read of the header', async () => {
+it('recovers after a failed read of the header', async () => {
   const {fileStore, reader} = createReader(createPackBytes());
   jest.spyOn(fileStore, 'readBytes').mockRejectedValueOnce(new Error('Busy'));
   await reader.readTile(ADDRESS).catch(() => {});
@@ -111,7 +111,7 @@ test('recovers after a failed read of the header', async () => {
   expect(await reader.readTile(ADDRESS)).toMatchObject({address: ADDRESS});
 });
 
-test('reports a tile past the end of a truncated file as malformed', async () => {
+it('reports a tile past the end of a truncated file as malformed', async () => {
   const storedBytes = gzipSync(createTileBytes(ADDRESS));
   const packBytes = encodePack([[ADDRESS, storedBytes]]);
   const {reader} = createReader(packBytes.slice(0, -storedBytes.length));
@@ -121,13 +121,13 @@ test('reports a tile past the end of a truncated file as malformed', async () =>
   });
 });
 
-test('refuses a stored tile above the size limit', async () => {
+it('refuses a stored tile above the size limit', async () => {
   await expect(
     readStoredTile(new Uint8Array(MAX_TILE_SIZE_BYTES + 1)),
   ).rejects.toMatchObject({code: 'too_large'});
 });
 
-test('refuses a small tile that inflates past the size limit', async () => {
+it('refuses a small tile that inflates past the size limit', async () => {
   await expect(
     readStoredTile(gzipSync(new Uint8Array(MAX_TILE_SIZE_BYTES + 1))),
   ).rejects.toMatchObject({code: 'too_large'});
@@ -136,7 +136,7 @@ test('refuses a small tile that inflates past the size limit', async () => {
 const encodeTilePack = tileBytes =>
   encodePack([[ADDRESS, gzipSync(tileBytes)]]);
 
-test.each([
+it.each([
   ['arbitrary file', fc.uint8Array({maxLength: 400, size: 'max'})],
   [
     'corrupted pack',

@@ -13,7 +13,7 @@ const anyPath = fc
   .array(fc.tuple(anyCoordinate, anyCoordinate), {minLength: 4})
   .map(points => points.flat());
 
-test.each(['line', 'polygon'])(
+it.each(['line', 'polygon'])(
   'decodes a %s as the vector-tile package does',
   type => {
     fc.assert(
@@ -42,7 +42,7 @@ test.each(['line', 'polygon'])(
   },
 );
 
-test('decodes a label for each point of a feature', () => {
+it('decodes a label for each point of a feature', () => {
   const feature = {
     type: 'point',
     paths: [[1024, 2048, 3072, 2048]],

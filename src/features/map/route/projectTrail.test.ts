@@ -16,7 +16,7 @@ function projectTrail(previous, positions, projection = PROJECTION) {
   return updateProjectedTrail(previous, positions, projection, TABLET_SCREEN);
 }
 
-test('follows the great circle across a gap', () => {
+it('follows the great circle across a gap', () => {
   const midpoint = PROJECTION.project(
     interpolatePosition(NEW_YORK, LONDON, 0.5),
   );
@@ -28,7 +28,7 @@ test('follows the great circle across a gap', () => {
   ).toBeLessThan(5);
 });
 
-test('projects only the appended position of a long trail', () => {
+it('projects only the appended position of a long trail', () => {
   const projection = {...PROJECTION, project: jest.fn(PROJECTION.project)};
   const previous = projectTrail(null, POSITIONS.slice(0, -1), projection);
   projection.project.mockClear();
@@ -38,7 +38,7 @@ test('projects only the appended position of a long trail', () => {
   expect(projection.project).toHaveBeenCalledTimes(1);
 });
 
-test('gives the same paths incrementally as in one pass', () => {
+it('gives the same paths incrementally as in one pass', () => {
   const previous = projectTrail(null, POSITIONS.slice(0, 1000));
 
   expect(projectTrail(previous, POSITIONS).paths).toEqual(
@@ -46,7 +46,7 @@ test('gives the same paths incrementally as in one pass', () => {
   );
 });
 
-test('reprojects the whole trail after it was thinned', () => {
+it('reprojects the whole trail after it was thinned', () => {
   const thinned = POSITIONS.filter((_, index) => index % 7 === 0);
 
   expect(projectTrail(projectTrail(null, POSITIONS), thinned).paths).toEqual(
@@ -54,7 +54,7 @@ test('reprojects the whole trail after it was thinned', () => {
   );
 });
 
-test('breaks the line where the projection hides a position', () => {
+it('breaks the line where the projection hides a position', () => {
   const projection = {
     pointsPerNm: 1,
     project: ({lon}) => (lon === 0.1 ? null : {x: lon * 1000, y: 0}),

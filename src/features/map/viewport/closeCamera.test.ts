@@ -8,7 +8,7 @@ const START = createSnapshot(7);
 const FIT = updateCloseFit(null, START, TABLET_LAYOUT);
 const CAMERA = updateCloseCamera(null, FIT.viewport, START, TABLET_LAYOUT);
 
-test('animates a move within the loaded tiles', () => {
+it('animates a move within the loaded tiles', () => {
   const next = createSnapshot(7.01);
 
   expect(
@@ -16,7 +16,7 @@ test('animates a move within the loaded tiles', () => {
   ).toMatchObject({from: START, to: next, jumpCount: CAMERA.jumpCount});
 });
 
-test('ignores GPS noise while parked', () => {
+it('ignores GPS noise while parked', () => {
   const camera = updateCloseCamera(
     CAMERA,
     FIT.viewport,
@@ -27,13 +27,13 @@ test('ignores GPS noise while parked', () => {
   expect(camera.to).toBe(CAMERA.to);
 });
 
-test('keeps the camera until the tiles of a distant position are loaded', () => {
+it('keeps the camera until the tiles of a distant position are loaded', () => {
   expect(
     updateCloseCamera(CAMERA, FIT.viewport, createSnapshot(12), TABLET_LAYOUT),
   ).toBe(CAMERA);
 });
 
-test('jumps to a distant position once its tiles are loaded', () => {
+it('jumps to a distant position once its tiles are loaded', () => {
   const distant = createSnapshot(12);
   const {viewport} = updateCloseFit(FIT, distant, TABLET_LAYOUT);
 
@@ -46,11 +46,11 @@ test('jumps to a distant position once its tiles are loaded', () => {
   });
 });
 
-test('does not enlarge tiles that fill the screen', () => {
+it('does not enlarge tiles that fill the screen', () => {
   expect(calculateCoverScale(CAMERA, TABLET_LAYOUT)).toBe(1);
 });
 
-test('enlarges tiles that are half as wide as the screen by 2', () => {
+it('enlarges tiles that are half as wide as the screen by 2', () => {
   const area = createCenteredRect(
     CAMERA.to.point,
     TABLET_LAYOUT.size.width / 2,

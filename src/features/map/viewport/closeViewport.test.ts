@@ -23,7 +23,7 @@ function coversView({projection, area}, position) {
   );
 }
 
-test('shows a radius of about 20 NM from the equator over the pole', () => {
+it('shows a radius of about 20 NM from the equator over the pole', () => {
   const radiiNm = listFits(sampleGreatCircle(SINGAPORE, NEWARK, 10)).map(
     ({viewport, position}) =>
       TABLET_LAYOUT.size.height /
@@ -36,7 +36,7 @@ test('shows a radius of about 20 NM from the equator over the pole', () => {
   );
 });
 
-test('changes the viewport on under 3% of the fixes at 480 kt', () => {
+it('changes the viewport on under 3% of the fixes at 480 kt', () => {
   const fits = listFits(
     sampleGreatCircle({lat: 48, lon: 4}, {lat: 45, lon: 9}, 480 / 3600),
   );
@@ -46,7 +46,7 @@ test('changes the viewport on under 3% of the fixes at 480 kt', () => {
   ).toBeLessThan(0.03);
 });
 
-test('covers the next fix in advance at 20 NM a fix, across the antimeridian', () => {
+it('covers the next fix in advance at 20 NM a fix, across the antimeridian', () => {
   const [, ...fits] = listFits(
     sampleGreatCircle({lat: -17, lon: 175}, {lat: -14, lon: -172}, 20),
   );

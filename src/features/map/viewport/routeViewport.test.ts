@@ -39,7 +39,7 @@ describe.each([
   ['tablet', TABLET_LAYOUT],
   ['phone', PHONE_LAYOUT],
 ])('on a %s', (_, layout) => {
-  test.each(ROUTES)('fits %s between the panels', (_, origin, destination) => {
+  it.each(ROUTES)('fits %s between the panels', (_, origin, destination) => {
     const fit = updateRouteFit(null, {...INPUT, layout, origin, destination});
 
     expect(
@@ -51,7 +51,7 @@ describe.each([
     ).toEqual([]);
   });
 
-  test.each(ROUTES)(
+  it.each(ROUTES)(
     'projects the endpoints of %s over 160 points apart',
     (_, origin, destination) => {
       const fit = updateRouteFit(null, {...INPUT, layout, origin, destination});
@@ -64,7 +64,7 @@ describe.each([
   );
 });
 
-test('keeps one viewport for a flight along the route', () => {
+it('keeps one viewport for a flight along the route', () => {
   const route = sampleGreatCircle(LONDON, ROME, 5);
   const initialFit = updateRouteFit(null, INPUT);
 
@@ -77,7 +77,7 @@ test('keeps one viewport for a flight along the route', () => {
   expect(finalFit.viewport).toBe(initialFit.viewport);
 });
 
-test('fits an aircraft that is off route', () => {
+it('fits an aircraft that is off route', () => {
   const fit = updateRouteFit(updateRouteFit(null, INPUT), {
     ...INPUT,
     position: MADRID,
@@ -86,7 +86,7 @@ test('fits an aircraft that is off route', () => {
   expect(listHiddenPositions([LONDON, ROME, MADRID], fit)).toEqual([]);
 });
 
-test('fits a detour that was flown while the page was hidden', () => {
+it('fits a detour that was flown while the page was hidden', () => {
   const fit = updateRouteFit(updateRouteFit(null, INPUT), {
     ...INPUT,
     trail: [LONDON, MADRID, ROME],
@@ -96,7 +96,7 @@ test('fits a detour that was flown while the page was hidden', () => {
   expect(listHiddenPositions([MADRID], fit)).toEqual([]);
 });
 
-test('creates fewer than 8 viewports while the aircraft flies 700 NM off route', () => {
+it('creates fewer than 8 viewports while the aircraft flies 700 NM off route', () => {
   const viewports = new Set();
   let fit = updateRouteFit(null, INPUT);
 

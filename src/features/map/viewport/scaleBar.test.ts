@@ -3,7 +3,7 @@ import {layOutScaleBar} from './scaleBar';
 
 const CONTENT = {pointsPerNm: 20, unit: 'nm', isOutsideRegion: false};
 
-test.each([
+it.each([
   ['nm', '5 NM', 100],
   ['sm', '5 SM', 87],
   ['km', '10 km', 108],
@@ -14,7 +14,7 @@ test.each([
   });
 });
 
-test('explains the lack of detail outside the installed region', () => {
+it('explains the lack of detail outside the installed region', () => {
   const content = {...CONTENT, isOutsideRegion: true};
 
   expect(layOutScaleBar(content, TABLET_LAYOUT, 1).caption).toBe(
