@@ -7,6 +7,7 @@ import {LocationPermissionSheet} from '@/components/LocationPermissionSheet';
 import {PageLockPicker} from '@/components/PageLockPicker';
 import {showToast} from '@/components/showToast';
 import type {RouteEndpoint} from '@/features/flightSetup/flightSetupForm';
+import {useSpeech} from '@/hooks/useSpeech';
 import type {RouteProps} from '@/navigation/routeParams';
 
 import {AircraftSection} from './components/AircraftSection';
@@ -27,6 +28,8 @@ export function FlightSetupScreen({route}: RouteProps<'FlightSetup'>) {
   const [metarText, setMetarText] = useState('');
   const {startFlight, isWelcomeAvailable, permissionSheetProps} =
     useStartFlight();
+  // Rotating a tablet remounts `SpeakerTestRow`, so the screen owns the speech.
+  const speech = useSpeech();
 
   const submitForm = form.handleSubmit(
     plan => startFlight(plan, metarText),
@@ -63,7 +66,7 @@ export function FlightSetupScreen({route}: RouteProps<'FlightSetup'>) {
             )}
           </>
         }
-        speakerTest={<SpeakerTestRow />}
+        speakerTest={<SpeakerTestRow speech={speech} />}
         footer={
           <Button
             label={t('flightSetup.start')}

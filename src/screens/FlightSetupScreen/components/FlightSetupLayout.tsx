@@ -26,33 +26,30 @@ export function FlightSetupLayout({
 }: Props) {
   const {t} = useTranslation();
   const {isLarge, isLandscape} = useWindowLayout();
-  const screenProps = {title: t('flightSetup.title'), footer};
+  const hasSidePane = isLarge && isLandscape;
+  const hasTopPreview = isLarge && !isLandscape;
 
-  if (isLarge && isLandscape) {
-    return (
-      <Screen
-        {...screenProps}
-        sidePane={
+  return (
+    <Screen
+      title={t('flightSetup.title')}
+      footer={footer}
+      sidePane={
+        hasSidePane && (
           <>
             {route}
             {preview}
             {speakerTest}
           </>
-        }>
-        {aircraft}
-        {displayOptions}
-      </Screen>
-    );
-  }
-  return (
-    <Screen {...screenProps}>
-      {isLarge && preview}
+        )
+      }>
+      {hasTopPreview && preview}
       <Columns
+        isStacked={hasSidePane}
         start={
           <>
-            {route}
+            {!hasSidePane && route}
             {aircraft}
-            {isLarge && speakerTest}
+            {hasTopPreview && speakerTest}
           </>
         }
         end={

@@ -7,13 +7,17 @@ import {View} from 'react-native';
 import {briefingsAtom} from '@/atoms/briefings';
 import {Button} from '@/components/Button';
 import {Text} from '@/components/Text';
-import {useSpeech} from '@/hooks/useSpeech';
+import type {useSpeech} from '@/hooks/useSpeech';
 
 const SPEECH_ID = 'speakerTest';
 
-export function SpeakerTestRow() {
+interface Props {
+  speech: ReturnType<typeof useSpeech>;
+}
+
+export function SpeakerTestRow({speech}: Props) {
   const {t} = useTranslation();
-  const {speakingId, speakUtterance, stop} = useSpeech();
+  const {speakingId, speakUtterance, stop} = speech;
   const {voiceId} = useAtomValue(briefingsAtom).departure;
   const isSpeaking = speakingId === SPEECH_ID;
 
