@@ -1,8 +1,6 @@
-import {measureWidthEm} from '../map/labels/measureText';
+import {breakLines, measureWords} from './breakLines';
 
 const MIN_FONT_SIZE = 13;
-/** A line can break at a space, after a hyphen and after a CJK character. */
-const LINE_BREAK_PATTERN = / |(?<=[-\u2e80-\u9fff])/;
 
 export interface TextLimits {
   maxFontSize: number;
@@ -20,35 +18,16 @@ export function fitText(
   text: string,
   {maxFontSize, maxWidth, maxLineCount, maxHeight = Infinity}: TextLimits,
 ) {
-  const wordWidthsEm = text.split(LINE_BREAK_PATTERN).map(measureWidthEm);
-  const widestWordFontSize = maxWidth / Math.max(...wordWidthsEm);
-  let fontSize = Math.max(
-    MIN_FONT_SIZE,
-    Math.floor(Math.min(maxFontSize, widestWordFontSize)),
-  );
-  let lineCount = countLines(wordWidthsEm, maxWidth / fontSize);
+  const words = measureWords(text);
+  let fontSize = Math.max(MIN_FONT_SIZE, Math.floor(maxFontSize));
+  let wrapped = breakLines(words, maxWidth / fontSize);
   while (
-    lineCount > Math.min(maxLineCount, maxHeight / fontSize) &&
-    fontSize > MIN_FONT_SIZE
+    fontSize > MIN_FONT_SIZE &&
+    (wrapped.hasBrokenWord ||
+      wrapped.lines.length > Math.min(maxLineCount, maxHeight / fontSize))
   ) {
     fontSize--;
-    lineCount = countLines(wordWidthsEm, maxWidth / fontSize);
+    wrapped = breakLines(words, maxWidth / fontSize);
   }
-  return {fontSize, lineCount};
-}
-
-/** A word that is wider than a line is broken over several lines. */
-function countLines(wordWidthsEm: number[], lineWidthEm: number): number {
-  const spaceWidthEm = measureWidthEm(' ');
-  let lineCount = 0;
-  let freeWidthEm = 0;
-  for (const widthEm of wordWidthsEm) {
-    if (widthEm > freeWidthEm) {
-      const addedLineCount = Math.ceil(widthEm / lineWidthEm);
-      lineCount += addedLineCount;
-      freeWidthEm = addedLineCount * lineWidthEm;
-    }
-    freeWidthEm -= widthEm + spaceWidthEm;
-  }
-  return lineCount;
+  return {fontSize, lineCount: wrapped.lines.length};
 }

@@ -1,10 +1,10 @@
+import {measureTextWidth} from '@/features/text/measureText';
 import type {Units} from '@/models/Units';
 import {formatAltitude, joinQuantity} from '@/utils/formatQuantity';
 import {METERS_PER_FOOT} from '@/utils/units';
 
 import type {LabelStyle} from './labelStyles';
 import type {MapLabel} from './MapLabel';
-import {measureTextWidth} from './measureText';
 
 const MAX_LINE_WIDTH_EM = 11.5;
 

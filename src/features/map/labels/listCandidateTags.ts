@@ -1,10 +1,12 @@
+import type {WrappedText} from '@/features/text/breakLines';
+import {measureWidthEm} from '@/features/text/measureText';
+import {wrapText} from '@/features/text/wrapText';
+
 import type {MapEndpoint} from '../flightMapProps';
 import {expandRect, type Point, type Rect, type Size} from '../geometry';
 import type {Projection} from '../viewport/projection';
 import {LINE_HEIGHT_EM} from './listPlacements';
 import {listTagPlacements, type TagPlacement} from './listTagPlacements';
-import {measureWidthEm} from './measureText';
-import {wrapText, type WrappedText} from './wrapText';
 
 const MIN_FORMAT_WIDTH_EM = 7.5;
 /** A compact format is for a tag that has no room in the regular one. Font sizes are for a tablet. */

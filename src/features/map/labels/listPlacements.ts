@@ -1,3 +1,4 @@
+import {measureTextWidth} from '@/features/text/measureText';
 import type {Units} from '@/models/Units';
 import {RADIANS_PER_DEGREE} from '@/utils/geo';
 
@@ -15,7 +16,6 @@ import type {Projection} from '../viewport/projection';
 import {getLabelLines} from './getLabelLines';
 import type {LabelStyle} from './labelStyles';
 import type {MapLabel} from './MapLabel';
-import {measureTextWidth} from './measureText';
 
 export const LINE_HEIGHT_EM = 1.2;
 const SYMBOL_GAP_PT = 4;

@@ -1,9 +1,9 @@
+import {measureTextWidth} from '@/features/text/measureText';
 import {i18n} from '@/i18n';
 import type {Units} from '@/models/Units';
 import {convertDistance} from '@/utils/units';
 
 import type {Rect} from '../geometry';
-import {measureTextWidth} from '../labels/measureText';
 import type {MapLayout} from './MapLayout';
 
 const ROUND_DISTANCES = [50, 20, 10, 5, 2];
