@@ -22,10 +22,10 @@ export function SettingsScreen() {
         start={
           <>
             <DefaultUnitsSection />
-            <DimLevelPicker />
             <Section title={t('settings.pin')}>
               <PinSettingsRows />
             </Section>
+            <DimLevelPicker />
           </>
         }
         end={
