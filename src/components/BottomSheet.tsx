@@ -122,7 +122,11 @@ export function BottomSheet({
                 <View className="flex-1">{children}</View>
               )}
               {footer ? (
-                <View className="border-t border-gray-100 px-5 py-3">
+                <View
+                  className={twJoin(
+                    'border-t border-gray-100 px-5',
+                    isLarge ? 'pb-5 pt-4' : 'py-3',
+                  )}>
                   {footer}
                 </View>
               ) : null}

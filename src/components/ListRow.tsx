@@ -1,4 +1,5 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import {twJoin} from 'tailwind-merge';
 
 import {colors} from '@/constants/colors';
 
@@ -9,13 +10,14 @@ import {Touchable} from './Touchable';
 interface Props extends RowLabelProps {
   value?: string;
   onPress: () => void;
+  className?: string;
 }
 
-export function ListRow({value, onPress, ...labelProps}: Props) {
+export function ListRow({value, onPress, className, ...labelProps}: Props) {
   return (
     <Touchable
       onPress={() => onPress()}
-      className="flex-row items-center gap-3">
+      className={twJoin('flex-row items-center gap-3', className)}>
       <RowLabel {...labelProps} />
       {value ? (
         <Text numberOfLines={1} className="max-w-[45%] text-sm text-gray-600">

@@ -10,7 +10,7 @@ import {useServices} from '@/services/ServicesContext';
 import {Text} from './Text';
 
 const TOAST_DURATION_MS = 2500;
-const FOOTER_CLEARANCE = 92;
+const FOOTER_CLEARANCE = 104;
 const TOP_MARGIN = 12;
 
 /** A modal covers the root's host, so each modal renders the same toast in a host of its own. */

@@ -42,6 +42,7 @@ export function UnsavedChangesGuard({isDirty, isFinished}: Props) {
       message={t('common.unsaved.message')}
       cancelLabel={t('common.unsaved.keep')}
       confirmLabel={t('common.unsaved.discard')}
+      isDestructive
       onCancel={() => setBlockedAction(null)}
       onConfirm={() => {
         setBlockedAction(null);
