@@ -25,21 +25,22 @@ async function flyOverAlps(planOverrides = {}) {
   return services;
 }
 
-describe.each(['far', 'close'])('the %s page', pageLock => {
-  it('names the Matterhorn and its side', async () => {
+it.each(['far', 'close'])(
+  'names the Matterhorn and its side on the %s page',
+  async pageLock => {
     await flyOverAlps({pageLock});
 
     expect(
       screen.getByLabelText('Matterhorn · 5 NM on your left'),
     ).toBeOnTheScreen();
-  });
+  },
+);
 
-  it('labels and highlights the feature on the map', async () => {
-    await flyOverAlps({pageLock});
+it('highlights the feature on the close map', async () => {
+  await flyOverAlps({pageLock: 'close'});
 
-    expect(listMapTexts()).toContain('Matterhorn');
-    expect(screen.getByTestId('highlight-symbol')).toBeOnTheScreen();
-  });
+  expect(listMapTexts()).toContain('Matterhorn');
+  expect(screen.getByTestId('highlight-symbol')).toBeOnTheScreen();
 });
 
 it('uses the flight’s distance unit', async () => {

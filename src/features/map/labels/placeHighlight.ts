@@ -10,6 +10,7 @@ import {
   type Point,
   type Rect,
 } from '../geometry';
+import {getAircraftBox} from '../markerSizes';
 import type {AnnotationSettings} from './annotations';
 import {getLabelStyle} from './labelStyles';
 import {listPlacements, type PlacedLabel} from './listPlacements';
@@ -18,8 +19,7 @@ import {calculateCost, type PlacementArea} from './placementArea';
 
 /** Diameters to keep free of text, as shares of the aircraft's size, for a symbol that the aircraft covers. */
 const STANDOFF_RATIOS = [0.7, 1.1, 1.4];
-const AIRCRAFT_CLEARANCE_RATIO = 0.9;
-/** On a route view the symbol lies under or beside the aircraft, so it is only a dot. */
+/** On a route view the symbol lies close to the aircraft, so it is only a dot. */
 const DOT_SIZE_PT = 20;
 /** Text that stands this much farther from its symbol costs as much as text near the route. */
 const GAP_PER_COST_PT = 10;
@@ -42,7 +42,8 @@ function calculateGapCost({point, textBounds, style}: PlacedLabel): number {
 
 /**
  * Places `source` in the highlight style, with its text clear of the aircraft.
- * `previous` moves only to a better side. Null outside `bounds`.
+ * `previous` moves only to a better side. Null outside `bounds`, and under
+ * the aircraft of a route view, where the text would appear to name a distant place.
  */
 export function placeHighlight(
   source: MapLabel,
@@ -52,6 +53,12 @@ export function placeHighlight(
   const {area, bounds, aircraftPoint, aircraftSizePt, projection} = options;
   const point = projection.project(source.position);
   if (!point || !containsPoint(bounds, point)) {
+    return null;
+  }
+  const isUnderAircraft =
+    aircraftPoint !== null &&
+    containsPoint(getAircraftBox(aircraftPoint, aircraftSizePt), point);
+  if (isUnderAircraft && !options.isPanning) {
     return null;
   }
   const label = {...source, isHighlighted: true};
@@ -72,12 +79,7 @@ export function placeHighlight(
     }));
 
   const aircraftBoxes = aircraftPoint
-    ? [
-        createCenteredRect(
-          aircraftPoint,
-          aircraftSizePt * AIRCRAFT_CLEARANCE_RATIO,
-        ),
-      ]
+    ? [createCenteredRect(aircraftPoint, aircraftSizePt)]
     : [];
   const textArea = {...area, panels: [...area.panels, ...aircraftBoxes]};
   const best = least(
