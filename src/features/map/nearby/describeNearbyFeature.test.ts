@@ -39,6 +39,8 @@ it.each([
   ['sea', 'Hudson Bay', 'Over Hudson Bay'],
   ['country', 'Algeria', 'Over Algeria'],
   ['country', 'United States', 'Over the United States'],
+  ['country', 'Solomon Islands', 'Over the Solomon Islands'],
+  ['country', 'Siachen Glacier', 'Over the Siachen Glacier'],
 ])('describes the %s %s as "%s"', (kind, name, title) => {
   expect(describeNearbyFeature({kind, name}, OBSERVATION, 'nm')).toEqual({
     title,

@@ -14,7 +14,7 @@ import type {Observation} from './createObservation';
 const SEA_WITH_ARTICLE =
   /\b(Sea|Ocean|Gulf|Straits?|Channel|Passage|Bight|Reef|River|Bay of)\b|^(Bosporus|Dardanelles|Kattegat|Skagerrak|Øresund|Río)/;
 const COUNTRY_WITH_ARTICLE =
-  /\b(United|Republic|Islands|Netherlands|Philippines)\b/;
+  /\b(United|Republic|Netherlands|Philippines|Lands|Glacier|Ice Field)\b|^\w+ Islands$/;
 
 interface NearbyFeatureText {
   title: string;

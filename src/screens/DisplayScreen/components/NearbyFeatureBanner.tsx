@@ -39,7 +39,6 @@ export const NearbyFeatureBanner = memo(function NearbyFeatureBanner() {
           isLarge ? 'gap-x-3' : 'gap-x-2',
         )}>
         <DisplayText
-          numberOfLines={1}
           className={twJoin(
             'max-w-full font-semibold',
             isLarge ? 'text-[22px] leading-[27px]' : 'text-md leading-[19px]',
@@ -48,7 +47,6 @@ export const NearbyFeatureBanner = memo(function NearbyFeatureBanner() {
         </DisplayText>
         {detail && (
           <DisplayText
-            numberOfLines={1}
             className={twJoin(
               'text-display-caption',
               isLarge ? 'text-xl leading-[24px]' : 'text-sm leading-[17px]',
