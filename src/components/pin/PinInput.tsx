@@ -66,7 +66,7 @@ export function PinInput({prompt, error, onChange, onSubmit}: Props) {
 }
 
 const styles = StyleSheet.create({
-  cells: {justifyContent: 'flex-start', gap: 12},
+  cells: {gap: 12},
   cell: {
     flexGrow: 1,
     height: 76,
@@ -76,5 +76,5 @@ const styles = StyleSheet.create({
     borderRadius: 12,
     backgroundColor: colors.gray[50],
   },
-  compactCell: {height: 48, maxWidth: 64},
+  compactCell: {height: 48},
 });

@@ -102,10 +102,12 @@ export function calculateMapPageLayout(
     width: indicatorWidth,
     height: topRowHeight,
   };
+  // The scale bar is one margin above this edge, which aligns it with a side panel.
+  const freeAreaBottom = hasSidePanel ? bottom + margin : panel.y;
   const insets: EdgeInsets = {
     top: top + topRowHeight,
     right: safeArea.right,
-    bottom: hasSidePanel ? safeArea.bottom : pageHeight - panel.y,
+    bottom: pageHeight - freeAreaBottom,
     left: hasSidePanel ? panel.x + panel.width : safeArea.left,
   };
 

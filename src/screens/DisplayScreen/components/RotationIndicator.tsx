@@ -12,7 +12,7 @@ export function RotationIndicator({currentPage}: {currentPage: DisplayPage}) {
     return null;
   }
   return (
-    <DisplayPanel className="flex-row items-center gap-2 self-end rounded-full px-4 py-3">
+    <DisplayPanel className="h-14 flex-row items-center gap-2 self-end px-5">
       {pages.map(page => (
         <View
           key={page}
