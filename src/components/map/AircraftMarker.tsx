@@ -20,7 +20,6 @@ import type {Position} from '@/models/Position';
 import {useIncrementalValue} from './useIncrementalValue';
 
 const TURN_DURATION_MS = 600;
-const STALE_OPACITY = 0.55;
 const SHADOW_OPACITY = 0.3;
 /** As a share of the icon's size. The relief is lit from the north-west too. */
 const SHADOW_OFFSET = {x: 0.05, y: 0.09};
@@ -62,10 +61,7 @@ export function AircraftMarker({
     <View
       style={[
         getRectStyle(box),
-        {
-          opacity: aircraft.isStale ? STALE_OPACITY : 1,
-          transform: [{translateX: point.x}, {translateY: point.y}],
-        },
+        {transform: [{translateX: point.x}, {translateY: point.y}]},
       ]}>
       <AircraftBackdrop size={size} />
       <Animated.View
@@ -77,7 +73,11 @@ export function AircraftMarker({
         <AircraftIcon type={aircraft.type} size={size} color={colors.black} />
       </Animated.View>
       <Animated.View style={rotationStyle}>
-        <AircraftBody type={aircraft.type} size={size} />
+        <AircraftBody
+          type={aircraft.type}
+          size={size}
+          isStale={aircraft.isStale}
+        />
       </Animated.View>
     </View>
   );
