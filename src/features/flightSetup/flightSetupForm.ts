@@ -38,10 +38,10 @@ export const flightSetupSchema = flightPlanSchema
       context.addIssue({code: 'custom', path: [field], message});
 
     if (origin === null) {
-      addError('origin', i18n.t('flightSetup.route.origin.required'));
+      addError('origin', i18n.t('flightSetup.route.required'));
     }
     if (destination === null) {
-      addError('destination', i18n.t('flightSetup.route.destination.required'));
+      addError('destination', i18n.t('flightSetup.route.required'));
     } else if (destination.id === origin?.id) {
       addError('destination', i18n.t('flightSetup.route.sameAirport'));
     }

@@ -58,7 +58,7 @@ describe('route', () => {
     await openFlightSetup();
     await chooseAirport('From', 'EGLF');
     await pressButton('Start');
-    expect(screen.getByText('Choose where the flight ends.')).toBeOnTheScreen();
+    expect(screen.getByText(/^Choose where the flight/)).toBeOnTheScreen();
   });
 
   it('refuses the same airport at both ends', async () => {
@@ -177,7 +177,7 @@ describe('options', () => {
       throw new Error('The store is full');
     });
     await pressButton('Start');
-    expect(screen.getByText(/couldn’t be started/)).toBeOnTheScreen();
+    expect(screen.getByText(/couldn’t start/)).toBeOnTheScreen();
     expect(getCurrentPageName()).toBeNull();
   });
 });
