@@ -52,7 +52,9 @@ export function AirportRow({entry, isSelected, onPress}: Props) {
         <Text className="text-xs text-gray-600">{caption}</Text>
       </View>
       <View className="items-end">
-        {ident && <Text className="font-semibold text-sm">{ident}</Text>}
+        {ident && (
+          <Text className="font-semibold text-sm leading-6">{ident}</Text>
+        )}
         {iataCode && <Text className="text-xs text-gray-600">{iataCode}</Text>}
       </View>
     </Touchable>

@@ -41,7 +41,9 @@ export function AirportPhotoField({airport}: {airport: Airport}) {
   return (
     <View className="flex-row flex-wrap overflow-hidden rounded-xl border border-gray-200">
       {source !== 'none' && (
-        <View className="min-h-56 grow basis-72 bg-display-background">
+        <View className="grow basis-72 bg-display-background">
+          {/* Sets the minimum height: a wider frame crops the top of a poster's landmark. */}
+          <View className="aspect-[4/3] w-full" />
           <AirportPicture airport={airport} photoPath={photoPath} />
         </View>
       )}

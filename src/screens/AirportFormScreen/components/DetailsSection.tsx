@@ -12,7 +12,7 @@ export function DetailsSection({form}: {form: AirportForm}) {
   const {t} = useTranslation();
   // An enlarged label would wrap and misalign the two short fields.
   const isStacked = useWindowDimensions().fontScale > 1;
-  const shortFieldClasses = isStacked ? undefined : 'min-w-40 flex-1';
+  const shortFieldClasses = isStacked ? undefined : 'min-w-36 flex-1';
   const commonProps = {
     control: form.control,
     autoCorrect: false,
