@@ -33,13 +33,17 @@ export function AirportBrowser({
   const {isWide} = useWindowLayout();
   const recentAirportIds = useAtomValue(recentAirportIdsAtom);
   const [query, setQuery] = useState('');
-  const listedEntries =
-    query === ''
-      ? listSuggestions(catalog, recentAirportIds)[0].entries
-      : searchAirports(catalog, query);
-  const entry =
-    (selectedId && findCatalogEntry(catalog, selectedId)) ||
-    listedEntries.at(0);
+  const paneEntry = isWide ? findPaneEntry() : undefined;
+
+  function findPaneEntry() {
+    const selectedEntry = selectedId && findCatalogEntry(catalog, selectedId);
+    if (selectedEntry) {
+      return selectedEntry;
+    }
+    return query === ''
+      ? listSuggestions(catalog, recentAirportIds)[0].entries[0]
+      : searchAirports(catalog, query).at(0);
+  }
 
   function changeQuery(nextQuery: string) {
     // A transition keeps the pane's rendering from delaying the next keystroke.
@@ -53,7 +57,7 @@ export function AirportBrowser({
     <View className="flex-1 flex-row">
       <View className={isWide ? 'w-[46%] max-w-[440px]' : 'flex-1'}>
         <AirportSearchList
-          selectedAirportId={isWide ? entry?.airport.id : undefined}
+          selectedAirportId={paneEntry?.airport.id}
           onQueryChange={changeQuery}
           onSelect={({id}) =>
             isWide
@@ -63,7 +67,9 @@ export function AirportBrowser({
           onAddAirfield={onAddAirfield}
         />
       </View>
-      {isWide && <AirportPane entry={entry} onDeleted={() => onSelect(null)} />}
+      {isWide && (
+        <AirportPane entry={paneEntry} onDeleted={() => onSelect(null)} />
+      )}
     </View>
   );
 }
