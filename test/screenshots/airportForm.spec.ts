@@ -5,8 +5,6 @@ defineScenario(
   ALL_DEVICE_TYPES,
   async (app, captureState) => {
     await app.pressButton(/^Airports/);
-    await app.waitForText('Major airports');
-    await captureState('airports-no_map');
     await app.pressButton('Add airfield');
     await app.waitForText('Details');
     await captureState('airport_form-empty');

@@ -41,6 +41,18 @@ defineScenario(
 );
 
 defineScenario(
+  'an airport without a map',
+  ALL_DEVICE_TYPES,
+  async (app, captureState) => {
+    await app.pressButton(/^Airports/);
+    await app.pressButton(/LEBL/);
+    await captureState('airport-no_map', {
+      renderDelayMs: POSTER_RENDER_DELAY_MS,
+    });
+  },
+);
+
+defineScenario(
   'the airport database',
   ALL_DEVICE_TYPES,
   async (app, captureState) => {
