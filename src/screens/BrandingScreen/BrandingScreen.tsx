@@ -1,25 +1,24 @@
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 
 import {Button} from '@/components/Button';
-import {Columns} from '@/components/Columns';
+import {FormWithPreview} from '@/components/cabin/FormWithPreview';
 import {FormTextField} from '@/components/FormTextField';
 import {Screen} from '@/components/Screen';
 import {Section} from '@/components/Section';
 import {UnsavedChangesGuard} from '@/components/UnsavedChangesGuard';
-import {useWindowLayout} from '@/hooks/useWindowLayout';
 import {MAX_WELCOME_TEXT_LENGTH} from '@/models/Branding';
 
 import {LogoField} from './components/LogoField';
 import {WelcomePreview} from './components/WelcomePreview';
 import {useBrandingForm} from './useBrandingForm';
 
+/** In points. Fits the three lines of the longest welcome text. */
+const MIN_INPUT_HEIGHT = 88;
+
 export function BrandingScreen() {
   const {t} = useTranslation();
-  const {isWide, isLandscape} = useWindowLayout();
   const {control, logoPicker, isDirty, isFinished, submitForm} =
     useBrandingForm();
-  const isSideBySide = isWide && isLandscape;
 
   const textSection = (
     <Section title={t('branding.welcomeText.title')}>
@@ -32,6 +31,7 @@ export function BrandingScreen() {
         characterLimit={MAX_WELCOME_TEXT_LENGTH}
         multiline
         submitBehavior="blurAndSubmit"
+        style={{minHeight: MIN_INPUT_HEIGHT}}
       />
     </Section>
   );
@@ -46,18 +46,11 @@ export function BrandingScreen() {
           onPress={submitForm}
         />
       }>
-      <View className={isSideBySide ? 'grow flex-row gap-10' : 'grow gap-6'}>
-        <View className={isSideBySide ? 'flex-1' : undefined}>
-          <Columns
-            start={textSection}
-            end={<LogoField control={control} picker={logoPicker} />}
-            isStacked={isSideBySide}
-          />
-        </View>
-        <View className={isSideBySide ? 'flex-[2]' : 'grow'}>
-          <WelcomePreview control={control} />
-        </View>
-      </View>
+      <FormWithPreview
+        start={textSection}
+        end={<LogoField control={control} picker={logoPicker} />}
+        preview={<WelcomePreview control={control} />}
+      />
       <UnsavedChangesGuard isDirty={isDirty} isFinished={isFinished} />
     </Screen>
   );

@@ -1,15 +1,13 @@
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
-import {twJoin} from 'tailwind-merge';
 
 import {Button} from '@/components/Button';
+import {FormWithPreview} from '@/components/cabin/FormWithPreview';
 import {DestructiveButton} from '@/components/DestructiveButton';
 import {FormTextField} from '@/components/FormTextField';
 import {Screen} from '@/components/Screen';
 import {Section} from '@/components/Section';
 import {UnsavedChangesGuard} from '@/components/UnsavedChangesGuard';
-import {useWindowLayout} from '@/hooks/useWindowLayout';
 import type {RouteProps} from '@/navigation/routeParams';
 
 import {CardPreview} from './components/CardPreview';
@@ -19,9 +17,34 @@ import {useCrewForm} from './useCrewForm';
 
 export function CrewFormScreen({route}: RouteProps<'CrewForm'>) {
   const {t} = useTranslation();
-  const {isWide, isLandscape} = useWindowLayout();
-  const isSideBySide = isWide && isLandscape;
   const {control, member, ...form} = useCrewForm(route.params?.crewMemberId);
+
+  const detailsSection = (
+    <Section title={t('crew.form.details')}>
+      <FormTextField
+        control={control}
+        name="name"
+        label={t('crew.form.name')}
+        placeholder={t('crew.form.namePlaceholder')}
+        autoCapitalize="words"
+        autoCorrect={false}
+        className="pb-2.5"
+      />
+      <PositionField control={control} />
+    </Section>
+  );
+  const deleteButton = member && (
+    <DestructiveButton
+      label={t('crew.form.delete')}
+      icon={Trash2}
+      confirmation={{
+        title: t('crew.form.deleteTitle', {name: member.name}),
+        message: t('crew.form.deleteMessage'),
+        confirmLabel: t('common.delete'),
+      }}
+      onConfirm={() => form.deleteMember(member.id)}
+    />
+  );
 
   return (
     <Screen
@@ -33,44 +56,20 @@ export function CrewFormScreen({route}: RouteProps<'CrewForm'>) {
           onPress={form.submitForm}
         />
       }>
-      <View className={isSideBySide ? 'grow flex-row gap-10' : 'grow gap-6'}>
-        <View className={isSideBySide ? 'flex-1' : 'grow'}>
-          <CardPreview control={control} />
-        </View>
-        <View
-          className={twJoin('gap-6', isSideBySide && 'flex-1 justify-center')}>
-          <Section title={t('crew.form.details')}>
-            <FormTextField
+      <FormWithPreview
+        start={detailsSection}
+        end={
+          <>
+            <PhotoField
               control={control}
-              name="name"
-              label={t('crew.form.name')}
-              placeholder={t('crew.form.namePlaceholder')}
-              autoCapitalize="words"
-              autoCorrect={false}
-              className="pb-2.5"
+              picker={form.photoPicker}
+              onCapture={form.importPhoto}
             />
-            <PositionField control={control} />
-          </Section>
-          <PhotoField
-            control={control}
-            picker={form.photoPicker}
-            onCapture={form.importPhoto}
-          />
-          {member && (
-            <DestructiveButton
-              label={t('crew.form.delete')}
-              icon={Trash2}
-              confirmation={{
-                title: t('crew.form.deleteTitle', {name: member.name}),
-                message: t('crew.form.deleteMessage'),
-                confirmLabel: t('common.delete'),
-              }}
-              onConfirm={() => form.deleteMember(member.id)}
-              className="self-start"
-            />
-          )}
-        </View>
-      </View>
+            {deleteButton}
+          </>
+        }
+        preview={<CardPreview control={control} />}
+      />
       <UnsavedChangesGuard
         isDirty={form.isDirty}
         isFinished={form.isFinished}

@@ -5,12 +5,14 @@ import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Image, Modal, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {twJoin} from 'tailwind-merge';
 
 import {logErrorAtom} from '@/atoms/diagnostics';
 import {IconButton} from '@/components/IconButton';
 import {Text} from '@/components/Text';
 import {ToastHost} from '@/components/ToastHost';
 import {colors} from '@/constants/colors';
+import {useWindowLayout} from '@/hooks/useWindowLayout';
 import type {CameraHandle, CameraViewProps} from '@/services/CameraView';
 import {useServices} from '@/services/ServicesContext';
 
@@ -29,6 +31,7 @@ export function CameraModal({onAccept, onUnavailable, onClose}: Props) {
   const {t} = useTranslation();
   const {CameraView} = useServices();
   const insets = useSafeAreaInsets();
+  const {isLarge} = useWindowLayout();
   const logError = useSetAtom(logErrorAtom);
   const cameraRef = useRef<CameraHandle>(null);
   const [facing, setFacing] = useState<CameraViewProps['facing']>('front');
@@ -49,7 +52,11 @@ export function CameraModal({onAccept, onUnavailable, onClose}: Props) {
       <View
         className="flex-1 bg-gray-900"
         style={{paddingTop: insets.top, paddingBottom: insets.bottom}}>
-        <View className="h-16 flex-row items-center gap-1 px-2.5">
+        <View
+          className={twJoin(
+            'h-16 flex-row items-center gap-1 px-2.5',
+            isLarge && 'mx-5 pt-2.5',
+          )}>
           <IconButton
             icon={X}
             label={t('crew.camera.close')}

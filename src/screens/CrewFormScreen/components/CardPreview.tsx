@@ -11,7 +11,7 @@ import {collapseWhitespace} from '@/utils/collapseWhitespace';
 import type {CrewFormControl} from '../useCrewForm';
 
 /** In points. */
-const LARGE_CARD = {cardWidth: 320, photoSize: 224};
+const LARGE_CARD = {cardWidth: 380, photoSize: 266};
 const COMPACT_CARD = {cardWidth: 232, photoSize: 148};
 
 /** The member's card on the crew page, with the form's unsaved values. */
