@@ -4,6 +4,7 @@ import {calculateCardLayout} from './calculateCardLayout';
 import {calculateCrewGrid, CREW_CARD_GAP_PT} from './calculateCrewGrid';
 
 const LANDSCAPE_AREA = {width: 1066, height: 626};
+const PORTRAIT_AREA = {width: 706, height: 942};
 const SHORT_TEXT = {name: 'Member', position: 'Captain'};
 const LONGEST_TEXT = {name: 'W'.repeat(40), position: 'W'.repeat(30)};
 
@@ -21,6 +22,15 @@ describe('calculateCrewGrid', () => {
       groupCount: 2,
       groupSize: 15,
     });
+  });
+
+  it('stacks two members with long text in portrait', () => {
+    const {grid} = calculateGrid(2, PORTRAIT_AREA, {
+      name: 'Sample Crew Member With The Longest Name',
+      position: 'Senior Cabin Services Director',
+    });
+
+    expect(grid.columnCount).toBe(1);
   });
 
   it('returns no negative photo size for an area without height', () => {

@@ -28,7 +28,7 @@ export function calculateCrewGrid(members: readonly CardText[], area: Size) {
   }
 }
 
-/** Of two grids with equal photos, the one with fewer rows is preferred. */
+/** Of two grids with equal scores, the one with fewer rows is preferred. */
 function findLargestGrid(
   members: readonly CardText[],
   cardCount: number,
@@ -42,11 +42,16 @@ function findLargestGrid(
       continue;
     }
     const grid = createGrid(members, columnCount, rowCount, area);
-    if (grid.photoSize >= bestGrid.photoSize) {
+    if (scoreGrid(grid) >= scoreGrid(bestGrid)) {
       bestGrid = grid;
     }
   }
   return bestGrid;
+}
+
+/** The font sizes follow `cardWidth`, so the score weighs the text and the photo equally. */
+function scoreGrid({cardWidth, photoSize}: CrewGrid): number {
+  return cardWidth * photoSize;
 }
 
 /** Every photo takes the height that the longest text leaves. */
