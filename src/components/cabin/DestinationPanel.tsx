@@ -30,15 +30,14 @@ export function DestinationPanel({plan}: {plan: WelcomePlan}) {
   const labelLength =
     isWide && city.length <= MAX_CITY_LENGTH_IN_LABEL ? 'long' : 'short';
   const isSingleRow = isWide && (isLandscape || !weather.report);
-  const groupClasses = twJoin(
-    'grow',
-    isSingleRow ? 'flex-row justify-around gap-6' : 'gap-4',
-  );
+  const groupClasses = isSingleRow
+    ? 'grow flex-row justify-around gap-6'
+    : 'gap-4';
 
   return (
     <DisplayPanel
       className={twJoin(
-        'flex-row',
+        'flex-row justify-around',
         isLarge ? 'gap-6 px-8 py-6' : 'gap-2 p-3.5',
       )}>
       <View className={twJoin(groupClasses, weather.report && 'shrink')}>

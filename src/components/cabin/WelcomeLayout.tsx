@@ -55,7 +55,7 @@ export function WelcomeLayout({plan, branding}: Props) {
           <View
             className={twJoin(
               isLandscape && 'flex-1 justify-center',
-              isLarge && !isLandscape ? 'mt-12' : 'my-5',
+              isLarge && !isLandscape ? 'mb-5 mt-12' : 'my-5',
             )}
             onLayout={event =>
               setLandscapeTextHeight(event.nativeEvent.layout.height)

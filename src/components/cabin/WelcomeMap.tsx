@@ -17,9 +17,9 @@ const FADE_STOPS = [
   {distance: -260, opacity: 0.97},
   {distance: -100, opacity: 0.92},
   {distance: -20, opacity: 0.8},
-  {distance: 50, opacity: 0.32},
-  {distance: 110, opacity: 0.08},
-  {distance: 170, opacity: 0},
+  {distance: 50, opacity: 0.18},
+  {distance: 85, opacity: 0.04},
+  {distance: 130, opacity: 0},
 ];
 const PANEL_FADE_STOPS = [
   {offset: 0, color: colors.display.background, opacity: 0},
