@@ -26,7 +26,10 @@ export function PagePreview({label, maxHeight = Infinity, children}: Props) {
         <View
           pointerEvents="none"
           className="overflow-hidden rounded-xl"
-          style={{width: width * scale, height: height * scale}}>
+          style={{
+            width: Math.floor(width * scale),
+            height: Math.floor(height * scale),
+          }}>
           <View
             style={{
               width,

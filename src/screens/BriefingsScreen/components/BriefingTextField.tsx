@@ -17,7 +17,7 @@ import {
 import {useBriefingText} from '../useBriefingText';
 
 /** In points. The column height aligns the underlines of cards that are side by side. */
-const MIN_INPUT_HEIGHTS = {column: 216, row: 64};
+const MIN_INPUT_HEIGHTS = {column: 208, row: 64};
 
 interface Props {
   slot: BriefingSlot;

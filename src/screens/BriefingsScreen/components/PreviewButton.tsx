@@ -52,7 +52,7 @@ export function PreviewButton({slot, control}: Props) {
       size="small"
       isDisabled={!isSpeaking && text.length > MAX_BRIEFING_LENGTH}
       onPress={isSpeaking ? stop : previewBriefing}
-      className="min-w-[120px]"
+      className="min-h-12 min-w-[120px]"
     />
   );
 }

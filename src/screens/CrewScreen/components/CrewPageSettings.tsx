@@ -13,7 +13,7 @@ import {CrewPagePreview} from './CrewPagePreview';
 
 /** In portrait, a short list leaves room for a larger preview, above the switch. */
 const SHORT_LIST_MAX_LENGTH = 3;
-const PORTRAIT_PREVIEW_HEIGHT_RATIOS = {column: 0.4, row: 0.3};
+const MAX_PORTRAIT_PREVIEW_HEIGHT_RATIO = 0.4;
 
 export function CrewPageSettings() {
   const {t} = useTranslation();
@@ -24,12 +24,17 @@ export function CrewPageSettings() {
   const {height, isWide, isLarge, isLandscape} = useWindowLayout();
   const isBesideList = isWide && isLandscape;
   const isRow = isLarge && !isBesideList && memberCount > SHORT_LIST_MAX_LENGTH;
-  const heightRatio = PORTRAIT_PREVIEW_HEIGHT_RATIOS[isRow ? 'row' : 'column'];
+  const maxPreviewHeight = isBesideList
+    ? undefined
+    : height * MAX_PORTRAIT_PREVIEW_HEIGHT_RATIO;
 
   return (
     <ScrollView
       className={isBesideList ? 'flex-1' : 'grow-0'}
-      contentContainerClassName="grow px-5 pb-4 pt-2"
+      contentContainerClassName={twJoin(
+        'grow px-5 pt-2',
+        isBesideList ? 'pb-6' : 'pb-4',
+      )}
       alwaysBounceVertical={false}>
       <View
         className={twJoin(
@@ -41,7 +46,7 @@ export function CrewPageSettings() {
           <View className={twJoin(isRow && 'w-2/5')}>
             <CrewPagePreview
               isPageSkipped={isPageSkipped}
-              maxHeight={isBesideList ? undefined : height * heightRatio}
+              maxHeight={maxPreviewHeight}
             />
           </View>
         )}
