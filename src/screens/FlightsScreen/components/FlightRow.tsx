@@ -4,6 +4,7 @@ import {View} from 'react-native';
 import {twJoin} from 'tailwind-merge';
 
 import {isLongRoute} from '@/components/flights/isLongRoute';
+import {RouteLabel} from '@/components/flights/RouteLabel';
 import {Text} from '@/components/Text';
 import {Touchable} from '@/components/Touchable';
 import {colors} from '@/constants/colors';
@@ -65,13 +66,13 @@ export function FlightRow({flight, isSelected, onPress}: Props) {
         </Text>
       </View>
       <View className="flex-1">
-        {isLongRoute(flight) ? (
-          <Text className="font-semibold text-sm">
-            {t('flights.longRoute', names)}
-          </Text>
-        ) : (
-          <Text className="font-semibold">{t('flights.route', names)}</Text>
-        )}
+        <RouteLabel
+          names={names}
+          textClassName={twJoin(
+            'font-semibold',
+            isLongRoute(flight) && 'text-sm',
+          )}
+        />
         <Text className="text-xs text-gray-600">{caption}</Text>
       </View>
       <ChevronRight size={18} color={colors.gray[400]} />
