@@ -15,16 +15,6 @@ defineScenario('briefings', ALL_DEVICE_TYPES, async (app, captureState) => {
     scrollTarget: app.page.getByText(/^Briefings play through/),
   });
 
-  await app.setDevice({systemServices: 'slow'});
-  await app.pressButton('Preview Departure');
-  await captureState('briefings-previewing', {
-    scrollTarget: app.getButton('Stop Departure'),
-  });
-  await app.setDevice({systemServices: 'failing'});
-  await captureState('briefings-speech_failed', {
-    prepare: () => app.pressButton('Preview Mid-flight'),
-  });
-
   await departureSwitch.click();
   await captureState('briefings-switched_off', {scrollTarget: departureSwitch});
   await app.pressButton('Back');
@@ -35,6 +25,23 @@ defineScenario('briefings', ALL_DEVICE_TYPES, async (app, captureState) => {
     prepare: () => app.pressButton('Save'),
   });
 });
+
+defineScenario(
+  'briefing preview',
+  ALL_DEVICE_TYPES,
+  async (app, captureState) => {
+    await openBriefings(app);
+    await app.setDevice({systemServices: 'slow'});
+    await app.pressButton('Preview Departure');
+    await captureState('briefings-previewing', {
+      scrollTarget: app.getButton('Stop Departure'),
+    });
+    await app.setDevice({systemServices: 'failing'});
+    await captureState('briefings-speech_failed', {
+      prepare: () => app.pressButton('Preview Mid-flight'),
+    });
+  },
+);
 
 defineScenario('briefing text', ALL_DEVICE_TYPES, async (app, captureState) => {
   await openBriefings(app);
