@@ -29,9 +29,11 @@ defineScenario('first run', ALL_DEVICE_TYPES, async (app, captureState) => {
 
   await app.pressButton('Back');
   await publishPacks(app.page);
-  await app.setDevice({freeSpaceGb: 0.8});
   await app.pressButton('Download a map');
   await captureState('regions-not_installed');
+
+  await app.setDevice({freeSpaceGb: 0.8});
+  await app.waitForText('0.8 GB free');
   await app.pressButton('Download Europe');
   await captureState('regions-no_space', scrollToCard(app, 'europe'));
 });
@@ -43,7 +45,7 @@ defineScenario('map download', ALL_DEVICE_TYPES, async (app, captureState) => {
   await app.pressButton('Download Europe');
   await app.waitForText(/^9 MB of/);
   await captureState('regions-downloading', scrollToCard(app, 'europe'));
-  await app.waitForText('Slow connection…');
+  await app.waitForText('Slow connection');
   await captureState('regions-slow', scrollToCard(app, 'europe'));
   await app.pressButton('Back');
   await captureState('home-downloading');

@@ -35,7 +35,7 @@ describe('a download', () => {
   it('warns of a slow connection while a chunk is overdue', async () => {
     await startStalledDownload(services, server);
     await advanceTime(15_000);
-    expect(getCard().getByText('Slow connection…')).toBeOnTheScreen();
+    expect(getCard().getByText('Slow connection')).toBeOnTheScreen();
   });
 
   it('keeps the screen awake until it completes', async () => {

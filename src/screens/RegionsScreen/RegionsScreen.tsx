@@ -2,6 +2,7 @@ import {useIsFocused} from '@react-navigation/native';
 import {useAtomValue} from 'jotai';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {twJoin} from 'tailwind-merge';
 
 import {activeFlightAtom} from '@/atoms/flight';
 import {activePackAtom} from '@/atoms/regions';
@@ -25,16 +26,19 @@ export function RegionsScreen() {
   const activePack = useAtomValue(activePackAtom);
   const regions = useAtomValue(regionSummariesAtom);
   const {failure, isPending, refetch} = useManifestRefresh();
-  const {isCompact, isLandscape} = useWindowLayout();
+  const {isCompact, isLandscape, isWide} = useWindowLayout();
   const isFocused = useIsFocused();
   // A locked screen suspends the app, and with it the download.
   useKeepAwake(isFocused && regions.some(({state}) => state === 'downloading'));
 
   // A download reports connection failures on its own card.
   const hasDownload = regions.some(({download}) => download);
-  const nextStepButton = !activeFlight && <NextStepButton />;
   // Until a map is installed, a phone in landscape needs its whole height for a card.
   const hasFooter = activePack !== null || !(isCompact && isLandscape);
+  // The margin aligns the footer's button with the second column of cards.
+  const nextStepButton = !activeFlight && (
+    <NextStepButton className={twJoin(hasFooter && isWide && '-ml-3')} />
+  );
 
   return (
     <Screen

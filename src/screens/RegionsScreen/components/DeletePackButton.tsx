@@ -39,6 +39,7 @@ export function DeletePackButton({regionId, field}: Props) {
         label={t('regions.action.label', {action: t('common.delete'), name})}
         color={colors.gray[600]}
         onPress={() => setIsConfirming(true)}
+        className="-mx-1"
       />
       <ConfirmSheet
         isVisible={isConfirming}

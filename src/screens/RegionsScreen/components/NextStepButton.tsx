@@ -6,7 +6,7 @@ import {activePackAtom} from '@/atoms/regions';
 import {Button} from '@/components/Button';
 import {useAppNavigation} from '@/navigation/useAppNavigation';
 
-export function NextStepButton() {
+export function NextStepButton({className}: {className: string}) {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const activePack = useAtomValue(activePackAtom);
@@ -19,6 +19,7 @@ export function NextStepButton() {
       label={t('home.startFlight')}
       icon={PlaneTakeoff}
       onPress={openFlightSetup}
+      className={className}
     />
   ) : (
     <Button
@@ -26,6 +27,7 @@ export function NextStepButton() {
       variant="secondary"
       size="small"
       onPress={openFlightSetup}
+      className={className}
     />
   );
 }
