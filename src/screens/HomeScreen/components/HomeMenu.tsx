@@ -19,19 +19,17 @@ export function HomeMenu() {
     <View
       className={twJoin(isLarge && 'gap-3', isGrid && 'flex-row flex-wrap')}>
       {items.map(({route, icon, value}) => (
-        <View
+        <ListRow
           key={route}
+          icon={icon}
+          title={t(`home.menu.${route}`)}
+          value={value}
+          onPress={() => navigation.navigate(route)}
           className={twJoin(
             isGrid &&
               'grow basis-2/5 rounded-xl border border-gray-200 px-4 py-2',
-          )}>
-          <ListRow
-            icon={icon}
-            title={t(`home.menu.${route}`)}
-            value={value}
-            onPress={() => navigation.navigate(route)}
-          />
-        </View>
+          )}
+        />
       ))}
     </View>
   );
