@@ -29,7 +29,7 @@ it('keeps the route above a panel that long names have made taller', () => {
 
 it('aligns the scale bar with the lower edge of a side panel', () => {
   const size = {width: 844, height: 390};
-  const {panel, insets} = calculateMapPageLayout(
+  const {panel, closeViewInsets: insets} = calculateMapPageLayout(
     {...PHONE_WINDOW, ...size, isLandscape: true},
     {pageHeight: size.height, panelHeight: 0},
     {top: 0, right: 47, bottom: 21, left: 47},

@@ -102,14 +102,16 @@ export function calculateMapPageLayout(
     width: indicatorWidth,
     height: topRowHeight,
   };
-  // The scale bar is one margin above this edge, which aligns it with a side panel.
-  const freeAreaBottom = hasSidePanel ? bottom + margin : panel.y;
   const insets: EdgeInsets = {
     top: top + topRowHeight,
     right: safeArea.right,
-    bottom: pageHeight - freeAreaBottom,
+    bottom: hasSidePanel ? safeArea.bottom : pageHeight - panel.y,
     left: hasSidePanel ? panel.x + panel.width : safeArea.left,
   };
+  // The scale bar is one margin above the bottom inset, so this aligns it with a side panel.
+  const closeViewInsets = hasSidePanel
+    ? {...insets, bottom: pageHeight - bottom - margin}
+    : insets;
 
   const obstacles = [
     panel,
@@ -124,6 +126,7 @@ export function calculateMapPageLayout(
     nearbyFeature,
     rotationIndicator,
     insets,
+    closeViewInsets,
     obstacles,
   };
 }

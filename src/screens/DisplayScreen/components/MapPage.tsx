@@ -57,7 +57,7 @@ export function MapPage({zoom, flight, isActive}: Props) {
           }
         }
         units={flight.units}
-        insets={layout.insets}
+        insets={zoom === 'far' ? layout.insets : layout.closeViewInsets}
         obstacles={layout.obstacles}
         nearbyFeature={nearbyFeature}
         sunTimeMs={sunTimeMs}
