@@ -57,7 +57,10 @@ export function OperatorLogo({logo}: {logo: Logo | null}) {
     <View className={className}>
       <View
         className="overflow-hidden"
-        style={{width: width * scale, height: height * scale}}>
+        style={{
+          width: Math.ceil(width * scale),
+          height: Math.ceil(height * scale),
+        }}>
         <Image
           accessible
           accessibilityLabel={t('cabin.welcome.logo')}
