@@ -21,8 +21,7 @@ import {
 
 const PIN = '2580';
 
-async function renderLockedDisplay() {
-  const services = createFakeServices();
+async function renderLockedDisplay(services = createFakeServices()) {
   seedActiveFlight(services);
   await createAppStore(services).set(savePinAtom, PIN);
   return renderApp(services);
@@ -119,8 +118,11 @@ it('accepts the PIN once the lockout has expired', async () => {
 });
 
 it('shows a loading state while the keychain is read', async () => {
-  const {secretStore} = await renderLockedDisplay();
-  jest.spyOn(secretStore, 'getSecret').mockReturnValue(new Promise(() => {}));
+  const services = createFakeServices();
+  jest
+    .spyOn(services.secretStore, 'getSecret')
+    .mockReturnValue(new Promise(() => {}));
+  await renderLockedDisplay(services);
   await longPressDisplay();
   expect(screen.getByText(/^Loading/)).toBeOnTheScreen();
 });
@@ -158,5 +160,25 @@ describe('when the store is full', () => {
     await enterPin('1111');
     await enterPin(PIN);
     expect(queryLeaveButton()).toBeOnTheScreen();
+  });
+});
+
+describe('the status banner’s link to the system settings', () => {
+  let services;
+
+  beforeEach(async () => {
+    services = createFakeServices();
+    services.locationSource.availability = 'services_off';
+    await renderLockedDisplay(services);
+    await pressButton('Open Settings');
+  });
+
+  it('does not open without the PIN', () => {
+    expect(services.permissions.openLocationSettings).not.toHaveBeenCalled();
+  });
+
+  it('opens after the correct PIN', async () => {
+    await enterPin(PIN);
+    expect(services.permissions.openLocationSettings).toHaveBeenCalled();
   });
 });

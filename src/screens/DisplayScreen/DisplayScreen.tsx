@@ -4,6 +4,7 @@ import {useCallback, useEffect, useState} from 'react';
 import {View} from 'react-native';
 
 import {activeFlightAtom} from '@/atoms/flight';
+import {usePinHash} from '@/hooks/usePinHash';
 import type {RouteProps} from '@/navigation/routeParams';
 
 import {OperatorGestureArea} from './components/OperatorGestureArea';
@@ -18,6 +19,8 @@ export function DisplayScreen({navigation}: RouteProps<'Display'>) {
   const closeSheet = useCallback(() => setIsSheetOpen(false), []);
   const isRunning = flight !== null && !isLeaving;
 
+  // Reads the keychain before a control needs to know whether there is a PIN.
+  usePinHash();
   usePreventRemove(isRunning, openSheet);
 
   useEffect(() => {

@@ -6,7 +6,6 @@ import {BottomSheet} from '@/components/BottomSheet';
 import {Confirmation} from '@/components/Confirmation';
 import {PinPrompt} from '@/components/pin/PinPrompt';
 import {COMPACT_WINDOW_MAX_HEIGHT} from '@/constants/layout';
-import {MINUTE_MS} from '@/constants/time';
 import {useFlightActions} from '@/hooks/useFlightActions';
 import {usePinHash} from '@/hooks/usePinHash';
 import {useWindowLayout} from '@/hooks/useWindowLayout';
@@ -16,9 +15,6 @@ import {useIdleTimeout} from '../useIdleTimeout';
 import {DestinationPicker} from './DestinationPicker';
 import {ExitButtons} from './ExitButtons';
 import {OperatorMenu} from './OperatorMenu';
-
-/** A prompt that a passenger opened, or a menu that was left unlocked, closes by itself. */
-const IDLE_TIMEOUT_MS = MINUTE_MS;
 
 const STEP_TITLE_KEYS = {
   pin: 'pin.title',
@@ -44,7 +40,7 @@ export function OperatorSheet({flight, onClose, onLeave}: Props) {
   const {height, isWide} = useWindowLayout();
   const hasColumns =
     step === 'menu' && isWide && height <= COMPACT_WINDOW_MAX_HEIGHT;
-  const restartIdleTimeout = useIdleTimeout(onClose, IDLE_TIMEOUT_MS);
+  const restartIdleTimeout = useIdleTimeout(onClose);
 
   return (
     <BottomSheet

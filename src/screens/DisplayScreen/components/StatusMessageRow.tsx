@@ -1,13 +1,12 @@
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {twJoin} from 'tailwind-merge';
 
-import {Button} from '@/components/Button';
 import {DisplayText} from '@/components/display/DisplayText';
 import {colors} from '@/constants/colors';
 import {useWindowLayout} from '@/hooks/useWindowLayout';
 
 import type {StatusMessage} from '../useStatusMessages';
+import {OpenSettingsButton} from './OpenSettingsButton';
 
 export function StatusMessageRow({
   icon: Icon,
@@ -15,8 +14,7 @@ export function StatusMessageRow({
   detail,
   onOpenSettings,
 }: StatusMessage) {
-  const {t} = useTranslation();
-  const {isLarge, isNarrow} = useWindowLayout();
+  const {isLarge} = useWindowLayout();
 
   // The minimum width keeps a short message unwrapped beside a long one.
   return (
@@ -43,18 +41,7 @@ export function StatusMessageRow({
           </DisplayText>
         ) : null}
       </View>
-      {onOpenSettings && (
-        <Button
-          label={t(
-            isNarrow
-              ? 'display.status.shortOpenSettings'
-              : 'common.openSettings',
-          )}
-          size="small"
-          onPress={onOpenSettings}
-          className="px-3"
-        />
-      )}
+      {onOpenSettings && <OpenSettingsButton onOpen={onOpenSettings} />}
     </View>
   );
 }
