@@ -72,6 +72,13 @@ describe('the summary', () => {
     });
   });
 
+  it('peaks at the origin on a flight that only descends', () => {
+    const scenario = new FlightScenario()
+      .receiveFix({speedKt: 0, altitudeFt: 7000})
+      .receiveFix({remainingNm: 295, speedKt: 120, altitudeFt: 6000}, 5);
+    expect(scenario.state.summary.peakAltFt).toBe(7000);
+  });
+
   it('does not grow while parked at another airport', () => {
     const scenario = flyLevel().receiveFix({remainingNm: 190, speedKt: 20});
     const {summary} = scenario.state;

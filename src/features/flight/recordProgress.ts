@@ -1,3 +1,5 @@
+import {max} from 'd3-array';
+
 import type {FlightSummary} from '@/models/Flight';
 import type {NormalizedFix} from '@/models/FlightCheckpoint';
 import type {TrailPoint} from '@/models/TrailPoint';
@@ -34,19 +36,21 @@ function startTrail(state: FlightState): Transition {
 }
 
 function calculateSummary(
-  {flight, summary, trail}: FlightState,
+  {flight, summary, trail, groundPoint}: FlightState,
   fix: NormalizedFix,
 ): FlightSummary {
   const lastPoint = trail[trail.length - 1];
+  const peakAltFt = max(
+    [summary.peakAltFt, groundPoint?.altitudeFt, fix.altitudeFt].filter(
+      altitudeFt => typeof altitudeFt === 'number',
+    ),
+  );
   return {
     durationMs:
       flight.takeoffAt === null ? null : Math.max(0, fix.t - flight.takeoffAt),
     flownDistanceNm:
       lastPoint.flownDistanceNm + calculateDistanceNm(lastPoint, fix),
-    peakAltFt:
-      fix.altitudeFt === null
-        ? summary.peakAltFt
-        : Math.max(Math.round(fix.altitudeFt), summary.peakAltFt ?? -Infinity),
+    peakAltFt: peakAltFt === undefined ? null : Math.round(peakAltFt),
   };
 }
 
