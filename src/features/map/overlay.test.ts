@@ -22,11 +22,18 @@ describe('the dotted course', () => {
     );
   });
 
-  it('is absent from a past flight', () => {
+  it('is absent from a past flight that arrived', () => {
+    const trail = [OVERLAY_INPUT.origin, OVERLAY_INPUT.destination];
+
+    expect(layOutOverlay({trail}).courseDots).toEqual([]);
+  });
+
+  it('continues the trail of a past flight that ended early', () => {
+    const position = getPosition(500, 300);
+
     expect(
-      layOutOverlay({trail: [OVERLAY_INPUT.origin, getPosition(500, 300)]})
-        .courseDots,
-    ).toEqual([]);
+      layOutOverlay({trail: [OVERLAY_INPUT.origin, position]}).courseDots,
+    ).toEqual(layOutOverlay({position}).courseDots);
   });
 });
 

@@ -87,11 +87,8 @@ export function updateOverlay(
     TRAIL_RULES,
   );
 
-  // A trail without an aircraft is a past flight, which has no course left.
-  const courseStart = position ?? (trail.length === 0 ? origin : null);
-  const courseDots = courseStart
-    ? listCourseDots(courseStart, destination, projection, area)
-    : [];
+  const courseStart = position ?? trail.at(-1) ?? origin;
+  const courseDots = listCourseDots(courseStart, destination, projection, area);
 
   const aircraftPoint = position && projection.project(position);
   const aircraftBox =

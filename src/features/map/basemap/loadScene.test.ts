@@ -1,7 +1,6 @@
 import {ALPINE_LABELS, ALPINE_POSITION} from '../../../../test/factories/packs';
 import {FakeMapSource} from '../../../../test/fakes/FakeMapSource';
 import {containsPoint, expandRect} from '../geometry';
-import {MAX_WORLDWIDE_ZOOM} from '../tileSchema';
 import {createLocalProjection} from '../viewport/closeViewport';
 import {loadScene} from './loadScene';
 
@@ -142,15 +141,18 @@ it('labels coordinates over open sea', async () => {
   expect(listNames(scene)).toContain('50°N 30°W');
 });
 
-it('draws the grid over the worldwide tiles outside the installed region', async () => {
-  const source = {
-    getTiles: bbox => new FakeMapSource().getTiles(bbox, MAX_WORLDWIDE_ZOOM),
-  };
+it.each([3, 5])(
+  'draws the grid over tiles of zoom %i outside the installed region',
+  async zoom => {
+    const source = {
+      getTiles: bbox => new FakeMapSource().getTiles(bbox, zoom),
+    };
 
-  const scene = await loadScene(source, createViewport(), null);
+    const scene = await loadScene(source, createViewport(), null);
 
-  expect([...new Set(listLayers(scene))]).toEqual(['relief', 'grid']);
-});
+    expect([...new Set(listLayers(scene))]).toEqual(['relief', 'grid']);
+  },
+);
 
 it('draws the grid when no tile is readable', async () => {
   const scene = await loadScene(

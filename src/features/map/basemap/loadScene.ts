@@ -11,7 +11,7 @@ import {
   wrapTileAddress,
 } from '../pack/tileAddress';
 import {alignToGrid, listGridCells} from '../tileGrid';
-import {MAX_TILE_ZOOM, MAX_WORLDWIDE_ZOOM} from '../tileSchema';
+import {MAX_TILE_ZOOM} from '../tileSchema';
 import type {FlatProjection} from '../viewport/projection';
 import {buildDisplayTile} from './buildDisplayTile';
 import {buildGridTiles} from './buildGridTiles';
@@ -19,6 +19,8 @@ import {listCoordinateLabels} from './listCoordinateLabels';
 import {selectLabels} from './selectLabels';
 
 const TIME_SLICE_MS = 8;
+/** Tiles of a lower zoom reach far beyond a pack's region. */
+const MIN_DETAILED_ZOOM = 6;
 
 export interface Viewport {
   projection: FlatProjection;
@@ -32,7 +34,7 @@ export interface Scene<V extends Viewport = Viewport> {
   source: MapSource | null;
   tiles: readonly DisplayTile[];
   labels: readonly MapLabel[];
-  /** A close view for which the pack has only its worldwide tiles. */
+  /** A close view for which the pack has no detailed tile. */
   isOutsideRegion: boolean;
 }
 
@@ -128,7 +130,7 @@ export async function loadScene<V extends Viewport>(
   const isCloseView = mercator.sourceZoom === MAX_TILE_ZOOM;
   const isOutsideRegion =
     isCloseView &&
-    sourceTiles.every(tile => tile.address.zoom <= MAX_WORLDWIDE_ZOOM);
+    sourceTiles.every(tile => tile.address.zoom < MIN_DETAILED_ZOOM);
   if (isOutsideRegion) {
     tiles.push(...buildGridTiles(projection, area));
     labels.push(...listCoordinateLabels(projection, area, []));

@@ -66,6 +66,12 @@ describe('endpoint tags', () => {
     ).toEqual([]);
   });
 
+  it('name the airport once on a return to the origin', () => {
+    const {annotations} = layOutOverlay({destination: OVERLAY_INPUT.origin});
+
+    expect(annotations.tags).toHaveLength(1);
+  });
+
   it('do not overlap when the endpoints almost coincide', () => {
     const {tags} = layOutOverlay({
       destination: {name: 'Annemasse', ...getPosition(304, 150)},

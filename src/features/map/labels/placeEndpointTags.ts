@@ -1,5 +1,7 @@
 import {cross, least} from 'd3-array';
 
+import {calculateDistanceNm} from '@/utils/geo';
+
 import {createCenteredRect, intersectsRect, type Rect} from '../geometry';
 import {
   listCandidateTags,
@@ -67,7 +69,12 @@ export function placeEndpointTags(
   area: TagArea,
   previousTags: readonly EndpointTag[],
 ): EndpointTag[] {
-  const endpoints = (['destination', 'origin'] as const).flatMap(role => {
+  const isReturning =
+    calculateDistanceNm(options.origin, options.destination) === 0;
+  const roles: EndpointTag['role'][] = isReturning
+    ? ['destination']
+    : ['destination', 'origin'];
+  const endpoints = roles.flatMap(role => {
     const point = options.projection.project(options[role]);
     return point ? {role, point} : [];
   });
