@@ -1,11 +1,11 @@
-import {act, screen} from '@testing-library/react-native';
-import {Dimensions} from 'react-native';
+import {screen} from '@testing-library/react-native';
 
 import {seedCustomAirfield} from '../../../test/factories/airports';
 import {seedPastFlight} from '../../../test/factories/flights';
 import {seedInstalledRegion} from '../../../test/factories/regions';
 import {createFakeServices} from '../../../test/fakes/createFakeServices';
 import {enterText, pressButton, renderApp} from '../../../test/renderApp';
+import {setWindowSize} from '../../../test/setWindowSize';
 
 async function openAirports(services = createFakeServices()) {
   await renderApp(services);
@@ -25,8 +25,8 @@ async function deleteLastDestination() {
 describe.each([
   ['one column', {width: 390, height: 844}],
   ['two columns', {width: 1194, height: 834}],
-])('in %s', (_, size) => {
-  beforeEach(() => Dimensions.set({window: {...size, scale: 2, fontScale: 1}}));
+])('in %s', (_, {width, height}) => {
+  beforeEach(() => setWindowSize(width, height));
 
   it('shows the details of a search result', async () => {
     await openAirports();
@@ -70,11 +70,7 @@ describe.each([
 });
 
 describe('the details beside the list', () => {
-  beforeEach(() =>
-    Dimensions.set({
-      window: {width: 1194, height: 834, scale: 2, fontScale: 1},
-    }),
-  );
+  beforeEach(() => setWindowSize(1194, 834));
 
   it('show the first result of a new query', async () => {
     await openAirports();
@@ -92,12 +88,9 @@ describe('the details beside the list', () => {
 });
 
 it('keeps the query when the phone is rotated', async () => {
-  const scales = {scale: 2, fontScale: 1};
-  Dimensions.set({window: {width: 390, height: 844, ...scales}});
+  await setWindowSize(390, 844);
   await openAirports();
   await enterText('Search airports', 'zurich');
-  await act(async () =>
-    Dimensions.set({window: {width: 844, height: 390, ...scales}}),
-  );
+  await setWindowSize(844, 390);
   expect(screen.getByLabelText('Search airports')).toHaveDisplayValue('zurich');
 });

@@ -1,24 +1,21 @@
-import {act, screen} from '@testing-library/react-native';
-import {Dimensions} from 'react-native';
+import {screen} from '@testing-library/react-native';
 
 import {seedInstalledRegion} from '../../../test/factories/regions';
 import {createFakeServices} from '../../../test/fakes/createFakeServices';
 import {enterText, pressButton, renderApp} from '../../../test/renderApp';
-
-const LANDSCAPE_WINDOW = {width: 1194, height: 834, scale: 2, fontScale: 1};
-const PORTRAIT_WINDOW = {...LANDSCAPE_WINDOW, width: 834, height: 1194};
+import {setWindowSize} from '../../../test/setWindowSize';
 
 async function openFlightSetup() {
   const services = createFakeServices({isTablet: true});
   seedInstalledRegion(services);
-  Dimensions.set({window: LANDSCAPE_WINDOW});
+  await setWindowSize(1194, 834);
   await renderApp(services);
   await pressButton('Start Flight');
   return services;
 }
 
 async function rotateTablet() {
-  await act(async () => Dimensions.set({window: PORTRAIT_WINDOW}));
+  await setWindowSize(834, 1194);
 }
 
 it.each(['Cruise altitude', 'Destination METAR (optional)'])(

@@ -1,5 +1,4 @@
 import {screen} from '@testing-library/react-native';
-import {Dimensions} from 'react-native';
 
 import {RouteMap} from '@/components/map/RouteMap';
 import {appendTrailPoint} from '@/features/flight/trailStorage';
@@ -9,6 +8,7 @@ import {seedPastFlight} from '../../../test/factories/flights';
 import {seedInstalledRegion} from '../../../test/factories/regions';
 import {createFakeServices} from '../../../test/fakes/createFakeServices';
 import {pressButton, renderApp} from '../../../test/renderApp';
+import {setWindowSize} from '../../../test/setWindowSize';
 
 const OUTBOUND = {
   id: 'outbound',
@@ -19,10 +19,6 @@ const INBOUND = {
   destination: FARNBOROUGH,
   startedAt: Date.parse('2027-04-30T22:30:00Z'),
 };
-
-function setWindowSize(width, height) {
-  Dimensions.set({window: {width, height, scale: 2, fontScale: 1}});
-}
 
 async function openFlights(flights, services = createFakeServices()) {
   seedInstalledRegion(services);
@@ -99,7 +95,7 @@ it('returns to a list without the flight after deleting it', async () => {
 });
 
 it('shows the next flight beside the list after a deletion on a tablet', async () => {
-  setWindowSize(1194, 834);
+  await setWindowSize(1194, 834);
   await openFlights([OUTBOUND, INBOUND]);
 
   await pressButton('Delete flight');

@@ -1,5 +1,4 @@
-import {act, screen} from '@testing-library/react-native';
-import {Dimensions} from 'react-native';
+import {screen} from '@testing-library/react-native';
 
 import {
   getCurrentPageName,
@@ -12,6 +11,7 @@ import {
 import {seedInstalledRegion} from '../../../test/factories/regions';
 import {createFakeServices} from '../../../test/fakes/createFakeServices';
 import {pressButton, renderApp} from '../../../test/renderApp';
+import {setWindowSize} from '../../../test/setWindowSize';
 
 let services;
 
@@ -21,13 +21,6 @@ beforeEach(() => {
 
 function queryButton(name) {
   return screen.queryByRole('button', {name});
-}
-
-function rotateWindow() {
-  const window = Dimensions.get('window');
-  Dimensions.set({
-    window: {...window, width: window.height, height: window.width},
-  });
 }
 
 it('shows the active region and the free storage', async () => {
@@ -110,8 +103,8 @@ describe('with an active flight', () => {
 
   it('keeps the confirmation open through a rotation', async () => {
     await pressButton('End flight');
-    act(rotateWindow);
-    act(rotateWindow);
+    await setWindowSize(844, 390);
+    await setWindowSize(390, 844);
     expect(queryButton('End now')).toBeOnTheScreen();
   });
 
