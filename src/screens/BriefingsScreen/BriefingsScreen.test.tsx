@@ -21,6 +21,17 @@ async function openBriefings(services = createFakeServices()) {
   return services;
 }
 
+async function openBriefingsWithVoice(
+  voiceId,
+  services = createFakeServices(),
+) {
+  createAppStore(services).set(briefingsAtom, {
+    ...DEFAULT_BRIEFINGS,
+    arrival: {...DEFAULT_BRIEFINGS.arrival, voiceId},
+  });
+  await openBriefings(services);
+}
+
 function readSavedBriefings(services) {
   return createAppStore(services).get(briefingsAtom);
 }
@@ -175,17 +186,20 @@ describe('the voice picker', () => {
   });
 
   it('shows the default voice in place of one that was uninstalled', async () => {
-    const services = createFakeServices();
-    createAppStore(services).set(briefingsAtom, {
-      ...DEFAULT_BRIEFINGS,
-      arrival: {...DEFAULT_BRIEFINGS.arrival, voiceId: 'uninstalled'},
-    });
-    await openBriefings(services);
+    await openBriefingsWithVoice('uninstalled');
 
     expect(await screen.findByText('Voice missing')).toBeOnTheScreen();
     expect(
       screen.getByRole('button', {name: 'Arrival voice: Device default'}),
     ).toBeOnTheScreen();
+  });
+
+  it('shows that a voice is chosen while the voices cannot be listed', async () => {
+    const services = createFakeServices();
+    jest.spyOn(services.speaker, 'listVoices').mockRejectedValue(new Error());
+    await openBriefingsWithVoice('saved-voice', services);
+
+    expect(screen.getByText('Chosen voice')).toBeOnTheScreen();
   });
 
   it('retries after the voices could not be listed', async () => {

@@ -29,7 +29,9 @@ export function VoicePicker({slot, control, className}: Props) {
   const {data: voices, isSuccess} = useVoices();
   const voice = voices?.find(({id}) => id === field.value);
   const isVoiceMissing = isSuccess && field.value !== null && !voice;
-  const voiceName = voice?.name ?? t('briefings.voice.default');
+  const usesDefault = field.value === null || isVoiceMissing;
+  const voiceName =
+    voice?.name ?? t(`briefings.voice.${usesDefault ? 'default' : 'unlisted'}`);
   const title = t('briefings.voice.titleForSlot', {
     slot: t(`briefings.slot.${slot}`),
   });
