@@ -29,7 +29,7 @@ export function ToastHost({isAtTop}: {isAtTop?: boolean}) {
     return null;
   }
   const message = (
-    <View className="max-w-[480px] rounded-lg bg-black/85 px-5 py-3">
+    <View className="max-w-[480px] rounded-lg border border-white/25 bg-black/85 px-5 py-3">
       <Text className="text-center font-medium text-md text-white">
         {toast.message}
       </Text>
