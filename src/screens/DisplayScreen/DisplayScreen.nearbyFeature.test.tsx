@@ -25,22 +25,21 @@ async function flyOverAlps(planOverrides = {}) {
   return services;
 }
 
-it.each(['far', 'close'])(
-  'names the Matterhorn and its side on the %s page',
-  async pageLock => {
+describe.each(['far', 'close'])('the %s page', pageLock => {
+  it('names the Matterhorn and its side', async () => {
     await flyOverAlps({pageLock});
 
     expect(
       screen.getByLabelText('Matterhorn · 5 NM on your left'),
     ).toBeOnTheScreen();
-  },
-);
+  });
 
-it('highlights the feature on the close map', async () => {
-  await flyOverAlps({pageLock: 'close'});
+  it('labels and highlights the feature on the map', async () => {
+    await flyOverAlps({pageLock});
 
-  expect(listMapTexts()).toContain('Matterhorn');
-  expect(screen.getByTestId('highlight-symbol')).toBeOnTheScreen();
+    expect(listMapTexts()).toContain('Matterhorn');
+    expect(screen.getByTestId('highlight-symbol')).toBeOnTheScreen();
+  });
 });
 
 it('uses the flight’s distance unit', async () => {

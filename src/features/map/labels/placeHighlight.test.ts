@@ -23,22 +23,10 @@ describe('the nearby feature', () => {
     expect(lines).not.toContain(label.name);
   });
 
-  it('has no highlight under the aircraft of a route view', () => {
+  it('has its text beside an aircraft that is above it', () => {
     const label = createTown('Zermatt', 600, 300);
 
     const overlay = layOutOverlay({
-      nearbyFeature: createFeature(label),
-      position: label.position,
-    });
-
-    expect(listHighlights(overlay)).toEqual([]);
-  });
-
-  it('has its text beside an aircraft that covers it in the close view', () => {
-    const label = createTown('Zermatt', 600, 300);
-
-    const overlay = layOutOverlay({
-      isPanning: true,
       nearbyFeature: createFeature(label),
       position: label.position,
     });

@@ -10,7 +10,6 @@ import {
   type Point,
   type Rect,
 } from '../geometry';
-import {getAircraftBox} from '../markerSizes';
 import type {AnnotationSettings} from './annotations';
 import {getLabelStyle} from './labelStyles';
 import {listPlacements, type PlacedLabel} from './listPlacements';
@@ -19,7 +18,7 @@ import {calculateCost, type PlacementArea} from './placementArea';
 
 /** Diameters to keep free of text, as shares of the aircraft's size, for a symbol that the aircraft covers. */
 const STANDOFF_RATIOS = [0.7, 1.1, 1.4];
-/** On a route view the symbol lies close to the aircraft, so it is only a dot. */
+/** On a route view the symbol lies under or beside the aircraft, so it is only a dot. */
 const DOT_SIZE_PT = 20;
 /** Text that stands this much farther from its symbol costs as much as text near the route. */
 const GAP_PER_COST_PT = 10;
@@ -42,8 +41,7 @@ function calculateGapCost({point, textBounds, style}: PlacedLabel): number {
 
 /**
  * Places `source` in the highlight style, with its text clear of the aircraft.
- * `previous` moves only to a better side. Null outside `bounds`, and under
- * the aircraft of a route view, where the text would appear to name a distant place.
+ * `previous` moves only to a better side. Null outside `bounds`.
  */
 export function placeHighlight(
   source: MapLabel,
@@ -53,12 +51,6 @@ export function placeHighlight(
   const {area, bounds, aircraftPoint, aircraftSizePt, projection} = options;
   const point = projection.project(source.position);
   if (!point || !containsPoint(bounds, point)) {
-    return null;
-  }
-  const isUnderAircraft =
-    aircraftPoint !== null &&
-    containsPoint(getAircraftBox(aircraftPoint, aircraftSizePt), point);
-  if (isUnderAircraft && !options.isPanning) {
     return null;
   }
   const label = {...source, isHighlighted: true};
