@@ -8,7 +8,7 @@ export const ENDPOINT_CLEARANCE_PT = 40;
 export const ENDPOINT_MARKER_SIZE_PT = 18;
 
 /** The corners of the icon's square are empty. */
-const AIRCRAFT_COVER_RATIO = 0.82;
+const AIRCRAFT_COVER_RATIO = 0.94;
 
 export function getAircraftBox(point: Point, aircraftSizePt: number): Rect {
   return createCenteredRect(point, aircraftSizePt * AIRCRAFT_COVER_RATIO);
