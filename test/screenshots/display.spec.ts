@@ -19,7 +19,7 @@ defineScenario(
     await app.lockPage('Far');
     await captureState('display-route_on_ground', MAP_OPTIONS);
     await app.lockPage('Info');
-    await captureState('display-info_on_ground');
+    await captureState('display-info_on_ground', MAP_OPTIONS);
 
     await app.seekFlight(58);
     await captureState('display-info');

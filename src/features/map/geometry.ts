@@ -1,3 +1,5 @@
+import {clamp} from '@/utils/clamp';
+
 /** Planar geometry. The y axis points down. */
 
 export interface Point {
@@ -73,6 +75,13 @@ export function containsPoint(rect: Rect, {x, y}: Point): boolean {
     x <= rect.x + rect.width &&
     y <= rect.y + rect.height
   );
+}
+
+export function getNearestPoint(rect: Rect, {x, y}: Point): Point {
+  return {
+    x: clamp(x, rect.x, rect.x + rect.width),
+    y: clamp(y, rect.y, rect.y + rect.height),
+  };
 }
 
 export function containsRect(outer: Rect, inner: Rect): boolean {

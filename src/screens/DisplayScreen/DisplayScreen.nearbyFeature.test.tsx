@@ -42,6 +42,12 @@ describe.each(['far', 'close'])('the %s page', pageLock => {
   });
 });
 
+it('joins the name to a feature that the aircraft covers', async () => {
+  await flyOverAlps({pageLock: 'far'});
+
+  expect(screen.getByTestId('highlight-leader')).toBeOnTheScreen();
+});
+
 it('uses the flight’s distance unit', async () => {
   await flyOverAlps({units: {...DEFAULT_SETTINGS.units, distanceUnit: 'km'}});
 

@@ -7,6 +7,7 @@ import type {PlacedLabel} from '../labels/listPlacements';
 import {FadingView} from './FadingView';
 import {getRectStyle} from './getRectStyle';
 import {HaloText} from './HaloText';
+import {HighlightLeader} from './HighlightLeader';
 import {LabelSymbol} from './LabelSymbol';
 
 interface Props {
@@ -19,6 +20,7 @@ export const Label = memo(function Label({placed, isVisible}: Props) {
   const symbolBox = createCenteredRect(point, style.symbolSize);
   return (
     <FadingView bounds={bounds} isVisible={isVisible}>
+      {label.isHighlighted && <HighlightLeader placed={placed} />}
       {style.symbolSize > 0 && (
         <View style={getRectStyle(getRelativeRect(symbolBox, bounds))}>
           <LabelSymbol label={label} style={style} />

@@ -1,10 +1,9 @@
 import {least} from 'd3-array';
 
-import {clamp} from '@/utils/clamp';
-
 import {
   containsPoint,
   createCenteredRect,
+  getNearestPoint,
   measureDistance,
   uniteRects,
   type Point,
@@ -31,11 +30,7 @@ interface HighlightOptions extends AnnotationSettings {
 }
 
 function calculateGapCost({point, textBounds, style}: PlacedLabel): number {
-  const {x, y, width, height} = textBounds;
-  const gapPt = measureDistance(point, {
-    x: clamp(point.x, x, x + width),
-    y: clamp(point.y, y, y + height),
-  });
+  const gapPt = measureDistance(point, getNearestPoint(textBounds, point));
   return Math.max(0, gapPt - style.symbolSize) / GAP_PER_COST_PT;
 }
 
