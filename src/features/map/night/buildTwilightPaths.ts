@@ -14,7 +14,8 @@ import {getRotationAngles} from '../globe/globeProjection';
 import {calculateParallelLengthNm} from '../mercator';
 import type {RouteViewport} from './RouteViewport';
 
-const CIRCLE_COUNT = 42;
+/** With more circles, 8-bit rounding of their lower opacity shifts the night's colour. */
+const CIRCLE_COUNT = 24;
 const CIRCLES_PER_TASK = 6;
 /** The shade deepens from sunset to the end of nautical twilight. */
 const TWILIGHT_WIDTH_DEG = 12;
