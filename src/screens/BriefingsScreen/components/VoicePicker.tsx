@@ -67,7 +67,10 @@ export function VoicePicker({slot, control, className}: Props) {
         title={title}
         footer={<DownloadVoicePanel />}
         onClose={() => setIsOpen(false)}>
-        <VoiceList selectedVoiceId={voice?.id ?? null} onSelect={selectVoice} />
+        <VoiceList
+          selectedVoiceId={usesDefault ? null : field.value}
+          onSelect={selectVoice}
+        />
       </BottomSheet>
     </>
   );
