@@ -55,6 +55,7 @@ export function Button({
         'flex-row items-center justify-center gap-2 rounded-lg py-2',
         background,
         SIZES[size].container,
+        isBusy && 'opacity-100',
         className,
       )}>
       {isBusy && <ActivityIndicator color={color} aria-hidden />}
