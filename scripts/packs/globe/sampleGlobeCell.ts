@@ -1,6 +1,6 @@
 import {range} from 'd3-array';
 
-import {clamp} from '@/utils/clamp';
+import {clampValue} from '@/utils/clampValue';
 
 import {blurGrid} from '../raster/gridFilters';
 import {sampleRaster, type Raster} from '../raster/sampleRaster';
@@ -50,7 +50,7 @@ export function sampleGlobeCell(
   const axes = {
     lons: offsetsDeg.map(offset => west + offset),
     lats: offsetsDeg.map(offset =>
-      clamp(north - offset, -MAX_SAMPLED_LATITUDE, MAX_SAMPLED_LATITUDE),
+      clampValue(north - offset, -MAX_SAMPLED_LATITUDE, MAX_SAMPLED_LATITUDE),
     ),
   };
   const [land] = sampleRaster(landMask, axes);

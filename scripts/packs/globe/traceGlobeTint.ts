@@ -5,7 +5,7 @@ import {
   GLOBE_UNITS_PER_DEGREE,
   MAX_GLOBE_FEATURE_VERTEX_COUNT,
 } from '@/features/map/tileSchema';
-import {clamp} from '@/utils/clamp';
+import {clampValue} from '@/utils/clampValue';
 
 import {calculateSignedArea, reversePath, type Path} from '../geometry/path';
 import type {Generalization} from '../tiles/generalizePaths';
@@ -68,7 +68,11 @@ export function traceGlobeTint(
       reversePath(
         ring.flatMap(([column, row]) => [
           origin.x + (column - 0.5) * UNITS_PER_SAMPLE,
-          clamp(origin.y + (row - 0.5) * UNITS_PER_SAMPLE, 1, SOUTH_POLE_Y - 1),
+          clampValue(
+            origin.y + (row - 0.5) * UNITS_PER_SAMPLE,
+            1,
+            SOUTH_POLE_Y - 1,
+          ),
         ]),
       ),
     ),

@@ -1,5 +1,5 @@
 import type {CrewProfile} from '@/models/CrewMember';
-import {clamp} from '@/utils/clamp';
+import {clampValue} from '@/utils/clampValue';
 
 import {fitText} from '../text/fitText';
 
@@ -18,7 +18,7 @@ export function calculateCardLayout(cardText: CardText, cardWidth: number) {
 
   function layOutField(field: keyof CardText, maxFontSize = Infinity) {
     const {fontSize, lineCount} = fitText(cardText[field], {
-      maxFontSize: clamp(
+      maxFontSize: clampValue(
         cardWidth * RATIOS_TO_CARD_WIDTH[field],
         MIN_PREFERRED_FONT_SIZE,
         maxFontSize,

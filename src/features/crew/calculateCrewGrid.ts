@@ -1,4 +1,4 @@
-import {clamp} from '@/utils/clamp';
+import {clampValue} from '@/utils/clampValue';
 
 import type {Size} from '../map/geometry';
 import {calculateCardLayout, type CardText} from './calculateCardLayout';
@@ -62,7 +62,7 @@ function createGrid(
   area: Size,
 ): CrewGrid {
   const cardHeight = divideLength(area.height, rowCount);
-  const cardWidth = clamp(
+  const cardWidth = clampValue(
     Math.min(
       divideLength(area.width, columnCount),
       Math.floor(cardHeight * MAX_CARD_ASPECT_RATIO),
@@ -76,7 +76,7 @@ function createGrid(
   );
   const maxPhotoSize = cardWidth * MAX_PHOTO_TO_CARD_WIDTH_RATIO;
   const photoSize = Math.floor(
-    clamp(Math.min(...freeHeights), 0, maxPhotoSize),
+    clampValue(Math.min(...freeHeights), 0, maxPhotoSize),
   );
   return {columnCount, cardWidth, photoSize};
 }

@@ -1,4 +1,4 @@
-import {clamp} from '@/utils/clamp';
+import {clampValue} from '@/utils/clampValue';
 
 /** Planar geometry. The y axis points down. */
 
@@ -79,8 +79,8 @@ export function containsPoint(rect: Rect, {x, y}: Point): boolean {
 
 export function getNearestPoint(rect: Rect, {x, y}: Point): Point {
   return {
-    x: clamp(x, rect.x, rect.x + rect.width),
-    y: clamp(y, rect.y, rect.y + rect.height),
+    x: clampValue(x, rect.x, rect.x + rect.width),
+    y: clampValue(y, rect.y, rect.y + rect.height),
   };
 }
 

@@ -1,5 +1,5 @@
 import type {Position} from '@/models/Position';
-import {clamp} from '@/utils/clamp';
+import {clampValue} from '@/utils/clampValue';
 import {EARTH_RADIUS_NM, RADIANS_PER_DEGREE, wrapAngleDeg} from '@/utils/geo';
 
 import type {Point} from './geometry';
@@ -16,7 +16,7 @@ export function convertToMercator(
   centerLon = lon,
 ): Point {
   const latRad =
-    clamp(lat, -MAX_PROJECTED_LAT, MAX_PROJECTED_LAT) * RADIANS_PER_DEGREE;
+    clampValue(lat, -MAX_PROJECTED_LAT, MAX_PROJECTED_LAT) * RADIANS_PER_DEGREE;
   return {
     x: (centerLon + wrapAngleDeg(lon - centerLon)) / 360 + 0.5,
     y: 0.5 - Math.atanh(Math.sin(latRad)) / (2 * Math.PI),

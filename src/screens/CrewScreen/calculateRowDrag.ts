@@ -1,6 +1,6 @@
 import {sum} from 'd3-array';
 
-import {clamp} from '@/utils/clamp';
+import {clampValue} from '@/utils/clampValue';
 
 export interface RowDrag {
   fromIndex: number;
@@ -15,7 +15,7 @@ export function calculateRowDrag(
   fromIndex: number,
   translationY: number,
 ): RowDrag {
-  const dragOffset = clamp(
+  const dragOffset = clampValue(
     translationY,
     -sum(rowHeights.slice(0, fromIndex)),
     sum(rowHeights.slice(fromIndex + 1)),

@@ -3,7 +3,7 @@ import {useEffect, useRef, useState} from 'react';
 import type {ScrollView, ScrollViewProps} from 'react-native';
 
 import {useServices} from '@/services/ServicesContext';
-import {clamp} from '@/utils/clamp';
+import {clampValue} from '@/utils/clampValue';
 
 import {calculateRowDrag, getScrollDirection} from './calculateRowDrag';
 
@@ -49,7 +49,7 @@ export function useRowDrag(
         current =>
           current && {
             ...current,
-            scrollY: clamp(current.scrollY + step, 0, maxScrollY),
+            scrollY: clampValue(current.scrollY + step, 0, maxScrollY),
           },
       );
     }, SCROLL_INTERVAL_MS);

@@ -1,4 +1,4 @@
-import {clamp} from '@/utils/clamp';
+import {clampValue} from '@/utils/clampValue';
 import {yieldToEventLoop} from '@/utils/yieldToEventLoop';
 
 import {buildPathData} from '../basemap/buildPathData';
@@ -25,8 +25,8 @@ export interface ProjectedLayer {
 
 function touchesAtmosphere(rect: Rect, {center, radiusPt}: Disc): boolean {
   const nearestPoint = {
-    x: clamp(center.x, rect.x, rect.x + rect.width),
-    y: clamp(center.y, rect.y, rect.y + rect.height),
+    x: clampValue(center.x, rect.x, rect.x + rect.width),
+    y: clampValue(center.y, rect.y, rect.y + rect.height),
   };
   return (
     measureDistance(center, nearestPoint) < radiusPt * ATMOSPHERE_RADIUS_RATIO

@@ -1,4 +1,4 @@
-import {clamp} from '@/utils/clamp';
+import {clampValue} from '@/utils/clampValue';
 
 import {
   createCenteredRect,
@@ -38,12 +38,12 @@ function listShiftedPlacements(
   const maxShift = Math.max(0, box[extent] / 2 - CORNER_CLEARANCE_PT);
   const minStart = box[axis] - maxShift;
   const maxStart = box[axis] + maxShift;
-  const visibleStart = clamp(
+  const visibleStart = clampValue(
     box[axis],
     view[axis],
     view[axis] + view[extent] - box[extent],
   );
-  return [clamp(visibleStart, minStart, maxStart), minStart, maxStart].map(
+  return [clampValue(visibleStart, minStart, maxStart), minStart, maxStart].map(
     start => ({...placement, box: {...box, [axis]: start}}),
   );
 }

@@ -1,6 +1,6 @@
 import {colors} from '@/constants/colors';
 import type {Position} from '@/models/Position';
-import {clamp} from '@/utils/clamp';
+import {clampValue} from '@/utils/clampValue';
 import {RADIANS_PER_DEGREE} from '@/utils/geo';
 import {yieldToEventLoop} from '@/utils/yieldToEventLoop';
 
@@ -76,7 +76,7 @@ export async function buildLightCells(
   lights: CityLight[],
   {projection, area}: RouteViewport,
 ): Promise<LightCell[]> {
-  const widthScale = clamp(
+  const widthScale = clampValue(
     Math.sqrt(projection.pointsPerNm / REFERENCE_POINTS_PER_NM),
     MIN_WIDTH_SCALE,
     MAX_WIDTH_SCALE,

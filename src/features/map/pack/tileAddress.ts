@@ -1,5 +1,5 @@
 import type {BoundingBox, Position} from '@/models/Position';
-import {clamp} from '@/utils/clamp';
+import {clampValue} from '@/utils/clampValue';
 
 import type {Point} from '../geometry';
 import {convertFromMercator, convertToMercator} from '../mercator';
@@ -61,7 +61,7 @@ export function listTileAddresses(
 ): TileAddress[] {
   const columnCount = 2 ** zoom;
   const getIndex = (coordinate: number) =>
-    clamp(Math.floor(coordinate * columnCount), 0, columnCount - 1);
+    clampValue(Math.floor(coordinate * columnCount), 0, columnCount - 1);
   const northWest = convertToMercator({lat: north, lon: west});
   const southEast = convertToMercator({lat: south, lon: east});
   const firstX = getIndex(northWest.x);

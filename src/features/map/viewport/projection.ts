@@ -1,7 +1,7 @@
 import {geoAzimuthalEquidistant} from 'd3-geo';
 
 import type {Position} from '@/models/Position';
-import {clamp} from '@/utils/clamp';
+import {clampValue} from '@/utils/clampValue';
 import {EARTH_RADIUS_NM, RADIANS_PER_DEGREE} from '@/utils/geo';
 
 import type {Point} from '../geometry';
@@ -60,7 +60,11 @@ export function createMercatorProjection({
   underzoom = DEFAULT_UNDERZOOM,
 }: MercatorOptions): FlatProjection {
   const viewZoom = Math.log2(requestedSizePt / TILE_SIZE_PT);
-  const sourceZoom = clamp(Math.floor(viewZoom + underzoom), 0, MAX_TILE_ZOOM);
+  const sourceZoom = clampValue(
+    Math.floor(viewZoom + underzoom),
+    0,
+    MAX_TILE_ZOOM,
+  );
   const maxTileSizePt = Math.min(
     TILE_SIZE_PT,
     MAX_DISPLAY_TILE_SIZE_PX / pixelRatio,
